@@ -1,0 +1,4 @@
+import { registerRootComponent } from 'expo';
+import { GlucoseApp } from './app/GlucoseApp';
+
+registerRootComponent(GlucoseApp);

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { gaps, metrics, palette } from '@/styles/tokens';
+import { GlyphButton } from './GlyphButton';
+import { Words } from './Words';
+
+type PageProps = {
+  title: string;
+  onBack?: () => void;
+  /** A modal closes with a cross rather than a back arrow. */
+  modal?: boolean;
+  /** A control at the end of the heading. */
+  action?: ReactNode;
+  /** Stays at the foot, above the keyboard. */
+  footer?: ReactNode;
+  /** False where the content is a list that scrolls by itself. */
+  scrolls?: boolean;
+  children: ReactNode;
+};
+
+/** A screen with a heading, clear of the status bar, the home bar and the keyboard. */
+export const Page = ({ title, onBack, modal, action, footer, scrolls = true, children }: PageProps) => (
+  <KeyboardAvoidingView behavior="padding" style={styles.ground}>
+    <SafeAreaView style={styles.column}>
+      <View style={styles.heading}>
+        {onBack && (
+          <GlyphButton
+            testID="page-back"
+            glyph={modal ? 'close' : 'chevron-back'}
+            label={modal ? 'Close' : 'Back'}
+            onPress={onBack}
+            style={styles.back}
+          />
+        )}
+        <Words role="heading" size={onBack ? 'figure' : 'heading'} weight="bold" maxScale={1.4} style={styles.fill}>
+          {title}
+        </Words>
+        {action}
+      </View>
+      {scrolls ? (
+        <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={styles.fill}>{children}</View>
+      )}
+      {footer && <View style={styles.content}>{footer}</View>}
+    </SafeAreaView>
+  </KeyboardAvoidingView>
+);
+
+const styles = StyleSheet.create({
+  ground: { flex: 1, backgroundColor: palette.paper },
+  column: { flex: 1, width: '100%', maxWidth: metrics.pageWidth, alignSelf: 'center' },
+  heading: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: gaps.lg, paddingTop: gaps.md },
+  back: { marginLeft: -gaps.md },
+  fill: { flex: 1 },
+  content: { padding: gaps.lg, gap: gaps.md },
+});

@@ -1,0 +1,18 @@
+export type ReadingKind = 'cgm' | 'meter';
+
+/** A reading as a health store holds it. `time` is in milliseconds since the epoch. */
+export type GlucoseSample = {
+  id: string;
+  time: number;
+  mgdl: number;
+  source: string;
+  /** The store's own flag: user-entered or capillary is `meter`, interstitial is `cgm`. */
+  kindHint: ReadingKind | null;
+};
+
+export type GlucoseReading = Omit<GlucoseSample, 'kindHint'> & { kind: ReadingKind };
+
+export const MGDL_PER_MMOL = 18.016;
+
+/** Health stores convert mmol/L by 18.0 or 18.0156, so one reading can come back slightly changed. */
+export const isSameGlucose = (a: number, b: number) => Math.abs(a - b) < 0.7;

@@ -1,0 +1,92 @@
+import type { WorkoutType } from '@/features/activity/workout-types';
+import type { Database } from '@/lib/database/database';
+import { migrate } from '@/lib/database/migrate';
+import type { CarbSample, HealthAccess, HealthRecords, HealthStore, NewRecord, RecordType } from '../health.types';
+import { checkBatchSize, forEveryType } from '../records';
+
+const SCHEMA = [
+  `CREATE TABLE health_records (
+     id INTEGER PRIMARY KEY, type TEXT NOT NULL, start REAL NOT NULL, finish REAL NOT NULL,
+     value REAL, workout_type TEXT, source TEXT NOT NULL);
+   CREATE INDEX health_records_by_start ON health_records (type, start);
+   CREATE TABLE health_carbs (
+     id INTEGER PRIMARY KEY AUTOINCREMENT, meal_id TEXT NOT NULL, time REAL NOT NULL, grams REAL NOT NULL);
+   CREATE INDEX health_carbs_by_meal ON health_carbs (meal_id);`,
+];
+
+type Row = [id: number, start: number, end: number, value: number, workoutType: WorkoutType, source: string];
+
+const FROM_ROW: { [Type in RecordType]: (row: Row) => HealthRecords[Type] } = {
+  glucose: ([id, time, , mgdl, , source]) => ({ id: String(id), time, mgdl, source, kindHint: null }),
+  steps: ([, start, end, count, , source]) => ({ start, end, count, source }),
+  workout: ([id, start, end, energyKcal, type, source]) => ({ id: String(id), type, start, end, energyKcal, source }),
+};
+
+const toColumns = (record: NewRecord) => {
+  if (record.type === 'glucose') return [record.type, record.time, record.time, record.mgdl, null, record.source];
+  if (record.type === 'steps') return [record.type, record.start, record.end, record.count, null, record.source];
+  return [record.type, record.start, record.end, record.energyKcal, record.workoutType, record.source];
+};
+
+const access = async (): Promise<HealthAccess> => ({
+  availability: 'ready',
+  read: forEveryType('granted'),
+  write: forEveryType('granted'),
+  history: 'granted',
+});
+
+/** The browser's health store. Rows cross to and from SQLite as one JSON text, far quicker than row by row. */
+export const openEmbeddedStore = async (database: Database): Promise<HealthStore> => {
+  await migrate(database, 'browser-health', SCHEMA);
+  return {
+    access,
+    requestAccess: access,
+    // This store has no permissions to change.
+    openSettings: async () => {},
+
+    async query(type, from, to) {
+      const [{ json }] = await database.all<{ json: string }>(
+        `SELECT json_group_array(json_array(id, CAST(start AS INTEGER), CAST(finish AS INTEGER), value, workout_type, source)) AS json
+         FROM (SELECT * FROM health_records WHERE type = ? AND start >= ? AND start < ? ORDER BY start, id)`,
+        [type, from, to],
+      );
+      return (JSON.parse(json) as Row[]).map(FROM_ROW[type]);
+    },
+
+    async extent(type) {
+      const [{ first, last }] = await database.all<{ first: number | null; last: number }>(
+        `SELECT (SELECT min(start) FROM health_records WHERE type = ?1) AS first,
+                (SELECT max(start) FROM health_records WHERE type = ?1) AS last`,
+        [type],
+      );
+      return first === null ? null : { first, last };
+    },
+
+    async writeBatch(records) {
+      checkBatchSize(records);
+      await database.run(
+        `INSERT INTO health_records (type, start, finish, value, workout_type, source)
+         SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5 FROM json_each(?)`,
+        [JSON.stringify(records.map(toColumns))],
+      );
+    },
+
+    async writeCarbs(timeISO, grams, { mealId }) {
+      const [{ id }] = await database.all<{ id: number }>(
+        'INSERT INTO health_carbs (meal_id, time, grams) VALUES (?, ?, ?) RETURNING id',
+        [mealId, Date.parse(timeISO), grams],
+      );
+      return String(id);
+    },
+
+    findCarbs: (timeISO, mealId) =>
+      database.all<CarbSample>(
+        'SELECT CAST(id AS TEXT) AS id, time, grams FROM health_carbs WHERE meal_id = ? AND time = ?',
+        [mealId, Date.parse(timeISO)],
+      ),
+
+    async deleteSample(id) {
+      await database.run('DELETE FROM health_carbs WHERE id = ?', [id]);
+    },
+  };
+};

@@ -1,0 +1,1 @@
+export { openEmbeddedStore as openHealthStore } from './browser/embedded-store';

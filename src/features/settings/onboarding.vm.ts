@@ -1,0 +1,3 @@
+import { usePreference } from '@/lib/preferences';
+
+export const useOnboardingDone = () => usePreference<boolean>('onboardingDone', false);

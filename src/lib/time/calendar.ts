@@ -1,0 +1,49 @@
+import moment from 'moment';
+import type { Span } from './span';
+
+/** A local calendar date, as `YYYY-MM-DD`. It names the same date in every time zone. */
+export type DateKey = string;
+export type PeriodUnit = 'day' | 'week' | 'month';
+export type LocalDay = Span & { date: DateKey };
+export type Period = Span & { unit: PeriodUnit; days: LocalDay[] };
+
+const KEY_FORMAT = 'YYYY-MM-DD';
+
+const partsOf = (date: DateKey) => {
+  const [year, month, day] = date.split('-').map(Number);
+  return [year, month - 1, day] as const;
+};
+
+// Date arithmetic runs in UTC, where no clock change can move a date.
+const onCalendar = (date: DateKey) => moment.utc([...partsOf(date)]);
+
+export const dateKeyAt = (time: number): DateKey => moment(time).format(KEY_FORMAT);
+
+export const isDateKey = (text: string) => moment(text, KEY_FORMAT, true).isValid();
+
+/** The instant at which the local clock shows `hour` on that date. */
+export const timeOnDate = (date: DateKey, hour: number, minute = 0) =>
+  new Date(...partsOf(date), hour, minute).getTime();
+
+export const dayOf = (date: DateKey): LocalDay => ({ date, from: timeOnDate(date, 0), to: timeOnDate(date, 24) });
+
+export const shiftDate = (date: DateKey, count: number, unit: PeriodUnit): DateKey =>
+  onCalendar(date).add(count, unit).format(KEY_FORMAT);
+
+export const dayOfMonth = (date: DateKey) => partsOf(date)[2];
+
+/** That day of the date's month, or the month's last if it is shorter. */
+export const withDayOfMonth = (date: DateKey, day: number): DateKey => {
+  const month = onCalendar(date);
+  return month.date(Math.min(day, month.daysInMonth())).format(KEY_FORMAT);
+};
+
+/** The day, week or month that holds the date. `firstWeekday` is 0 for Sunday. */
+export const periodOf = (unit: PeriodUnit, date: DateKey, firstWeekday: number): Period => {
+  const cursor = onCalendar(date);
+  if (unit === 'week') cursor.subtract((cursor.day() - firstWeekday + 7) % 7, 'day');
+  if (unit === 'month') cursor.date(1);
+  const length = { day: 1, week: 7, month: cursor.daysInMonth() }[unit];
+  const days = Array.from({ length }, (_, index) => dayOf(cursor.add(index ? 1 : 0, 'day').format(KEY_FORMAT)));
+  return { unit, days, from: days[0].from, to: days[length - 1].to };
+};
