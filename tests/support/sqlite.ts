@@ -1,4 +1,4 @@
-import initSqlJs from 'sql.js/dist/sql-asm.js';
+import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
 
 /** A real SQLite engine in memory, behind the calls that the app makes on expo-sqlite. */
 export const openEngine = async (bytes?) => {
