@@ -1,16 +1,40 @@
 import { ActionButton } from '@/components/ActionButton';
+import { AmberNotice } from '@/components/AmberNotice';
 import { Page } from '@/components/Page';
+import { Panel } from '@/components/Panel';
 import { Words } from '@/components/Words';
-import { useOnboardingDone } from '@/features/settings/onboarding.vm';
+import { STORE_WORDS } from '@/features/health/store-words';
+import { useFinishOnboarding } from '@/features/settings/onboarding.vm';
+import { palette } from '@/styles/tokens';
+import { NoticePoint } from './NoticePoint';
+import { PrivacyNotice } from './PrivacyNotice';
 
 export const OnboardingPage = () => {
-  const [, setDone] = useOnboardingDone();
+  const finish = useFinishOnboarding();
   return (
     <Page
       title="Glucose Timeline"
-      footer={<ActionButton testID="onboarding-continue" label="Continue" onPress={() => setDone(true)} />}
+      footer={
+        <>
+          {finish.isError && <AmberNotice message="The app could not save. Free some space and try again." />}
+          <ActionButton
+            testID="onboarding-continue"
+            label="Continue"
+            disabled={finish.isPending}
+            onPress={() => finish.mutate()}
+          />
+        </>
+      }
     >
-      <Words>Your data stays with you. This app is not a medical device and gives no medical advice.</Words>
+      <Words size="title" color={palette.quiet}>
+        See your glucose beside your walks, workouts and meals.
+      </Words>
+      <PrivacyNotice />
+      <Panel>
+        <NoticePoint glyph="heart-outline" title="Your health data">
+          {STORE_WORDS.request}
+        </NoticePoint>
+      </Panel>
     </Page>
   );
 };

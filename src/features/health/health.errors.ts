@@ -1,3 +1,5 @@
+import { messageOf } from '@/lib/errors';
+
 export class HealthFailure extends Error {
   /** How many records of a batch were written before the failure. */
   written = 0;
@@ -15,3 +17,15 @@ export class QuotaReached extends HealthFailure {
     super(message);
   }
 }
+
+/** For a read's `catch`: a refusal gives `empty`, and any other failure goes on. */
+export const whenRefused =
+  <Empty>(empty: Empty) =>
+  (error: unknown) => {
+    if (error instanceof PermissionDenied) return empty;
+    throw error;
+  };
+
+/** The error that stopped a batch, with the number of its records that were written. */
+export const stoppedAfter = (written: number, error: unknown) =>
+  Object.assign(error instanceof HealthFailure ? error : new HealthFailure(messageOf(error)), { written });

@@ -27,9 +27,17 @@ export type CarbSample = { id: string; time: number; grams: number };
 
 export const MAX_BATCH = 500;
 
+/** `energy: false` lets a store leave out workouts' energy, which costs Health Connect a call for each. */
+export type QueryOptions = { energy?: boolean };
+
 export type HealthReader = {
   /** Every record that starts at or after `from` and before `to`, oldest first. A refused read is empty. */
-  query<Type extends RecordType>(type: Type, from: number, to: number): Promise<HealthRecords[Type][]>;
+  query<Type extends RecordType>(
+    type: Type,
+    from: number,
+    to: number,
+    options?: QueryOptions,
+  ): Promise<HealthRecords[Type][]>;
   /** When the first and the last record start, or null if none can be read. */
   extent(type: RecordType): Promise<{ first: number; last: number } | null>;
 };
@@ -47,6 +55,9 @@ export type HealthStore = HealthReader & {
   findCarbs(timeISO: string, mealId: string): Promise<CarbSample[]>;
   /** Deletes a carb sample. One that is already gone is not an error. */
   deleteSample(id: string): Promise<void>;
-  /** Writes at most `MAX_BATCH` records. A `HealthFailure` says how many were written before it. */
+  /**
+   * Writes at most `MAX_BATCH` records. A `HealthFailure` says how many were written, which need not be the first ones.
+   * To resume, send the whole batch again: a phone's store keeps one copy of each.
+   */
   writeBatch(records: NewRecord[]): Promise<void>;
 };

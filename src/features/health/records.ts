@@ -15,9 +15,18 @@ export const checkBatchSize = (records: NewRecord[]) => {
   if (records.length > MAX_BATCH) throw new HealthFailure(`A batch holds at most ${MAX_BATCH} records.`);
 };
 
-export const forEveryType = (permission: Permission): HealthAccess['read'] => ({
-  glucose: permission,
-  steps: permission,
-  workout: permission,
-  carbs: permission,
+export const mapTypes = (permissionOf: (type: keyof HealthAccess['read']) => Permission): HealthAccess['read'] => ({
+  glucose: permissionOf('glucose'),
+  steps: permissionOf('steps'),
+  workout: permissionOf('workout'),
+  carbs: permissionOf('carbs'),
+});
+
+export const forEveryType = (permission: Permission) => mapTypes(() => permission);
+
+export const withoutStore = (availability: Exclude<HealthAccess['availability'], 'ready'>): HealthAccess => ({
+  availability,
+  read: forEveryType('denied'),
+  write: forEveryType('denied'),
+  history: 'denied',
 });

@@ -1,0 +1,17 @@
+import type { HealthStore } from '../health.types';
+import { openSettings, readAccess, requestAccess } from './access';
+import { deleteSample, findCarbs, writeCarbs } from './carbs';
+import { createQuery, extent } from './reads';
+import { writeBatch } from './writes';
+
+export const openHealthConnectStore = async (): Promise<HealthStore> => ({
+  access: readAccess,
+  requestAccess,
+  openSettings,
+  query: createQuery(),
+  extent,
+  findCarbs,
+  writeCarbs,
+  deleteSample,
+  writeBatch,
+});

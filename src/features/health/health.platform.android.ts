@@ -1,0 +1,1 @@
+export { openHealthConnectStore as openHealthStore } from './android/health-connect-store';

@@ -1,0 +1,1 @@
+export { openHealthKitStore as openHealthStore } from './ios/healthkit-store';

@@ -1,0 +1,112 @@
+import { max, min } from 'd3-array';
+import { healthKitActivity, WORKOUT_TYPES } from '@/features/activity/workout-types';
+import { DAY, SECOND, spanLength, widenSpan, type Span } from '@/lib/time/span';
+import { whenRefused } from '../health.errors';
+import type { HealthReader, HealthRecords, HealthStore, RecordType } from '../health.types';
+import { carbKey, readImportKey } from '../record-keys';
+import { startOf } from '../records';
+import { ALL_TIME, clampSpan, isoTime, startingIn } from '../time-range';
+import {
+  callHealthKit,
+  parseHealthKitDate,
+  type QuantitySample,
+  type SampleQuery,
+  type StepsSample,
+  type WorkoutSample,
+} from './bridge';
+
+// The module has no page token, and sorts by end while it matches on start, so a page is a stretch of time.
+const PAGE_LENGTH = 16 * DAY;
+/** A range longer than this is first cut down to the time that holds records. */
+const LONG_RANGE = 8 * PAGE_LENGTH;
+
+const toGlucose = ({ id, startDate, value, sourceName, metadata }: QuantitySample): HealthRecords['glucose'] => ({
+  id,
+  time: parseHealthKitDate(startDate),
+  mgdl: value,
+  source: readImportKey(metadata?.HKMetadataKeySyncIdentifier)?.source ?? sourceName,
+  kindHint: metadata?.HKWasUserEntered ? 'meter' : null,
+});
+
+const toSteps = ({ start, end, quantity, sourceName, metadata }: StepsSample): HealthRecords['steps'] => ({
+  start: parseHealthKitDate(start),
+  end: parseHealthKitDate(end),
+  // HealthKit allows fractions of a step; the CSV format does not.
+  count: Math.round(quantity),
+  source: readImportKey(metadata?.HKMetadataKeySyncIdentifier)?.source ?? sourceName,
+});
+
+const toWorkout = (sample: WorkoutSample): HealthRecords['workout'] => {
+  const imported = readImportKey(sample.metadata?.HKMetadataKeySyncIdentifier);
+  return {
+    id: sample.id,
+    start: parseHealthKitDate(sample.start),
+    end: parseHealthKitDate(sample.end),
+    source: imported?.source ?? sample.sourceName,
+    ...(imported?.workout ?? {
+      type: WORKOUT_TYPES.find((type) => healthKitActivity(type) === sample.activityName) ?? 'other',
+      energyKcal: sample.calories || null,
+    }),
+  };
+};
+
+const FETCH: { [Type in RecordType]: (query: SampleQuery) => Promise<HealthRecords[Type][]> } = {
+  glucose: async (query) =>
+    (await callHealthKit('getBloodGlucoseSamples', { ...query, unit: 'mgPerdL' })).map(toGlucose),
+  steps: async (query) =>
+    ((await callHealthKit('getSamples', { ...query, type: 'StepCount' })) as StepsSample[]).map(toSteps),
+  workout: async (query) =>
+    ((await callHealthKit('getSamples', { ...query, type: 'Workout' })) as WorkoutSample[]).map(toWorkout),
+};
+
+// HealthKit keeps times finer than the milliseconds that come back, so each read takes a margin and is then clipped.
+const queryAround = (span: Span): SampleQuery => {
+  const { from, to } = widenSpan(span, SECOND);
+  return { startDate: isoTime(from), endDate: isoTime(to) };
+};
+
+const readExtent = async (type: RecordType) => {
+  const starts = async (span: Span, order?: Partial<SampleQuery>) =>
+    (await FETCH[type]({ ...queryAround(span), ...order })).map(startOf);
+  const [[firstToEnd], [lastToEnd]] = await Promise.all([
+    starts(ALL_TIME, { limit: 1, ascending: true }),
+    starts(ALL_TIME, { limit: 1, ascending: false }),
+  ]);
+  if (firstToEnd === undefined || lastToEnd === undefined) return null;
+  // A longer sample may start before the first to end, and a shorter one after the last.
+  const [earlier, later] = await Promise.all([
+    starts({ ...ALL_TIME, to: firstToEnd }),
+    starts({ ...ALL_TIME, from: lastToEnd }),
+  ]);
+  return { first: min(earlier) ?? firstToEnd, last: max(later) ?? lastToEnd };
+};
+
+const readPages = async <Type extends RecordType>(type: Type, asked: Span) => {
+  let span = clampSpan(asked, ALL_TIME);
+  if (spanLength(span) > LONG_RANGE) {
+    const held = await readExtent(type);
+    if (!held) return [];
+    span = clampSpan(span, { from: held.first, to: held.last + 1 });
+  }
+  const pages: HealthRecords[Type][][] = [];
+  for (let from = span.from; from < span.to; from += PAGE_LENGTH) {
+    const page = clampSpan({ from, to: from + PAGE_LENGTH }, span);
+    pages.push(startingIn(page, await FETCH[type](queryAround(page))));
+  }
+  return pages.flat();
+};
+
+export const query: HealthReader['query'] = (type, from, to) => readPages(type, { from, to }).catch(whenRefused([]));
+
+export const extent: HealthReader['extent'] = (type) => readExtent(type).catch(whenRefused(null));
+
+export const findCarbs: HealthStore['findCarbs'] = async (timeISO, mealId) => {
+  const time = Date.parse(timeISO);
+  const samples = await callHealthKit('getCarbohydratesSamples', {
+    ...queryAround({ from: time, to: time }),
+    unit: 'gram',
+  }).catch(whenRefused([]));
+  return samples
+    .filter(({ metadata }) => metadata?.HKMetadataKeySyncIdentifier === carbKey(mealId))
+    .map(({ id, startDate, value }) => ({ id, time: parseHealthKitDate(startDate), grams: value }));
+};
