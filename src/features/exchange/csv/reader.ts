@@ -1,0 +1,45 @@
+import type { RecordType } from '@/features/health/health.types';
+import type { Entry } from '../entry';
+import { createRowValidator } from './row.validation';
+import { createTableReader } from './table';
+
+const PROBLEMS_LISTED = 10;
+
+export type RowProblem = { line: number; reason: string };
+
+export type CsvContent = {
+  /** The valid rows, in the file's order. */
+  entries: Record<RecordType, Entry[]>;
+  rowsTotal: number;
+  rowsInvalid: number;
+  /** The first few invalid rows. */
+  problems: RowProblem[];
+};
+
+/** Parses and validates CSV text, given in pieces. A file that cannot be read at all throws, naming the cause. */
+export const createCsvReader = (now: number) => {
+  const entries: CsvContent['entries'] = { glucose: [], steps: [], workout: [] };
+  const problems: RowProblem[] = [];
+  let rowsTotal = 0;
+  let rowsInvalid = 0;
+
+  const table = createTableReader((layout) => {
+    const validate = createRowValidator(layout, now);
+    return (cells, line) => {
+      const result = cells ? validate(cells) : 'A quote is not closed, or text follows it';
+      if (result === null) return;
+      rowsTotal++;
+      if (typeof result !== 'string') entries[result.type].push(result);
+      else if (++rowsInvalid <= PROBLEMS_LISTED) problems.push({ line, reason: result });
+    };
+  });
+
+  return {
+    add: table.add,
+    end(): CsvContent {
+      table.end();
+      if (!rowsTotal) throw new Error('The file has a header but no rows.');
+      return { entries, rowsTotal, rowsInvalid, problems };
+    },
+  };
+};

@@ -1,0 +1,2 @@
+/** The browser build caches no files. */
+export const sweepCachedFiles = () => {};
