@@ -1,0 +1,15 @@
+import type { RefObject } from 'react';
+import type { View } from 'react-native';
+import { download } from './download.web';
+
+const LEAST_SCALE = 2;
+
+export const sharePicture = async (view: RefObject<View | null>, fileName: string) => {
+  // view-shot's browser build calls this library too, but only ever at the screen's own density.
+  const { default: html2canvas } = await import('html2canvas');
+  const scale = Math.max(LEAST_SCALE, window.devicePixelRatio);
+  const canvas = await html2canvas(view.current as unknown as HTMLElement, { scale, logging: false });
+  const png = await new Promise<Blob | null>((resolve) => canvas.toBlob(resolve, 'image/png'));
+  if (!png) throw new Error('The picture could not be drawn.');
+  download(png, fileName);
+};
