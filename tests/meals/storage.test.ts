@@ -97,3 +97,17 @@ test('listeners hear of local edits, and not of pulls', async () => {
   await service.remove('lunch');
   expect(listener).toHaveBeenCalledTimes(1);
 });
+
+test('a save hands over a version that arrived while the editor was open, and no other', async () => {
+  const { service, database, entries } = await openDevice();
+  const kept = [];
+  service.onUnseenOverwrite(async (_, overwritten) => kept.push(overwritten.note));
+  await service.save('lunch', content());
+  await service.save('lunch', content({ note: 'Seen' }), { opened: content() });
+  const [opened] = await entries();
+  await putMeals(database, [{ ...opened, note: 'From the tablet', updatedAt: opened.updatedAt + 1 }]);
+  await service.save('lunch', content({ note: 'Mine' }), { opened });
+  await service.save('lunch', content({ note: 'Mine' }), { opened });
+  expect(kept).toEqual(['From the tablet']);
+  expect(await entries()).toMatchObject([{ note: 'Mine' }]);
+});

@@ -1,5 +1,5 @@
-import { randomUUID } from 'expo-crypto';
 import type { HealthStore } from '@/features/health/health.types';
+import type { Photo } from '@/features/photos/photo.types';
 import type { Database, Sql } from '@/lib/database/database';
 import { createServiceContext } from '@/lib/service-context';
 import { createCarbService, queueCarbWrite } from './carbs.service';
@@ -24,6 +24,14 @@ const createSignal = () => {
   };
 };
 
+type SaveFacts = {
+  /** What the meal held when its editor opened. */
+  opened?: MealContent;
+  photoPickedHere?: boolean;
+};
+
+type KeepOverwritten = (sql: Sql, overwritten: MealEntry) => Promise<unknown>;
+
 type MealServiceParts = { database: Database; health: HealthStore; now?: () => number };
 
 export const openMealService = async ({ database, health, now = Date.now }: MealServiceParts) => {
@@ -31,6 +39,7 @@ export const openMealService = async ({ database, health, now = Date.now }: Meal
   const carbs = createCarbService(database, health);
   const changed = createSignal();
   const editedHere = createSignal();
+  let keepOverwritten: KeepOverwritten | undefined;
 
   /** An edit is stamped later than the version it edits, whatever the clock says. */
   const edited = (id: string, content: MealContent, previous?: MealEntry): MealVersion => ({
@@ -79,10 +88,14 @@ export const openMealService = async ({ database, health, now = Date.now }: Meal
 
   return {
     /** Creates or changes the meal with that id. Saving what is already stored changes nothing. */
-    save: (id: string, content: MealContent, { photoPickedHere = false } = {}) =>
+    save: (id: string, content: MealContent, { opened, photoPickedHere }: SaveFacts = {}) =>
       editOne(id, async (sql, previous) => {
         if (photoPickedHere) await markPhotosPickedHere(sql, [{ id, ...content }]);
-        if (!previous || previous.deleted || !isSameContent(previous, content)) await write(sql, id, content, previous);
+        if (previous && !previous.deleted) {
+          if (isSameContent(previous, content)) return;
+          if (opened && !isSameContent(previous, opened)) await keepOverwritten?.(sql, previous);
+        }
+        await write(sql, id, content, previous);
       }),
 
     /** Makes a version the newest edit of its meal, even one that is deleted or gone. */
@@ -92,10 +105,10 @@ export const openMealService = async ({ database, health, now = Date.now }: Meal
         : editOne(version.id, (sql, previous) => write(sql, version.id, version, previous)),
 
     /** Makes a meal of each photo, all or none. */
-    addPhotos: (photos: { id: string; takenAt: number | null; time: number }[]) =>
+    addPhotos: (additions: { mealId: string; photo: Photo; time: number }[]) =>
       commit(async (sql) => {
-        const meals = photos.map(({ id, takenAt, time }) =>
-          edited(randomUUID(), { ...CLEARED, time, photoAssetId: id, photoTakenAt: takenAt }),
+        const meals = additions.map(({ mealId, photo, time }) =>
+          edited(mealId, { ...CLEARED, time, photoAssetId: photo.id, photoTakenAt: photo.takenAt }),
         );
         await putMeals(sql, meals);
         await markPhotosPickedHere(sql, meals);
@@ -123,6 +136,10 @@ export const openMealService = async ({ database, health, now = Date.now }: Meal
 
     onChange: changed.listen,
     onLocalEdit: editedHere.listen,
+    /** `keep` runs inside a save that replaces a version which arrived while the editor was open. */
+    onUnseenOverwrite(keep: KeepOverwritten) {
+      keepOverwritten = keep;
+    },
   };
 };
 
