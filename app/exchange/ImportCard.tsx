@@ -56,7 +56,7 @@ export const ImportCard = ({ model: { job, pick, retry, confirm, cancel }, disab
               ? `${job.error} Written so far: ${countLabel(job.rowsWritten, locale)} of ${countOf(job.rowsNew, 'row', locale)}. Importing the file again adds the rest.`
               : `${job.error}`
           }
-          needsAccess={job.needsAccess}
+          remedy={job.remedy}
           onRetry={retry}
         />
       )}

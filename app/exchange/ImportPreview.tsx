@@ -14,6 +14,11 @@ export const ImportPreview = ({ job, disabled, onConfirm, onCancel }: ImportPrev
   return (
     <>
       <ImportCounts job={job} />
+      {job.unknownWorkouts > 0 && (
+        <Words color={palette.quiet}>
+          Unknown workout types are kept as “other”. This file has {countOf(job.unknownWorkouts, 'such row', locale)}.
+        </Words>
+      )}
       {job.findings.length > 0 && (
         <>
           <Words color={palette.quiet}>

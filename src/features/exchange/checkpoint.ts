@@ -14,6 +14,6 @@ export const createCheckpoint = (signal: AbortSignal, onProgress: (shareDone: nu
       await new Promise((resolve) => setTimeout(resolve, 0));
       lastPause = performance.now();
     }
-    if (signal.aborted) throw new Cancelled();
+    if (signal.aborted) throw new Cancelled('You cancelled it.');
   };
 };

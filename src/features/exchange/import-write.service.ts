@@ -43,6 +43,7 @@ export const writeImport = async (
       }
     }
   } catch (error) {
+    // These need not be the batch's first rows, but the count is exact and the day is near enough to show.
     if (error instanceof HealthFailure) count(batch.slice(0, error.written));
     failure = error;
   }

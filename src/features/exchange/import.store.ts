@@ -1,12 +1,13 @@
 import { randomUUID } from 'expo-crypto';
 import { createStore } from 'zustand';
 import type { HealthStore } from '@/features/health/health.types';
+import { messageOf } from '@/lib/errors';
 import type { PickedFile } from '@/lib/files/files.types';
 import { pickFile } from '@/lib/files/pick-file';
 import { SECOND } from '@/lib/time/span';
-import { Cancelled, createCheckpoint } from './checkpoint';
+import { createCheckpoint } from './checkpoint';
 import type { Entry } from './entry';
-import { failureOf } from './failure';
+import { failureOf, type Remedy } from './failure';
 import { planImport, type ImportPlan } from './import-plan.service';
 import { writeImport } from './import-write.service';
 import type { UnfinishedImport } from './unfinished-import';
@@ -16,7 +17,7 @@ export type ImportJob = Omit<ImportPlan, 'groups'> & {
   fileName: string;
   state: 'parsing' | 'preview' | 'writing' | 'done' | 'failed';
   error: string | null;
-  needsAccess: boolean;
+  remedy: Remedy;
   /** From 0 to 1, while parsing or writing. */
   progress: number;
   rowsWritten: number;
@@ -36,7 +37,7 @@ const newJob = (fileName: string): ImportJob => ({
   fileName,
   state: 'parsing',
   error: null,
-  needsAccess: false,
+  remedy: null,
   progress: 0,
   rowsTotal: 0,
   rowsNew: 0,
@@ -44,6 +45,7 @@ const newJob = (fileName: string): ImportJob => ({
   rowsInvalid: 0,
   rowsWritten: 0,
   problems: [],
+  unknownWorkouts: 0,
   findings: [],
 });
 
@@ -87,9 +89,7 @@ export const createImporter = ({ health, noteUnfinished, onWritten }: ImportSurr
       // The result on screen matters more than the note, whose only fault would be to linger.
       await noteUnfinished(failure ? { fileName, rowsWritten, rowsNew } : null).catch(() => {});
     }
-    if (!failure) return update({ state: 'done', rowsWritten });
-    const cause = failure instanceof Cancelled ? new Error('The import was cancelled.') : failure;
-    update({ state: 'failed', rowsWritten, ...failureOf(cause) });
+    update(failure ? { state: 'failed', rowsWritten, ...failureOf(failure) } : { state: 'done', rowsWritten });
   };
 
   return {
@@ -101,8 +101,7 @@ export const createImporter = ({ health, noteUnfinished, onWritten }: ImportSurr
         const picked = await pickFile();
         if (picked) void preview(picked);
       } catch (error) {
-        file = null;
-        view.setState({ job: { ...newJob(''), state: 'failed', ...failureOf(error) } });
+        view.setState({ job: { ...newJob(''), state: 'failed', error: messageOf(error) } });
       }
       view.setState({ picking: false });
     },

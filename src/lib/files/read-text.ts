@@ -1,6 +1,6 @@
 import type { PickedFile } from './files.types';
 
-const PIECE_BYTES = 128 * 1024;
+export const PIECE_BYTES = 128 * 1024;
 
 /** Hands over a file's text piece by piece, with the share read so far. Anything but UTF-8 throws. */
 export const readText = async (file: PickedFile, onPiece: (text: string, shareRead: number) => Promise<void>) => {

@@ -30,6 +30,7 @@ const MEASURES: Record<RecordType, Measure> = {
 };
 
 const DECIMAL = /^[+-]?(?:\d+(?:[.,]\d*)?|[.,]\d+)(?:e[+-]?\d+)?$/i;
+const THOUSANDS_SPACE = /^(\d{1,3})\s(?=\d{3}(?:$|[.,]))/;
 const MAYBE_THOUSANDS = /^\+?[1-9]\d{0,2}[.,]\d{3}$/;
 
 /** A value in the stored unit, null for a workout without energy, or the reason why it is invalid. */
@@ -37,7 +38,7 @@ type Value = number | null | string;
 
 const readValue = (type: RecordType, cell: string, unit: string, delimiter: string): Value => {
   const { least, most, range, unitHint, factors } = MEASURES[type];
-  const text = cell.trim();
+  const text = cell.trim().replace(THOUSANDS_SPACE, '$1');
   if (!text && type === 'workout') return null;
   if (!DECIMAL.test(text)) return cellFault('Value', text, 'is not a plain number');
   const factor = factors.get(unit.toLowerCase().replace(/\s/g, ''));
