@@ -1,0 +1,20 @@
+// Checks what `npm run build:phones` wrote, and the worklets in the source.
+import { readdirSync, readFileSync } from 'node:fs';
+import { checkBundle } from './bundle-faults.js';
+import { checkWorklets } from './worklet-faults.js';
+
+const sourcesOf = (platform) => {
+  const folder = `build/phones/_expo/static/js/${platform}`;
+  return readdirSync(folder)
+    .filter((name) => name.endsWith('.map'))
+    .flatMap((name) => JSON.parse(readFileSync(`${folder}/${name}`, 'utf8')).sources);
+};
+
+const worklets = checkWorklets();
+const faults = [
+  ...['ios', 'android'].flatMap((platform) => checkBundle(platform, sourcesOf(platform))),
+  ...worklets.faults,
+];
+
+console.log(faults.join('\n') || `Both phone bundles and ${worklets.count} worklets are sound.`);
+process.exitCode = faults.length ? 1 : 0;

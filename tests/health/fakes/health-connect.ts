@@ -1,0 +1,176 @@
+import { randomUUID } from 'node:crypto';
+import { NativeModules } from 'react-native';
+
+// Stands in for react-native-health-connect's Kotlin, with Health Connect behind it as Google documents it.
+// Import this before the library, which takes its native module once.
+
+const OWN_PACKAGE = 'com.example.glucosetimeline';
+const HISTORY = 'read ReadHealthDataHistory';
+const THIRTY_DAYS = 30 * 86_400_000;
+
+const freshState = () => ({
+  sdkStatus: 3,
+  initialized: false,
+  inBackground: false,
+  /** What the person turns off on the permission sheet, such as `read Steps`. */
+  refuses: (permission) => false,
+  asked: [],
+  granted: new Set(),
+  /** How many more reads and writes are allowed. */
+  quota: Infinity,
+  /** The native methods and record types, such as `readRecords Steps`, that fail as a broken connection does. */
+  broken: [],
+  /** The most records in each page in turn, whatever was asked for. */
+  pageLengths: [Infinity],
+  lastToken: '',
+  records: [],
+  calls: [],
+  settingsOpened: 0,
+});
+
+export const healthConnect = {
+  ...freshState(),
+  reset: () => Object.assign(healthConnect, freshState()),
+  /** Adds another app's record. */
+  add: (type, start, { metadata, ...fields }) =>
+    healthConnect.records.push({
+      type,
+      start,
+      ...fields,
+      metadata: { id: randomUUID(), dataOrigin: 'com.sensor', clientRecordId: null, recordingMethod: 0, ...metadata },
+    }),
+};
+
+const fail = (code, message) => {
+  throw Object.assign(new Error(message), { code });
+};
+
+const requireClient = () =>
+  healthConnect.initialized || fail('CLIENT_NOT_INITIALIZED', 'Health Connect client is not initialized');
+
+const admit = (method, access, type) => {
+  requireClient();
+  healthConnect.calls.push(method);
+  if (healthConnect.broken.includes(`${method} ${type}`)) fail('UNDERLYING_ERROR', 'Binder died');
+  if (!healthConnect.granted.has(`${access} ${type}`)) fail('PERMISSION_ERROR', `Caller lacks permission for ${type}`);
+  if (access === 'read' && healthConnect.inBackground) fail('PERMISSION_ERROR', 'Caller must be in foreground');
+  if (healthConnect.quota-- <= 0)
+    fail('SERVICE_UNAVAILABLE', 'API call quota exceeded, availableQuota: 0.3 requested: 1');
+};
+
+const parseInstant = (text) =>
+  /^\d{4}-.*Z$/.test(text) ? Date.parse(text) : fail('UNKNOWN_ERROR', `Text '${text}' could not be parsed`);
+const formatInstant = (time) => new Date(time).toISOString().replace('.000Z', 'Z');
+
+const parseRange = ({ startTime, endTime }) => {
+  const [from, to] = [parseInstant(startTime), parseInstant(endTime)];
+  return from < to ? { from, to } : fail('ARGUMENT_VALIDATION_ERROR', 'end time needs be after start time');
+};
+
+const visible = (type) =>
+  healthConnect.records.filter(
+    (record) =>
+      record.type === type &&
+      (healthConnect.granted.has(HISTORY) ||
+        record.metadata.dataOrigin === OWN_PACKAGE ||
+        record.start > Date.now() - THIRTY_DAYS),
+  );
+
+const toReply = ({ type, start, end, mgdl, grams, ...fields }) => {
+  if (type === 'BloodGlucose') {
+    const level = { inMilligramsPerDeciliter: mgdl, inMillimolesPerLiter: mgdl / 18 };
+    return { time: formatInstant(start), level, specimenSource: 0, ...fields };
+  }
+  const carbs = type === 'Nutrition' && { totalCarbohydrate: { inGrams: grams ?? 0 } };
+  return { startTime: formatInstant(start), endTime: formatInstant(end), ...carbs, ...fields };
+};
+
+const fromRequest = ({ recordType: type, time, startTime, endTime, level, totalCarbohydrate, metadata, ...fields }) => {
+  const start = parseInstant(time ?? startTime);
+  const end = time ? undefined : parseInstant(endTime);
+  if (end <= start) fail('ARGUMENT_VALIDATION_ERROR', 'startTime must be before endTime.');
+  if (start > Date.now()) fail('ARGUMENT_VALIDATION_ERROR', 'Record start time must not be in the future');
+  if (type === 'Steps' && !(fields.count >= 1 && fields.count <= 1_000_000))
+    fail('ARGUMENT_VALIDATION_ERROR', 'count is out of range');
+  return {
+    ...fields,
+    type,
+    start,
+    end,
+    mgdl: level && level.value * (level.unit === 'millimolesPerLiter' ? 18 : 1),
+    grams: totalCarbohydrate?.value,
+    metadata: { clientRecordVersion: 0, recordingMethod: 0, ...metadata, id: randomUUID(), dataOrigin: OWN_PACKAGE },
+  };
+};
+
+const upsert = (record) => {
+  const { clientRecordId, clientRecordVersion } = record.metadata;
+  const held = healthConnect.records.find(
+    ({ metadata }) =>
+      clientRecordId && metadata.clientRecordId === clientRecordId && metadata.dataOrigin === OWN_PACKAGE,
+  );
+  if (!held) healthConnect.records.push(record);
+  else if (clientRecordVersion >= held.metadata.clientRecordVersion) {
+    Object.assign(held, record, { metadata: { ...record.metadata, id: held.metadata.id } });
+  }
+  return (held ?? record).metadata.id;
+};
+
+const reportGrants = () =>
+  [...healthConnect.granted]
+    .filter((permission) => permission !== HISTORY)
+    .map((permission) => permission.split(' '))
+    .map(([accessType, recordType]) => ({ accessType, recordType }));
+
+NativeModules.HealthConnect = {
+  getSdkStatus: async () => healthConnect.sdkStatus,
+  async initialize() {
+    if (healthConnect.sdkStatus !== 3) fail('SERVICE_UNAVAILABLE', 'Service not available');
+    return (healthConnect.initialized = true);
+  },
+  openHealthConnectSettings() {
+    if (healthConnect.sdkStatus !== 3) throw new Error('ActivityNotFoundException');
+    healthConnect.settingsOpened += 1;
+  },
+  async requestPermission(permissions) {
+    requireClient();
+    healthConnect.asked = permissions.map(({ accessType, recordType }) => `${accessType} ${recordType}`);
+    healthConnect.granted = new Set(healthConnect.asked.filter((permission) => !healthConnect.refuses(permission)));
+    return reportGrants();
+  },
+  getGrantedPermissions: async () => requireClient() && reportGrants(),
+  async readRecords(type, { timeRangeFilter, ascendingOrder = true, pageSize = 1000, pageToken }) {
+    const { from, to } = parseRange(timeRangeFilter);
+    admit('readRecords', 'read', type);
+    if (pageSize > 5000) fail('ARGUMENT_VALIDATION_ERROR', 'Maximum page size is 5000');
+    const all = visible(type)
+      .filter(({ start }) => start >= from && start < to)
+      .sort((a, b) => (ascendingOrder ? a.start - b.start : b.start - a.start));
+    const [page, first] = pageToken ? pageToken.split(':').map(Number) : [0, 0];
+    const next = first + Math.min(pageSize, healthConnect.pageLengths[page % healthConnect.pageLengths.length]);
+    return {
+      records: all.slice(first, next).map(toReply),
+      pageToken: next < all.length ? `${page + 1}:${next}` : healthConnect.lastToken,
+    };
+  },
+  async aggregateRecord({ recordType, timeRangeFilter }) {
+    const { from, to } = parseRange(timeRangeFilter);
+    admit('aggregateRecord', 'read', recordType);
+    const share = ({ start, end }) => Math.max(0, Math.min(end, to) - Math.max(start, from)) / (end - start);
+    const kcal = visible(recordType).reduce((sum, record) => sum + record.kcal * share(record), 0);
+    return { ACTIVE_CALORIES_TOTAL: { inKilocalories: kcal, inCalories: kcal * 1000 }, dataOrigins: [] };
+  },
+  async insertRecords(records) {
+    const parsed = records.map(fromRequest);
+    admit('insertRecords', 'write', records[0].recordType);
+    return parsed.map(upsert);
+  },
+  async deleteRecordsByUuids(type, ids) {
+    admit('deleteRecordsByUuids', 'write', type);
+    const kept = healthConnect.records.filter(({ metadata }) => !ids.includes(metadata.id));
+    if (healthConnect.records.length - kept.length < ids.length)
+      fail('UNDERLYING_ERROR', 'Request contains invalid UID.');
+    healthConnect.records = kept;
+    return true;
+  },
+};

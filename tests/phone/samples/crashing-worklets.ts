@@ -1,0 +1,24 @@
+import { scaleLinear } from 'd3-scale';
+import { Gesture } from 'react-native-gesture-handler';
+import { useAnimatedStyle } from 'react-native-reanimated';
+import { spanMiddle } from '@/lib/time/span';
+import { half } from './sound-worklets';
+
+const double = (value: number) => value * 2;
+
+export const early = () => {
+  'worklet';
+  return half(LIMIT);
+};
+
+const LIMIT = 10;
+
+export const useCrashingGestures = (onDone: () => void) => {
+  const scale = scaleLinear();
+  return [
+    useAnimatedStyle(() => ({ left: spanMiddle({ from: 0, to: 1 }), top: [1].map(double)[0] })),
+    Gesture.Pan()
+      .onUpdate(({ x }) => scale.invert(x))
+      .onEnd(() => onDone()),
+  ];
+};
