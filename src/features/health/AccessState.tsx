@@ -14,12 +14,12 @@ const { name, directions } = STORE_WORDS;
 const WORDING: Record<AccessProblem, { title: string; detail: string; button?: string }> = {
   denied: {
     title: 'No access to your glucose',
-    detail: `This app may not read glucose from ${name}. ${directions}`,
+    detail: `This app is not allowed to read glucose from ${name}. ${directions}`,
     button: 'Open settings',
   },
   'nothing-readable': {
     title: 'No glucose to show',
-    detail: `Either ${name} holds no glucose yet, or this app may not read it. ${directions} Check too that your sensor or meter app shares with ${name}.`,
+    detail: `Either ${name} holds no glucose yet, or this app is not allowed to read it. ${directions} Check too that your sensor or meter app shares with ${name}.`,
     button: 'Open settings',
   },
   'needs-install': {
