@@ -1,3 +1,4 @@
+import type { Photo } from '@/features/photos/photo.types';
 import type { Sql, SqlValue } from '@/lib/database/database';
 import type { Span } from '@/lib/time/span';
 import type { MealEntry, MealVersion, SyncState } from './meal.types';
@@ -39,6 +40,23 @@ export const readMealsById = (sql: Sql, ids: readonly string[]) =>
 
 export const readMealsBetween = (sql: Sql, { from, to }: Span) =>
   selectMeals(sql, 'WHERE deleted = 0 AND time >= ? AND time < ? ORDER BY time, id', [from, to]);
+
+/** The meals with a photo that come before `last`, newest first. */
+export const readPhotoMeals = (sql: Sql, last: Pick<MealEntry, 'time' | 'id'>, limit: number) =>
+  selectMeals(sql, 'WHERE photoAssetId IS NOT NULL AND (time, id) < (?, ?) ORDER BY time DESC, id DESC LIMIT ?', [
+    last.time,
+    last.id,
+    limit,
+  ]);
+
+/** The meals whose photo has the id or the capture time of one of these. */
+export const readMealsWithLikePhoto = (sql: Sql, photos: readonly Photo[]) =>
+  selectMeals(
+    sql,
+    `WHERE photoAssetId IN (SELECT value ->> 'id' FROM json_each(?1))
+        OR photoTakenAt IN (SELECT value ->> 'takenAt' FROM json_each(?1))`,
+    [JSON.stringify(photos)],
+  );
 
 export const countMeals = async (sql: Sql) =>
   (await sql.all<{ count: number }>('SELECT count(*) AS count FROM meals WHERE deleted = 0'))[0].count;
@@ -83,3 +101,6 @@ export const markPhotosPickedHere = (sql: Sql, meals: readonly Pick<MealEntry, '
   sql.run('INSERT OR IGNORE INTO photos_picked_here SELECT value ->> 0, value ->> 1 FROM json_each(?)', [
     JSON.stringify(meals.filter((meal) => meal.photoAssetId).map(({ id, photoAssetId }) => [id, photoAssetId])),
   ]);
+
+export const wasPhotoPickedHere = async (sql: Sql, mealId: string, assetId: string) =>
+  (await sql.all('SELECT 1 FROM photos_picked_here WHERE mealId = ? AND assetId = ?', [mealId, assetId])).length > 0;

@@ -3,6 +3,7 @@ import type { Photo } from '@/features/photos/photo.types';
 import type { Database, Sql } from '@/lib/database/database';
 import { createServiceContext } from '@/lib/service-context';
 import { createCarbService, queueCarbWrite } from './carbs.service';
+import { photoFields } from './meal-photo';
 import type { MealContent, MealEntry, MealVersion } from './meal.types';
 import { countMeals, markPhotosPickedHere, putMeals, readAllMeals, readMealsById } from './meals.repository';
 import { migrateMeals } from './meals.schema';
@@ -10,7 +11,7 @@ import { migrateMeals } from './meals.schema';
 const CLEARED = { readingId: null, photoAssetId: null, photoTakenAt: null, note: '', carbsG: null };
 const CONTENT_FIELDS = ['time', 'readingId', 'photoAssetId', 'photoTakenAt', 'note', 'carbsG'] as const;
 
-export const isSameContent = (a: MealContent, b: MealContent) => CONTENT_FIELDS.every((field) => a[field] === b[field]);
+const isSameContent = (a: MealContent, b: MealContent) => CONTENT_FIELDS.every((field) => a[field] === b[field]);
 
 const createSignal = () => {
   const listeners = new Set<() => void>();
@@ -108,7 +109,7 @@ export const openMealService = async ({ database, health, now = Date.now }: Meal
     addPhotos: (additions: { mealId: string; photo: Photo; time: number }[]) =>
       commit(async (sql) => {
         const meals = additions.map(({ mealId, photo, time }) =>
-          edited(mealId, { ...CLEARED, time, photoAssetId: photo.id, photoTakenAt: photo.takenAt }),
+          edited(mealId, { ...CLEARED, time, ...photoFields(photo) }),
         );
         await putMeals(sql, meals);
         await markPhotosPickedHere(sql, meals);

@@ -1,0 +1,102 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import type { Photo } from '@/features/photos/photo.types';
+import { useDatabase } from '@/lib/database/database';
+import { messageOf } from '@/lib/errors';
+import { usePhoneLocale } from '@/lib/locale/locale.store';
+import { decimalLabel } from '@/lib/locale/numbers';
+import { photoFields, photoOf } from '../meal-photo';
+import type { MealContent, MealEntry } from '../meal.types';
+import { checkMealFields, type MealErrors, type MealFields } from '../meal.validation';
+import { readMealsById } from '../meals.repository';
+import { useMealService } from '../meals.service';
+
+/** Read once, so that a sync does not change the form under the person's hands. Null if the meal is gone. */
+export const useMealToEdit = (id: string) => {
+  const database = useDatabase();
+  return useQuery({
+    queryKey: ['meal-to-edit', id],
+    queryFn: async () => (await readMealsById(database, [id])).find((meal) => !meal.deleted) ?? null,
+    gcTime: 0,
+  });
+};
+
+/** A stored meal, or a new one with no id yet. */
+export type OpenedMeal = MealContent & Partial<Pick<MealEntry, 'id'>>;
+
+export const newMealAt = (time: number, readingId: string | null = null): OpenedMeal => ({
+  time: Math.round(time),
+  readingId,
+  ...photoFields(null),
+  note: '',
+  carbsG: null,
+});
+
+export const useMealEditor = (opened: OpenedMeal) => {
+  const service = useMealService();
+  const locale = usePhoneLocale();
+  // Fixed for the form's life, so that two taps on Save make one meal.
+  const [mealId] = useState(() => opened.id ?? randomUUID());
+  const [initial] = useState<MealFields>({
+    time: opened.time,
+    note: opened.note,
+    carbs: opened.carbsG === null ? '' : decimalLabel(opened.carbsG, locale),
+  });
+  const [fields, setFields] = useState(initial);
+  const [errors, setErrors] = useState<MealErrors>({});
+  const [picked, setPicked] = useState<Photo | null>();
+  const photo = picked === undefined ? photoOf(opened) : picked;
+  const readingId = fields.time === opened.time ? opened.readingId : null;
+
+  const saving = useMutation({
+    mutationFn: (content: MealContent) => service.save(mealId, content, { opened, photoPickedHere: Boolean(picked) }),
+  });
+  const deleting = useMutation({ mutationFn: () => service.remove(mealId) });
+
+  const describeFailure = () => {
+    // The fields themselves may be scrolled out of sight.
+    const wrong = Object.entries(errors).flatMap(([name, error]) => (error ? [name] : []));
+    if (wrong.length) return `Not saved. Check the ${wrong.join(' and the ')}.`;
+    if (saving.error) return `The meal was not saved. ${messageOf(saving.error)}`;
+    return deleting.error && `The meal was not deleted. ${messageOf(deleting.error)}`;
+  };
+
+  return {
+    mealId,
+    fields,
+    errors,
+    readingId,
+    photo,
+    photoIsNew: Boolean(picked),
+    failure: describeFailure(),
+    busy: saving.isPending || deleting.isPending,
+    changed:
+      fields.time !== initial.time ||
+      fields.note !== initial.note ||
+      fields.carbs !== initial.carbs ||
+      (photo?.id ?? null) !== opened.photoAssetId,
+
+    setPhoto: setPicked,
+    setField<Name extends keyof MealFields>(name: Name, value: MealFields[Name]) {
+      setFields((current) => ({ ...current, [name]: value }));
+      setErrors((current) => ({ ...current, [name]: undefined }));
+    },
+
+    save(onSaved: (time: number) => void) {
+      // Another device's clock may have put the opened time ahead of ours.
+      const { value, errors: found } = checkMealFields(fields, Math.max(Date.now(), opened.time));
+      setErrors(found);
+      if (!value) return;
+      saving.mutate({ ...value, readingId, ...photoFields(photo) }, { onSuccess: () => onSaved(value.time) });
+    },
+
+    remove(onDeleted: () => void) {
+      saving.reset();
+      setErrors({});
+      deleting.mutate(undefined, { onSuccess: onDeleted });
+    },
+  };
+};
+
+export type MealEditor = ReturnType<typeof useMealEditor>;

@@ -1,0 +1,56 @@
+import { StyleSheet, View } from 'react-native';
+import { ActionButton } from '@/components/ActionButton';
+import { Panel } from '@/components/Panel';
+import { Tappable } from '@/components/Tappable';
+import { Words } from '@/components/Words';
+import { usePhoneLocale } from '@/lib/locale/locale.store';
+import { decimalLabel } from '@/lib/locale/numbers';
+import { clockLabel } from '@/lib/time/labels';
+import { gaps, palette } from '@/styles/tokens';
+import { photoOf } from '../meal-photo';
+import type { MealEntry } from '../meal.types';
+import { MealPhoto } from '../MealPhoto';
+
+export type GalleryActions = { onOpen: (meal: MealEntry) => void; onShowOnTimeline: (meal: MealEntry) => void };
+
+type GalleryTileProps = GalleryActions & { meal: MealEntry };
+
+export const GalleryTile = ({ meal, onOpen, onShowOnTimeline }: GalleryTileProps) => {
+  const locale = usePhoneLocale();
+  const photo = photoOf(meal);
+  const clock = clockLabel(meal.time, locale);
+  return (
+    <Panel flush style={styles.tile}>
+      <Tappable testID="gallery-meal" onPress={() => onOpen(meal)} style={styles.meal}>
+        {photo && <MealPhoto mealId={meal.id} photo={photo} style={styles.photo} />}
+        <View style={styles.words}>
+          <Words weight="bold">
+            {clock}
+            {meal.carbsG !== null && ` · ${decimalLabel(meal.carbsG, locale)}\u00a0g`}
+          </Words>
+          {meal.note ? (
+            <Words size="caption" color={palette.quiet} numberOfLines={2}>
+              {meal.note}
+            </Words>
+          ) : null}
+        </View>
+      </Tappable>
+      <ActionButton
+        testID="gallery-show"
+        kind="link"
+        label="Show on timeline"
+        aria-label={`Show on timeline, ${clock}`}
+        onPress={() => onShowOnTimeline(meal)}
+        style={styles.show}
+      />
+    </Panel>
+  );
+};
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, padding: gaps.xs, paddingBottom: 0 },
+  meal: { flexGrow: 1, justifyContent: 'flex-start', gap: gaps.sm },
+  photo: { aspectRatio: 1 },
+  words: { paddingHorizontal: gaps.xs },
+  show: { alignItems: 'flex-start', paddingHorizontal: gaps.xs },
+});
