@@ -18,7 +18,10 @@ export const useLeaveGuard = (unsaved: boolean, wording: { title: string; detail
         confirmLabel="Discard"
         cancelLabel="Keep editing"
         destructive
-        onConfirm={() => navigation.dispatch(held)}
+        onConfirm={() => {
+          setHeld(undefined);
+          navigation.dispatch(held);
+        }}
         onCancel={() => setHeld(undefined)}
       />
     ),

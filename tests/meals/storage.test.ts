@@ -111,3 +111,11 @@ test('a save hands over a version that arrived while the editor was open, and no
   expect(kept).toEqual(['From the tablet']);
   expect(await entries()).toMatchObject([{ note: 'Mine' }]);
 });
+
+test('saving an untouched form leaves what arrived while it was open', async () => {
+  const { service, database, entries } = await openDevice();
+  await service.save('lunch', content());
+  await putMeals(database, [{ ...(await entries())[0], note: 'From the tablet' }]);
+  await service.save('lunch', content(), { opened: content() });
+  expect(await entries()).toMatchObject([{ note: 'From the tablet' }]);
+});

@@ -1,5 +1,6 @@
 import moment from 'moment';
 import { useState } from 'react';
+import { dateKeyAt } from '@/lib/time/calendar';
 import { fieldBox, useFieldText } from '../FieldFrame';
 import type { DateTimeFieldProps } from './date-time.types';
 
@@ -11,16 +12,14 @@ const INPUTS = {
 
 export const DateTimeInput = ({ label, mode, value, maximum, error, testID, onChange }: DateTimeFieldProps) => {
   const { type, format } = INPUTS[mode];
+  const font = useFieldText();
   // Half-typed text is no time yet. It stays until the field is left, which shows the value again.
   const [typed, setTyped] = useState<string | null>(null);
 
   const take = (text: string) => {
     setTyped(text);
-    const chosen = moment(
-      mode === 'time' ? `${moment(value ?? undefined).format('YYYY-MM-DD')}T${text}` : text,
-      [INPUTS.date.format, INPUTS.datetime.format],
-      true,
-    );
+    const chosen = moment(mode === 'time' ? `${dateKeyAt(value ?? Date.now())}T${text}` : text, moment.ISO_8601);
+    // A year is typed a digit at a time.
     if (chosen.isValid() && chosen.year() >= 1000) onChange(chosen.valueOf());
   };
 
@@ -34,7 +33,8 @@ export const DateTimeInput = ({ label, mode, value, maximum, error, testID, onCh
       max={maximum === undefined || mode === 'time' ? undefined : moment(maximum).format(format)}
       onChange={(event) => take(event.target.value)}
       onBlur={() => setTyped(null)}
-      style={{ ...fieldBox(Boolean(error)), ...useFieldText(), ...BROWSER_RESET }}
+      // The input cannot wrap, so large text gives way to the screen's width.
+      style={{ ...fieldBox(Boolean(error)), ...font, fontSize: `min(${font.fontSize}px, 6vw)`, ...BROWSER_RESET }}
     />
   );
 };

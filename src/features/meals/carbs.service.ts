@@ -13,6 +13,9 @@ type CarbJob = { id: number; time: number; mayWrite: number };
 export const queueCarbWrite = (sql: Sql, { id, time }: Pick<MealEntry, 'id' | 'time'>) =>
   sql.run('INSERT INTO carb_jobs (mealId, time, mayWrite) VALUES (?, ?, 1)', [id, time]);
 
+const setSampleId = (sql: Sql, mealId: string, sampleId: string | null) =>
+  sql.run('UPDATE meals SET healthCarbSampleId = ? WHERE id = ?', [sampleId, mealId]);
+
 const iso = (time: number) => new Date(time).toISOString();
 
 const agrees = (sample: CarbSample, { time, carbsG }: MealEntry) =>
@@ -35,22 +38,25 @@ export const createCarbService = (database: Database, health: HealthStore) => {
       [...jobs, ...(meal ? [meal] : [])].map(({ time }) => time),
     );
     const kept = meal && found.find((sample) => agrees(sample, meal));
-    const mayWrite = jobs.some((job) => job.mayWrite);
-    // Once the old sample is deleted, only this shows that there was one to replace.
-    if (!mayWrite && found.length && !kept && meal?.carbsG != null) {
-      await database.run('UPDATE carb_jobs SET mayWrite = 1 WHERE mealId = ?', [mealId]);
+    const writeOwed = jobs.some((job) => job.mayWrite);
+    // Should a step below fail, only this shows that there was a sample to delete or replace.
+    if (found.length && meal && (!meal.healthCarbSampleId || (meal.carbsG !== null && !writeOwed))) {
+      await database.transaction(async (sql) => {
+        await setSampleId(sql, mealId, meal.healthCarbSampleId ?? found[0].id);
+        await sql.run('UPDATE carb_jobs SET mayWrite = 1 WHERE mealId = ?', [mealId]);
+      });
     }
 
     for (const id of new Set([...found.map((sample) => sample.id), meal?.healthCarbSampleId])) {
       if (id && id !== kept?.id) await health.deleteSample(id);
     }
     let sampleId = kept?.id ?? null;
-    if (!kept && meal?.carbsG != null && (mayWrite || found.length)) {
+    if (!kept && meal?.carbsG != null && (writeOwed || found.length)) {
       sampleId = await health.writeCarbs(iso(meal.time), meal.carbsG, { mealId, version: meal.updatedAt });
     }
 
     await database.transaction(async (sql) => {
-      await sql.run('UPDATE meals SET healthCarbSampleId = ? WHERE id = ?', [sampleId, mealId]);
+      await setSampleId(sql, mealId, sampleId);
       await sql.run('DELETE FROM carb_jobs WHERE mealId = ? AND id <= ?', [mealId, jobs[jobs.length - 1].id]);
     });
   };
@@ -63,12 +69,9 @@ export const createCarbService = (database: Database, health: HealthStore) => {
     return run;
   };
 
-  // A meal with no sample to write and none known to delete waits without a notice.
   const markFailed = (mealIds: string[]) =>
     database.run(
-      `UPDATE carb_jobs SET state = 'failed' WHERE state = 'waiting' AND mealId IN (SELECT value FROM json_each(?))
-       AND EXISTS (SELECT 1 FROM meals WHERE meals.id = mealId
-                   AND (healthCarbSampleId IS NOT NULL OR (mayWrite AND carbsG IS NOT NULL)))`,
+      "UPDATE carb_jobs SET state = 'failed' WHERE state = 'waiting' AND mealId IN (SELECT value FROM json_each(?))",
       [JSON.stringify(mealIds)],
     );
 
@@ -99,7 +102,14 @@ export const createCarbService = (database: Database, health: HealthStore) => {
       if (unsettled.size) await markFailed([...unsettled]);
     },
 
-    hasFailure: async () => (await database.all("SELECT 1 FROM carb_jobs WHERE state = 'failed' LIMIT 1")).length > 0,
+    /** A meal with no sample to write, and none known to delete, does not count. */
+    async hasFailure() {
+      const failed = await database.all(
+        `SELECT 1 FROM carb_jobs JOIN meals ON meals.id = mealId
+         WHERE state = 'failed' AND (healthCarbSampleId IS NOT NULL OR (mayWrite AND carbsG IS NOT NULL)) LIMIT 1`,
+      );
+      return failed.length > 0;
+    },
 
     /** The jobs are still tried again. */
     dismissFailure: () => database.run("UPDATE carb_jobs SET state = 'dismissed' WHERE state = 'failed'"),

@@ -92,6 +92,8 @@ export const openMealService = async ({ database, health, now = Date.now }: Meal
     save: (id: string, content: MealContent, { opened, photoPickedHere }: SaveFacts = {}) =>
       editOne(id, async (sql, previous) => {
         if (photoPickedHere) await markPhotosPickedHere(sql, [{ id, ...content }]);
+        // An untouched form must not undo what a sync brought meanwhile.
+        if (previous && opened && isSameContent(opened, content)) return;
         if (previous && !previous.deleted) {
           if (isSameContent(previous, content)) return;
           if (opened && !isSameContent(previous, opened)) await keepOverwritten?.(sql, previous);

@@ -30,7 +30,7 @@ export const PhotoOption = ({ photo, caption, chosen, onPress, style }: PhotoOpt
       onPress={onPress}
       style={[styles.option, style]}
     >
-      <PhotoView photo={photo} pickedHere thumbnail style={styles.square} />
+      <PhotoView photo={photo} pickedHere size="thumbnail" style={styles.square} />
       <Words size="caption" color={palette.quiet} maxScale={1.4} centered>
         {takenAt === null ? 'Undated' : caption(takenAt)}
       </Words>

@@ -13,12 +13,12 @@ export type PhotoViewProps = {
   pickedHere: boolean | undefined;
   /** Leave out where whatever holds the photo carries the label. */
   label?: string;
-  /** Too small for the placeholder's words. */
-  thumbnail?: boolean;
+  /** A `thumbnail` has no room for the placeholder's words. Only a `whole` photo is not cropped to its frame. */
+  size: 'thumbnail' | 'tile' | 'whole';
   style?: StyleProp<ViewStyle>;
 };
 
-export const PhotoView = ({ photo, pickedHere, label = '', thumbnail, style }: PhotoViewProps) => {
+export const PhotoView = ({ photo, pickedHere, label = '', size, style }: PhotoViewProps) => {
   const { data: uri, isError } = usePhotoUri(photo, pickedHere);
   const [failedUri, setFailedUri] = useState<string>();
   const failed = isError || (uri !== undefined && uri === failedUri);
@@ -28,6 +28,7 @@ export const PhotoView = ({ photo, pickedHere, label = '', thumbnail, style }: P
         <Image
           testID="photo"
           source={{ uri }}
+          contentFit={size === 'whole' ? 'contain' : 'cover'}
           recyclingKey={photo.id}
           // A disk cache would be a copy of the photo outside the library.
           cachePolicy="memory"
@@ -39,7 +40,7 @@ export const PhotoView = ({ photo, pickedHere, label = '', thumbnail, style }: P
       {(uri === null || failed) && (
         <View style={styles.placeholder}>
           <Glyph name="image-outline" color={palette.quiet} size={28} />
-          {!thumbnail && (
+          {size !== 'thumbnail' && (
             <Words size="caption" color={palette.quiet} maxScale={1.5} centered>
               {failed ? 'Photo could not be loaded' : 'Photo not on this device'}
             </Words>

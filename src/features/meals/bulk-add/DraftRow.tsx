@@ -19,7 +19,7 @@ export const DraftRow = ({ draft: { mealId, photo, needsTime, time }, onSetTime,
   return (
     <Panel testID="bulk-item" style={styles.panel}>
       <View style={styles.row}>
-        <PhotoView photo={photo} pickedHere thumbnail style={styles.photo} />
+        <PhotoView photo={photo} pickedHere size="thumbnail" style={styles.photo} />
         <View style={styles.words}>
           <Words weight="bold" color={time === null ? palette.aboveText : palette.ink}>
             {time === null ? 'Needs time' : dateLabel(time, locale)}

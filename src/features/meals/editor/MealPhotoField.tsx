@@ -50,7 +50,7 @@ const Suggestions = ({ editor: { fields, photo, setPhoto } }: MealPhotoFieldProp
 
 export const MealPhotoField = ({ editor }: MealPhotoFieldProps) => {
   const { mealId, photo, photoIsNew, setPhoto } = editor;
-  const shown = photo && { photo, label: 'Photo of the meal', style: styles.photo };
+  const shown = photo && ({ photo, size: 'whole', label: 'Photo of the meal', style: styles.photo } as const);
   return (
     <FieldFrame label="Photo">
       <View style={styles.parts}>

@@ -1,5 +1,4 @@
 import { useQuery } from '@tanstack/react-query';
-import { least } from 'd3-array';
 import { StyleSheet } from 'react-native';
 import { Panel } from '@/components/Panel';
 import { Words } from '@/components/Words';
@@ -27,7 +26,7 @@ const useNearestReading = ({ time, readingId, knownMgdl }: ReadingSummaryProps) 
       const near = await reader.query('glucose', time - REACH_MINUTES * MINUTE, time + REACH_MINUTES * MINUTE + 1);
       // The id only settles a tie, since an import gives ids to other readings.
       const own = near.find((reading) => reading.id === readingId && reading.time === time);
-      return own ?? least(near, (reading) => Math.abs(reading.time - time)) ?? null;
+      return own ?? near.sort((a, b) => Math.abs(a.time - time) - Math.abs(b.time - time)).at(0) ?? null;
     },
     enabled: knownMgdl === undefined,
     gcTime: 0,

@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import { ActionButton } from '@/components/ActionButton';
 import { Panel } from '@/components/Panel';
 import { Tappable } from '@/components/Tappable';
 import { Words } from '@/components/Words';
@@ -22,7 +21,7 @@ export const GalleryTile = ({ meal, onOpen, onShowOnTimeline }: GalleryTileProps
   return (
     <Panel flush style={styles.tile}>
       <Tappable testID="gallery-meal" onPress={() => onOpen(meal)} style={styles.meal}>
-        {photo && <MealPhoto mealId={meal.id} photo={photo} style={styles.photo} />}
+        {photo && <MealPhoto mealId={meal.id} photo={photo} size="tile" style={styles.photo} />}
         <View style={styles.words}>
           <Words weight="bold">
             {clock}
@@ -35,14 +34,16 @@ export const GalleryTile = ({ meal, onOpen, onShowOnTimeline }: GalleryTileProps
           ) : null}
         </View>
       </Tappable>
-      <ActionButton
+      <Tappable
         testID="gallery-show"
-        kind="link"
-        label="Show on timeline"
         aria-label={`Show on timeline, ${clock}`}
         onPress={() => onShowOnTimeline(meal)}
-        style={styles.show}
-      />
+        style={styles.words}
+      >
+        <Words size="caption" weight="medium" color={palette.teal}>
+          Show on timeline
+        </Words>
+      </Tappable>
     </Panel>
   );
 };
@@ -52,5 +53,4 @@ const styles = StyleSheet.create({
   meal: { flexGrow: 1, justifyContent: 'flex-start', gap: gaps.sm },
   photo: { aspectRatio: 1 },
   words: { paddingHorizontal: gaps.xs },
-  show: { alignItems: 'flex-start', paddingHorizontal: gaps.xs },
 });

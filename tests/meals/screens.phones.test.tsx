@@ -1,0 +1,154 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { AppState, Platform } from 'react-native';
+import { HealthContext } from '@/features/health/health.context';
+import { CarbsNotice } from '@/features/meals/CarbsNotice';
+import { DatabaseContext } from '@/lib/database/database';
+import { openPreferences, PreferencesContext } from '@/lib/preferences';
+import { CacheProvider } from '@/providers/CacheProvider';
+import { MealsProvider } from '@/providers/MealsProvider';
+import { BulkAddPage } from '../../app/bulk-add/BulkAddPage';
+import { GalleryPage } from '../../app/gallery/GalleryPage';
+import { MealEditorPage } from '../../app/meal-editor/MealEditorPage';
+import { phone } from '../photos/fake-media-library';
+import { content, NOON, openDevice } from './support';
+
+// Jest has no layout, so the list is told its size.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 100 }),
+}));
+
+configure({ asyncUtilTimeout: 20_000 });
+
+const Stack = createNativeStackNavigator();
+const BANNER = 'Carbs not saved to Health — check permissions';
+
+let device;
+beforeEach(async () => {
+  phone.reset();
+  AppState.addEventListener.mockClear();
+  device = await openDevice();
+});
+
+const open = async (name, params) => {
+  const navigation = createNavigationContainerRef();
+  render(
+    <CacheProvider>
+      <DatabaseContext value={device.database}>
+        <PreferencesContext value={await openPreferences(device.database)}>
+          <HealthContext value={device.health}>
+            <MealsProvider>
+              <NavigationContainer ref={navigation}>
+                <Stack.Navigator>
+                  <Stack.Screen name="Timeline" component={CarbsNotice} />
+                  <Stack.Screen name="MealEditor" component={MealEditorPage} />
+                  <Stack.Screen name="Gallery" component={GalleryPage} />
+                  <Stack.Screen name="BulkAdd" component={BulkAddPage} />
+                </Stack.Navigator>
+              </NavigationContainer>
+            </MealsProvider>
+          </HealthContext>
+        </PreferencesContext>
+      </DatabaseContext>
+    </CacheProvider>,
+  );
+  await waitFor(() => expect(navigation.isReady()).toBe(true));
+  act(() => navigation.navigate(name, params));
+};
+
+const press = async (testID) => fireEvent.press(await screen.findByTestId(testID));
+const type = async (testID, text) => fireEvent.changeText(await screen.findByTestId(testID), text);
+const gone = (testID) => waitFor(() => expect(screen.queryByTestId(testID)).not.toBeOnTheScreen());
+const returnToApp = () => act(async () => AppState.addEventListener.mock.calls.forEach(([, hear]) => hear('active')));
+
+const chooseTime = async (testID, time) => {
+  if (Platform.OS === 'android') {
+    const dialogs = DateTimePickerAndroid.open;
+    dialogs.mockClear().mockImplementation(({ onValueChange }) => onValueChange({}, new Date(time)));
+    await press(testID);
+    expect(dialogs.mock.calls.map(([{ mode }]) => mode)).toEqual(['date', 'time']);
+  } else {
+    await press(testID);
+    fireEvent(screen.getByTestId(testID), 'change', { nativeEvent: { timestamp: time } });
+  }
+};
+
+test('with photos and carbs both refused, the meal saves, and the banner stays until Health takes them', async () => {
+  phone.access = 'denied';
+  device.health.refuseWrites = true;
+  await open('MealEditor', { time: NOON, reading: { id: 'r1', mgdl: 135.4 } });
+  expect(await screen.findByTestId('meal-reading')).toHaveTextContent('135 mg/dLReading of Mon 22 Jan 2024, 12:00');
+  await screen.findByText(/Photo access is off/);
+  await type('meal-note', 'Lunch');
+  await type('meal-carbs', '45');
+  await press('meal-save');
+  await screen.findByText(BANNER);
+  expect(await device.entries()).toMatchObject([content({ readingId: 'r1' })]);
+
+  device.health.refuseWrites = false;
+  await returnToApp();
+  await gone('carbs-notice');
+  expect(device.health.carbs).toMatchObject([{ time: NOON, grams: 45 }]);
+});
+
+test('a failed save is shown, keeps what was typed, and can be tried again', async () => {
+  await open('MealEditor', { time: NOON });
+  await type('meal-note', 'Lunch');
+  jest.spyOn(device.database, 'transaction').mockRejectedValueOnce(new Error('The disk is full.'));
+  await press('meal-save');
+  await screen.findByText('The meal was not saved. The disk is full.');
+  await press('meal-save');
+  await gone('meal-save');
+  expect(await device.entries()).toMatchObject([{ note: 'Lunch' }]);
+});
+
+test('a stored meal shows the reading at its time, though the reading ids have changed', async () => {
+  await device.health.writeBatch(
+    [0, 1].map((step) => ({ type: 'glucose', time: NOON + step * 300_000, mgdl: 100 + step, source: 'Sensor' })),
+  );
+  await device.service.save('lunch', content({ readingId: device.health.records.glucose[1].id }));
+  await open('MealEditor', { mealId: 'lunch' });
+  await screen.findByText('100 mg/dL');
+});
+
+test('access is asked for from the editor, and then a suggested photo is stored as a reference', async () => {
+  const id = phone.add(NOON + 60_000);
+  phone.access = 'undetermined';
+  await open('MealEditor', { time: NOON });
+  fireEvent.press(await screen.findByText('Allow'));
+  await press('photo-option');
+  await press('meal-save');
+  await gone('meal-save');
+  expect(await device.entries()).toMatchObject([{ time: NOON, photoAssetId: id, photoTakenAt: NOON + 60_000 }]);
+});
+
+test("bulk add works through the app's own grid, once limited access is widened", async () => {
+  const ids = [phone.add(NOON), phone.add(null, { selected: false })];
+  phone.access = 'limited';
+  await open('Gallery');
+  await press('open-bulk-add');
+  await press('bulk-choose');
+  await press('photo-option');
+  fireEvent.press(screen.getAllByText('Select more').at(-1));
+  fireEvent.press(await screen.findByLabelText('Undated photo'));
+  await press('photo-grid-confirm');
+  await screen.findByText('Needs time');
+  await chooseTime('bulk-time', NOON - 3_600_000);
+  await press('bulk-confirm');
+  await gone('bulk-choose');
+  await waitFor(() => expect(screen.getAllByTestId('photo').map(({ props }) => props.source[0].uri)).toEqual(ids));
+  expect(screen.getAllByTestId('gallery-meal')[1]).toHaveTextContent('11:00');
+});
+
+test("another device's undated photo shows the placeholder, though its id is in use here", async () => {
+  await device.service.save('lunch', content({ photoAssetId: phone.add(null) }));
+  await open('MealEditor', { mealId: 'lunch' });
+  await screen.findByText('Photo not on this device');
+  expect(screen.getByTestId('meal-note')).toHaveDisplayValue('Lunch');
+  expect(screen.getByTestId('meal-carbs')).toHaveDisplayValue('45');
+});

@@ -1,0 +1,33 @@
+import { checkMealFields } from '@/features/meals/meal.validation';
+
+const check = (fields) => checkMealFields({ time: 1000, note: '', carbs: '', ...fields }, 1000);
+
+test.each([
+  ['12,5', 12.5],
+  ['12.5', 12.5],
+  [' 45 ', 45],
+  ['45.', 45],
+  [',25', 0.25],
+  ['0', 0],
+  ['500', 500],
+  ['', null],
+  [' ', null],
+])('carbs of %j are %s g', (carbs, carbsG) => {
+  expect(check({ carbs })).toEqual({ value: { time: 1000, note: '', carbsG }, errors: {} });
+});
+
+test.each(['500.01', '-1', '1,000', '1e2', '0x10', '4 5', '45 g', '1.2.3', '.', 'NaN'])(
+  'carbs of %j are refused',
+  (carbs) => {
+    expect(check({ carbs })).toEqual({ value: null, errors: { carbs: expect.stringContaining('0 to 500') } });
+  },
+);
+
+test.each(['x', '🍝'])('a note holds 500 of %s, and no more', (character) => {
+  expect(check({ note: character.repeat(500) }).errors).toEqual({});
+  expect(check({ note: character.repeat(501) })).toEqual({ value: null, errors: { note: expect.any(String) } });
+});
+
+test('a time in the future is refused', () => {
+  expect(check({ time: 1001 })).toEqual({ value: null, errors: { time: expect.stringContaining('future') } });
+});
