@@ -1,8 +1,13 @@
 import { Page } from '@/components/Page';
+import { PrivacyNotice } from '../onboarding/PrivacyNotice';
 import type { PageProps } from '../routes';
+import { VersionLine } from '../settings/VersionLine';
+import { DataPlaces } from './DataPlaces';
 
 export const AboutPage = ({ navigation }: PageProps<'About'>) => (
   <Page title="About" onBack={navigation.goBack}>
-    {null}
+    <PrivacyNotice />
+    <DataPlaces />
+    <VersionLine />
   </Page>
 );

@@ -1,0 +1,2 @@
+/** The browser build has no personal cloud. */
+export const findPersonalCloud = () => null;

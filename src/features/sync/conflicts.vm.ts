@@ -1,0 +1,17 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { MEAL_QUERIES } from '@/features/meals/meals.vm';
+import type { KeptEdit } from './conflicts.repository';
+import { useSyncService } from './sync.service';
+
+export const CONFLICTS_QUERY = [MEAL_QUERIES, 'conflicts'];
+
+export const useConflicts = () => useQuery({ queryKey: CONFLICTS_QUERY, queryFn: useSyncService().conflicts.list });
+
+export const useConflictChoice = () => {
+  const { conflicts } = useSyncService();
+  const cache = useQueryClient();
+  return useMutation({
+    mutationFn: ({ edit, choice }: { edit: KeptEdit; choice: 'restore' | 'drop' }) => conflicts[choice](edit),
+    onSettled: () => cache.invalidateQueries({ queryKey: CONFLICTS_QUERY }),
+  });
+};

@@ -1,0 +1,27 @@
+import type { Sql } from '@/lib/database/database';
+import type { CloudEntry } from './sync.types';
+
+/** What sync knows of a meal's latest version. It outlives the tombstone, and is then `expired`. */
+export type KnownVersion = Omit<CloudEntry, 'meal'> & { origin: 'here' | 'elsewhere' | 'expired' };
+
+export const readVersions = async (sql: Sql) => {
+  const [{ json }] = await sql.all<{ json: string }>(
+    `SELECT json_group_array(json_object('id', id, 'updatedAt', updatedAt, 'history', json(history), 'origin', origin))
+     AS json FROM sync_versions`,
+  );
+  const versions: KnownVersion[] = JSON.parse(json);
+  return new Map(versions.map((version) => [version.id, version]));
+};
+
+export const putVersions = (sql: Sql, versions: KnownVersion[]) =>
+  sql.run(
+    `INSERT OR REPLACE INTO sync_versions
+     SELECT value ->> 0, value ->> 1, value -> 2, value ->> 3 FROM json_each(?)`,
+    [JSON.stringify(versions.map(({ id, updatedAt, history, origin }) => [id, updatedAt, history, origin]))],
+  );
+
+export const countPending = async (sql: Sql) =>
+  (await sql.all<{ count: number }>("SELECT count(*) AS count FROM meals WHERE syncState = 'pending'"))[0].count;
+
+export const findTombstonesBefore = async (sql: Sql, time: number) =>
+  (await sql.all<{ id: string }>('SELECT id FROM meals WHERE deleted AND updatedAt < ?', [time])).map(({ id }) => id);
