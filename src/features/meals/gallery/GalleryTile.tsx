@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Panel } from '@/components/Panel';
 import { Tappable } from '@/components/Tappable';
@@ -14,7 +15,7 @@ export type GalleryActions = { onOpen: (meal: MealEntry) => void; onShowOnTimeli
 
 type GalleryTileProps = GalleryActions & { meal: MealEntry };
 
-export const GalleryTile = ({ meal, onOpen, onShowOnTimeline }: GalleryTileProps) => {
+const Tile = ({ meal, onOpen, onShowOnTimeline }: GalleryTileProps) => {
   const locale = usePhoneLocale();
   const photo = photoOf(meal);
   const clock = clockLabel(meal.time, locale);
@@ -47,6 +48,8 @@ export const GalleryTile = ({ meal, onOpen, onShowOnTimeline }: GalleryTileProps
     </Panel>
   );
 };
+
+export const GalleryTile = memo(Tile);
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, padding: gaps.xs, paddingBottom: 0 },

@@ -24,6 +24,8 @@ export const useGallery = () => {
     queryFn: ({ pageParam }) => readPhotoMeals(database, pageParam, PAGE),
     initialPageParam: { time: Number.MAX_SAFE_INTEGER, id: '' },
     getNextPageParam: (page) => page.at(PAGE - 1),
+    // An edit then redraws one tile.
+    structuralSharing: true,
     gcTime: 0,
   });
   const rows = useMemo(() => galleryRows(query.data?.pages.flat() ?? [], columns), [query.data, columns]);
