@@ -138,7 +138,7 @@ test('a missing photo shows the placeholder with its note and carbs, and is neve
   expect(requests).not.toContain(address.href);
 });
 
-test('a long gallery scrolls to its oldest meal with few tiles alive', async ({ page }) => {
+test('a long gallery scrolls to its oldest meal, and keeps its place and few tiles through an edit', async ({ page }) => {
   await seedPhotoMeals(page, 200);
   await reopenGallery(page);
   const tiles = page.getByTestId('gallery-meal');
@@ -147,5 +147,10 @@ test('a long gallery scrolls to its oldest meal with few tiles alive', async ({ 
     await page.mouse.wheel(0, 20_000);
     await expect(page.getByText('Meal 200', { exact: true })).toBeInViewport({ timeout: 300 });
   }).toPass({ intervals: [100] });
+  await page.getByText('Meal 197', { exact: true }).click();
+  await page.getByTestId('meal-note').fill('Edited');
+  expect(await tiles.count()).toBeLessThan(40);
+  await page.getByTestId('meal-save').click();
+  await expect(tiles.getByText('Edited')).toBeInViewport();
   expect(await tiles.count()).toBeLessThan(40);
 });

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { FailureView, MessageView, WaitingView } from '@/components/StateViews';
 import { Words } from '@/components/Words';
@@ -8,6 +7,7 @@ import { usePhoneLocale } from '@/lib/locale/locale.store';
 import { dateLabel } from '@/lib/time/labels';
 import { gaps } from '@/styles/tokens';
 import { CarbsNotice } from '../CarbsNotice';
+import { CoverableList } from './CoverableList';
 import type { GalleryRow } from './gallery-rows';
 import { useGallery } from './gallery.vm';
 import { GalleryTile, type GalleryActions } from './GalleryTile';
@@ -47,7 +47,7 @@ export const GalleryList = (actions: GalleryActions) => {
       <View style={styles.notice}>
         <CarbsNotice />
       </View>
-      <FlashList
+      <CoverableList
         testID="gallery-list"
         data={rows}
         keyExtractor={({ key }) => key}
