@@ -138,7 +138,9 @@ test('a missing photo shows the placeholder with its note and carbs, and is neve
   expect(requests).not.toContain(address.href);
 });
 
-test('a long gallery scrolls to its oldest meal, and keeps its place and few tiles through an edit', async ({ page }) => {
+test('a long gallery scrolls to its oldest meal, and keeps its place and few tiles through an edit', async ({
+  page,
+}) => {
   await seedPhotoMeals(page, 200);
   await reopenGallery(page);
   const tiles = page.getByTestId('gallery-meal');

@@ -11,7 +11,7 @@ import { migrateMeals } from './meals.schema';
 const CLEARED = { readingId: null, photoAssetId: null, photoTakenAt: null, note: '', carbsG: null };
 const CONTENT_FIELDS = ['time', 'readingId', 'photoAssetId', 'photoTakenAt', 'note', 'carbsG'] as const;
 
-const isSameContent = (a: MealContent, b: MealContent) => CONTENT_FIELDS.every((field) => a[field] === b[field]);
+export const isSameContent = (a: MealContent, b: MealContent) => CONTENT_FIELDS.every((field) => a[field] === b[field]);
 
 const createSignal = () => {
   const listeners = new Set<() => void>();

@@ -20,7 +20,16 @@ export const CoverableList = <Item,>(props: FlashListProps<Item>) => {
   const startRow = Math.min(firstRow, (props.data?.length ?? 0) - 1);
   return (
     <View style={styles.fill} onLayout={follow}>
-      {!covered && <FlashList ref={list} initialScrollIndex={startRow > 0 ? startRow : undefined} onScroll={() => { scrolledTo.current = list.current?.getFirstVisibleIndex() ?? 0; }} {...props} />}
+      {!covered && (
+        <FlashList
+          ref={list}
+          initialScrollIndex={startRow > 0 ? startRow : undefined}
+          onScroll={() => {
+            scrolledTo.current = list.current?.getFirstVisibleIndex() ?? 0;
+          }}
+          {...props}
+        />
+      )}
     </View>
   );
 };
