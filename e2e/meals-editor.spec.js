@@ -37,7 +37,7 @@ test('each wrong field says why, and nothing is saved or lost', async ({ page })
     /not in the future/,
     /from 0 to 500/,
     /500 characters/,
-    'Not saved. Check the time and the note and the carbs.',
+    'Not saved. Check the time, note and carbs.',
   ]);
   await expect(page.getByTestId('meal-note')).toHaveValue('x'.repeat(501));
   expect(await meals(page)).toEqual([]);

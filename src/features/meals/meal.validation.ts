@@ -1,5 +1,5 @@
 export const NOTE_LIMIT = 500;
-export const CARBS_LIMIT = 500;
+const CARBS_LIMIT = 500;
 
 export const FUTURE_TIME_ERROR = 'Choose a time that is not in the future.';
 

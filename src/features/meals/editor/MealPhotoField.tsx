@@ -10,6 +10,7 @@ import { PhotoView } from '@/features/photos/PhotoView';
 import { usePhoneLocale } from '@/lib/locale/locale.store';
 import { clockLabel } from '@/lib/time/labels';
 import { gaps, metrics, palette } from '@/styles/tokens';
+import { isSamePhoto } from '../meal-photo';
 import { MealPhoto } from '../MealPhoto';
 import type { MealEditor } from './editor.vm';
 
@@ -21,7 +22,7 @@ const Suggestions = ({ editor: { fields, photo, setPhoto } }: MealPhotoFieldProp
   const { data: photos, isError } = useSuggestedPhotos(fields.time);
   if (isError) return <Words color={palette.danger}>Photos from around this time could not be loaded.</Words>;
   if (!photos || access === 'denied' || access === 'unasked') return null;
-  if (photos.length === 1 && photos[0].id === photo?.id) return null;
+  if (photos.length === 1 && isSamePhoto(photos[0], photo)) return null;
   return (
     <>
       <Words size="caption" color={palette.quiet}>
@@ -37,8 +38,8 @@ const Suggestions = ({ editor: { fields, photo, setPhoto } }: MealPhotoFieldProp
             <PhotoOption
               photo={item}
               caption={(takenAt) => clockLabel(takenAt, locale)}
-              chosen={item.id === photo?.id}
-              onPress={() => setPhoto(item.id === photo?.id ? null : item)}
+              chosen={isSamePhoto(item, photo)}
+              onPress={() => setPhoto(isSamePhoto(item, photo) ? null : item)}
               style={styles.suggestion}
             />
           )}

@@ -6,7 +6,7 @@ import { useDatabase } from '@/lib/database/database';
 import { messageOf } from '@/lib/errors';
 import { usePhoneLocale } from '@/lib/locale/locale.store';
 import { decimalLabel } from '@/lib/locale/numbers';
-import { photoFields, photoOf } from '../meal-photo';
+import { isSamePhoto, photoFields, photoOf } from '../meal-photo';
 import type { MealContent, MealEntry } from '../meal.types';
 import { checkMealFields, type MealErrors, type MealFields } from '../meal.validation';
 import { readMealsById } from '../meals.repository';
@@ -57,7 +57,7 @@ export const useMealEditor = (opened: OpenedMeal) => {
   const describeFailure = () => {
     // The fields themselves may be scrolled out of sight.
     const wrong = Object.entries(errors).flatMap(([name, error]) => (error ? [name] : []));
-    if (wrong.length) return `Not saved. Check the ${wrong.join(' and the ')}.`;
+    if (wrong.length) return `Not saved. Check the ${wrong.join(', ').replace(/, (?=\w+$)/, ' and ')}.`;
     if (saving.error) return `The meal was not saved. ${messageOf(saving.error)}`;
     return deleting.error && `The meal was not deleted. ${messageOf(deleting.error)}`;
   };
@@ -75,7 +75,7 @@ export const useMealEditor = (opened: OpenedMeal) => {
       fields.time !== initial.time ||
       fields.note !== initial.note ||
       fields.carbs !== initial.carbs ||
-      (photo?.id ?? null) !== opened.photoAssetId,
+      !isSamePhoto(photo, photoOf(opened)),
 
     setPhoto: setPicked,
     setField<Name extends keyof MealFields>(name: Name, value: MealFields[Name]) {
