@@ -93,7 +93,7 @@ exports.checkWorklets = (fileNames) => {
   );
   const program = ts.createProgram(fileNames ?? config.fileNames, config.options);
   const checker = program.getTypeChecker();
-  const ours = program.getSourceFiles().filter(({ fileName }) => !/node_modules|\.d\.ts$/.test(fileName));
+  const ours = program.getSourceFiles().filter(({ fileName }) => !/node_modules|\.(d\.ts|json)$/.test(fileName));
   const worklets = new Set(ours.flatMap(workletsIn));
   const faults = [...worklets]
     .filter((worklet) => !staysOnJsThread(worklet))

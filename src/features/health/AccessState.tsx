@@ -7,8 +7,6 @@ import { useAccessRequest, type AccessProblem } from './access.vm';
 import { useHealthStore } from './health.context';
 import { STORE_WORDS } from './store-words';
 
-export { useAccessProblem } from './access.vm';
-
 const { name, directions } = STORE_WORDS;
 
 const WORDING: Record<AccessProblem, { title: string; detail: string; button?: string }> = {
