@@ -45,14 +45,23 @@ const workletsIn = (file) => {
   return workletPositions(file).map((position) => functions.findLast(({ body }) => holds(body, position)));
 };
 
-/** The callbacks of a gesture marked `.runOnJS(true)` are compiled as worklets, but never run as such. */
-const staysOnJsThread = (worklet) => {
-  let chain = worklet;
+const isInJsGesture = (argument) => {
+  let chain = argument;
   while (ts.isCallExpression(chain.parent) || ts.isPropertyAccessExpression(chain.parent)) chain = chain.parent;
   for (; ts.isCallExpression(chain); chain = chain.expression.expression ?? chain.expression) {
     if (chain.expression.name?.text === 'runOnJS') return chain.arguments[0]?.kind === ts.SyntaxKind.TrueKeyword;
   }
   return false;
+};
+
+/** The callbacks of a gesture marked `.runOnJS(true)`, inline or named, are compiled as worklets but never run as such. */
+const staysOnJsThread = (worklet) => {
+  const name = (worklet.name ?? worklet.parent.name)?.text;
+  const handedOver = descendants(worklet.getSourceFile()).filter(
+    (node) =>
+      (node === worklet || (ts.isIdentifier(node) && node.text === name)) && node.parent.arguments?.includes(node),
+  );
+  return handedOver.length > 0 && handedOver.every(isInJsGesture);
 };
 
 const faultsOf = (worklet, worklets, checker) => {
@@ -94,9 +103,8 @@ exports.checkWorklets = (fileNames) => {
   const program = ts.createProgram(fileNames ?? config.fileNames, config.options);
   const checker = program.getTypeChecker();
   const ours = program.getSourceFiles().filter(({ fileName }) => !/node_modules|\.(d\.ts|json)$/.test(fileName));
-  const worklets = new Set(ours.flatMap(workletsIn));
+  const worklets = new Set(ours.flatMap(workletsIn).filter((worklet) => !staysOnJsThread(worklet)));
   const faults = [...worklets]
-    .filter((worklet) => !staysOnJsThread(worklet))
     .flatMap((worklet) => faultsOf(worklet, worklets, checker))
     .map(([node, fault]) => {
       const file = node.getSourceFile();

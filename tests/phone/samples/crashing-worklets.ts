@@ -15,10 +15,12 @@ const LIMIT = 10;
 
 export const useCrashingGestures = (onDone: () => void) => {
   const scale = scaleLinear();
+  const finish = () => onDone();
   return [
     useAnimatedStyle(() => ({ left: spanMiddle({ from: 0, to: 1 }), top: [1].map(double)[0] })),
     Gesture.Pan()
       .onUpdate(({ x }) => scale.invert(x))
-      .onEnd(() => onDone()),
+      .onEnd(finish),
+    Gesture.Pinch().runOnJS(true).onEnd(finish),
   ];
 };
