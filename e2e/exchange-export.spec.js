@@ -68,6 +68,12 @@ test('an empty store says "Nothing to export" and writes no file', async ({ page
   await page.getByTestId('export-run').click();
   await expect(page.getByText('Nothing to export')).toBeInViewport();
   expect(downloads).toEqual([]);
+
+  const chooser = page.waitForEvent('filechooser');
+  await page.getByTestId('import-pick').click();
+  await (await chooser).setFiles(csvFile([STEPS]));
+  await page.getByTestId('import-confirm').click();
+  await expect(page.getByText('Nothing to export')).toBeHidden();
 });
 
 test('the screen works by keyboard, and axe finds nothing serious in it', async ({ page }) => {

@@ -11,9 +11,14 @@ export const ExchangePage = ({ navigation }: PageProps<'Exchange'>) => {
   const exporting = useExport();
   // One job at a time: a second picker or share sheet throws, and an export would catch an import half done.
   const busy = importing.busy || exporting.busy;
+  const confirm = () => {
+    // An earlier export's outcome no longer describes the store.
+    exporting.cancel();
+    return importing.confirm();
+  };
   return (
     <Page title="Export/Import" onBack={navigation.goBack}>
-      <ImportCard model={importing} disabled={busy} onDone={() => navigation.popTo('Timeline')} />
+      <ImportCard model={{ ...importing, confirm }} disabled={busy} onDone={() => navigation.popTo('Timeline')} />
       <ExportCard model={exporting} disabled={busy} />
       {importing.job?.state === 'writing' && <LeaveGuard />}
     </Page>

@@ -12,7 +12,7 @@ import { palette } from '@/styles/tokens';
 
 const DATE_OPTIONS = [
   { value: 'all', label: 'All', testID: 'export-all' },
-  { value: 'range', label: 'Date range', testID: 'export-range' },
+  { value: 'range', label: 'Range', testID: 'export-range' },
 ] as const;
 
 type ExportFormProps = {

@@ -19,7 +19,7 @@ export const ImportCounts = ({ job }: { job: ImportJob }) => {
       <View style={styles.well}>
         {counts.map(({ testID, label, count }) => (
           <View key={testID} accessible style={styles.row}>
-            <Words>{label}</Words>
+            <Words style={styles.label}>{label}</Words>
             <Words testID={testID} size="title" weight="bold">
               {countLabel(count, locale)}
             </Words>
@@ -45,12 +45,7 @@ export const ImportCounts = ({ job }: { job: ImportJob }) => {
 
 const styles = StyleSheet.create({
   well: { padding: gaps.md, gap: gaps.sm, borderRadius: corners.md, backgroundColor: palette.muted },
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: gaps.md,
-  },
+  row: { flexDirection: 'row', alignItems: 'baseline', columnGap: gaps.md },
+  label: { flex: 1 },
   problems: { gap: gaps.xs },
 });

@@ -77,6 +77,7 @@ export const useExport = () => {
     },
     run,
     shareAgain: (file: OutgoingFile) => job?.state === 'done' && share(job, [file]),
+    /** Stops the job, or clears its outcome. */
     cancel() {
       control.current?.abort();
       setJob(null);

@@ -1,8 +1,12 @@
 import Papa from 'papaparse';
 
+// Papaparse takes a quote after a space for plain text. Each match spans a whole cell, so no cell's own text changes.
+const tightenQuotes = (text: string, delimiter: string) =>
+  text.includes(' "') ? text.replace(new RegExp(`(^|[\\n${delimiter}]) *((?:"[^"]*")+)`, 'g'), '$1$2') : text;
+
 /** Text whose lines end in `\n`, as rows of cells. Null if a quote is left open or misplaced. */
 export const parseRows = (text: string, delimiter: string) => {
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
+  const { data, errors } = Papa.parse<string[]>(tightenQuotes(text, delimiter), { delimiter, newline: '\n' });
   return errors.length ? null : data;
 };
 

@@ -1,5 +1,5 @@
 import { parseRow } from './cells';
-import { COLUMNS, HEADER } from './format';
+import { COLUMNS } from './format';
 
 const DELIMITERS = [',', ';', '\t'];
 
@@ -14,7 +14,9 @@ export type Layout = {
   at: Record<(typeof COLUMNS)[number], number>;
 };
 
-export const NO_HEADER = `The file has no header row. It needs one that reads: ${HEADER}`;
+const NEEDED = `It needs these columns: ${COLUMNS.join(', ')}.`;
+
+export const NO_HEADER = `The file has no header row. ${NEEDED}`;
 
 const plainName = (name: string) => name.toLowerCase().replace(/[\s_"-]/g, '');
 
@@ -25,7 +27,7 @@ export const layoutOf = (line: string): Layout | null => {
     const places = COLUMNS.map((column) => names.indexOf(plainName(column)));
     const missing = COLUMNS.filter((_, index) => places[index] < 0);
     if (COLUMNS.length - missing.length < LEAST_COLUMNS) continue;
-    if (missing.length) throw new Error(`The header row lacks ${missing.join(', ')}. It needs: ${HEADER}`);
+    if (missing.length) throw new Error(`The header row lacks ${missing.join(', ')}. ${NEEDED}`);
     const doubled = COLUMNS.find((column, index) => names.lastIndexOf(plainName(column)) !== places[index]);
     if (doubled) throw new Error(`The header row has two “${doubled}” columns. Remove or rename one.`);
     const at = Object.fromEntries(COLUMNS.map((column, index) => [column, places[index]])) as Layout['at'];

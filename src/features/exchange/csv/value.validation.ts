@@ -44,8 +44,9 @@ const readValue = (type: RecordType, cell: string, unit: string, delimiter: stri
   const factor = factors.get(unit.toLowerCase().replace(/\s/g, ''));
   if (!factor) return cellFault('Unit', unit, `is not ${unitHint}`);
 
-  // Between commas, a point is the format's own decimal mark. Elsewhere `1.000` or `1,000` may be one or a thousand.
-  if (MAYBE_THOUSANDS.test(text) && !(delimiter === ',' && text.includes('.'))) {
+  // `1.000` or `1,000` may be one or a thousand, unless it is an amount written with the format's own comma and point.
+  const isPlainDecimal = type !== 'steps' && delimiter === ',' && text.includes('.');
+  if (MAYBE_THOUSANDS.test(text) && !isPlainDecimal) {
     const thousands = Number(text.replace(/[.,]/, ''));
     if (thousands <= most) return cellFault('Value', text, `is ambiguous. If it means ${thousands}, write that`);
   }
