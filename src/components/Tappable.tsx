@@ -1,14 +1,20 @@
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { metrics } from '@/styles/tokens';
 
-export type TappableProps = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
+export type TappableProps = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle>; pressedStyle?: ViewStyle };
 
 /** Anything that can be pressed: large enough for a thumb, and dimmed while pressed or disabled. */
-export const Tappable = ({ style, disabled, role = 'button', ...rest }: TappableProps) => (
+export const Tappable = ({
+  style,
+  pressedStyle = styles.pressed,
+  disabled,
+  role = 'button',
+  ...rest
+}: TappableProps) => (
   <Pressable
     role={role}
     disabled={disabled}
-    style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
+    style={({ pressed }) => [styles.target, style, pressed && pressedStyle, disabled && styles.disabled]}
     {...rest}
   />
 );

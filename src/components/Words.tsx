@@ -1,6 +1,9 @@
 import { Text, type TextProps } from 'react-native';
 import { useFontScale } from '@/lib/font-scale';
+import { fontSizeToFit } from '@/lib/text-width';
 import { palette, textSizes, typefaces } from '@/styles/tokens';
+
+const SMALLEST_FIT = 0.7;
 
 export type WordsProps = TextProps & {
   size?: keyof typeof textSizes;
@@ -9,6 +12,8 @@ export type WordsProps = TextProps & {
   centered?: boolean;
   /** The most that the phone's text size may enlarge these words. */
   maxScale?: number;
+  /** Shrinks a little, before it wraps, to stay on one line of this width. */
+  fitWidth?: number;
 };
 
 export const useTextScale = (maxScale = 2) => Math.min(useFontScale(), maxScale);
@@ -20,11 +25,15 @@ export const Words = ({
   color = palette.ink,
   centered,
   maxScale,
+  fitWidth,
   style,
   ...rest
 }: WordsProps) => {
-  const fontSize = textSizes[size] * useTextScale(maxScale);
-  const lineHeight = Math.round(fontSize * 1.3);
+  const fullSize = textSizes[size] * useTextScale(maxScale);
+  const fontSize = fitWidth
+    ? Math.max(fullSize * SMALLEST_FIT, fontSizeToFit(String(rest.children), fitWidth, fullSize))
+    : fullSize;
+  const lineHeight = Math.round(fitWidth ? Math.min(fullSize * 1.3, fontSize * 1.5) : fontSize * 1.3);
   return (
     <Text
       allowFontScaling={false}

@@ -1,5 +1,6 @@
 export const palette = {
   paper: '#f4f1e9',
+  paperClear: '#f4f1e900',
   card: '#ffffff',
   muted: '#f6f2ec',
   edge: '#e5e7eb',

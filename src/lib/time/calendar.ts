@@ -38,11 +38,14 @@ export const withDayOfMonth = (date: DateKey, day: number): DateKey => {
   return month.date(Math.min(day, month.daysInMonth())).format(KEY_FORMAT);
 };
 
-/** The day, week or month that holds the date. `firstWeekday` is 0 for Sunday. */
+/** The first date of the day, week or month that holds a date. `firstWeekday` is 0 for Sunday. */
+export const firstDateOf = (unit: PeriodUnit, date: DateKey, firstWeekday: number) => {
+  if (unit === 'week') return shiftDate(date, -((onCalendar(date).day() - firstWeekday + 7) % 7), 'day');
+  return unit === 'month' ? withDayOfMonth(date, 1) : date;
+};
+
 export const periodOf = (unit: PeriodUnit, date: DateKey, firstWeekday: number): Period => {
-  const cursor = onCalendar(date);
-  if (unit === 'week') cursor.subtract((cursor.day() - firstWeekday + 7) % 7, 'day');
-  if (unit === 'month') cursor.date(1);
+  const cursor = onCalendar(firstDateOf(unit, date, firstWeekday));
   const length = { day: 1, week: 7, month: cursor.daysInMonth() }[unit];
   const days = Array.from({ length }, (_, index) => dayOf(cursor.add(index ? 1 : 0, 'day').format(KEY_FORMAT)));
   return { unit, days, from: days[0].from, to: days[length - 1].to };

@@ -29,3 +29,42 @@ export const durationLabel = (milliseconds: number) => {
   if (!hours) return `${minutes} min`;
   return minutes % 60 ? `${hours} h ${minutes % 60} min` : `${hours} h`;
 };
+
+export const monthLabel = (time: number) => moment(time).format('MMMM YYYY');
+
+export const weekdayLabel = (time: number) => moment(time).format('ddd');
+
+/** An axis tick: `06:00`, or `6 AM` and `6:15`. */
+export const tickLabel = (time: number, { hour12 }: PhoneLocale) => {
+  const at = moment(time);
+  if (!hour12) return at.format('HH:mm');
+  return at.format(at.minute() ? 'h:mm' : 'h A');
+};
+
+/** The dates that a span touches: `Mon 22 Jan 2024`, `22–28 Jan 2024`, `30 Dec 2024 – 5 Jan 2025`. */
+export const dateSpanLabel = ({ from, to }: Span, locale: PhoneLocale) => {
+  const [first, last] = [moment(from), moment(to - 1)];
+  if (first.isSame(last, 'day')) return dateLabel(from, locale);
+  const [dayAndMonth, full] = locale.monthFirst ? ['MMM D', 'MMM D, YYYY'] : ['D MMM', 'D MMM YYYY'];
+  if (!first.isSame(last, 'month')) {
+    return `${first.format(first.isSame(last, 'year') ? dayAndMonth : full)} – ${last.format(full)}`;
+  }
+  return locale.monthFirst
+    ? `${first.format(dayAndMonth)}–${last.format('D, YYYY')}`
+    : `${first.format('D')}–${last.format(full)}`;
+};
+
+const zoneFormats = new Map<string, Intl.DateTimeFormat>();
+
+const zoneNameAt = (time: number, { languageTag, zone }: PhoneLocale) => {
+  // The app is in English, but the region decides between `BST` and `GMT+1`.
+  const tag = `en${/-[A-Z]{2}\b/.exec(languageTag)?.[0] ?? ''}`;
+  const format =
+    zoneFormats.get(tag + zone) ?? new Intl.DateTimeFormat(tag, { year: 'numeric', timeZoneName: 'short' });
+  zoneFormats.set(tag + zone, format);
+  return format.format(time).split(/\s/).pop();
+};
+
+/** `GMT`, or `BST/GMT` across a clock change. */
+export const zoneLabel = ({ from, to }: Span, locale: PhoneLocale) =>
+  [...new Set([zoneNameAt(from, locale), zoneNameAt(to - 1, locale)])].join('/');

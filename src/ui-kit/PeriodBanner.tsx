@@ -1,0 +1,88 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GlyphButton } from '@/components/GlyphButton';
+import { Words } from '@/components/Words';
+import { corners, gaps, metrics, palette } from '@/styles/tokens';
+
+const GRADIENT = [palette.bannerTop, palette.bannerFoot] as const;
+
+type PeriodBannerProps = {
+  width: number;
+  title: string;
+  subtitle: string;
+  /** Without these the banner is only a heading, as in the shared picture. */
+  controls?: { unit: string; hasNext: boolean; onStep: (direction: number) => void; onCalendar: () => void };
+  children?: ReactNode;
+};
+
+export const PeriodBanner = ({ width, title, subtitle, controls, children }: PeriodBannerProps) => {
+  const room = width - 2 * gaps.sm - (controls ? 3 * metrics.touch : 0);
+  return (
+    <LinearGradient colors={GRADIENT} style={styles.banner}>
+      <View style={styles.row}>
+        {controls && (
+          <GlyphButton
+            testID="period-previous"
+            glyph="chevron-back"
+            label={`Previous ${controls.unit}`}
+            color={palette.onDark}
+            onPress={() => controls.onStep(-1)}
+          />
+        )}
+        <View style={styles.words} aria-live="polite">
+          <Words
+            testID={controls && 'period-title'}
+            role="heading"
+            size="figure"
+            weight="bold"
+            color={palette.onDark}
+            maxScale={1.5}
+            fitWidth={room}
+            centered
+          >
+            {title}
+          </Words>
+          <Words
+            testID={controls && 'period-subtitle'}
+            size="caption"
+            color={palette.onDark}
+            maxScale={1.5}
+            fitWidth={room}
+            centered
+          >
+            {subtitle}
+          </Words>
+        </View>
+        {controls && (
+          <>
+            <GlyphButton
+              testID="period-next"
+              glyph="chevron-forward"
+              label={`Next ${controls.unit}`}
+              color={palette.onDark}
+              disabled={!controls.hasNext}
+              onPress={() => controls.onStep(1)}
+            />
+            <GlyphButton
+              testID="open-calendar"
+              glyph="calendar-outline"
+              label="Calendar"
+              color={palette.onDark}
+              onPress={controls.onCalendar}
+              style={styles.calendar}
+            />
+          </>
+        )}
+      </View>
+      {children}
+    </LinearGradient>
+  );
+};
+
+const styles = StyleSheet.create({
+  banner: { padding: gaps.sm, gap: gaps.sm, borderRadius: corners.banner },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  words: { flex: 1 },
+  calendar: { borderRadius: corners.card, backgroundColor: palette.bannerWell },
+});
