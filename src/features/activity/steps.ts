@@ -47,7 +47,9 @@ const instantSteps = (instants: StepRecord['instants'], span: Span) =>
 const uncovered = (paces: Pace[], span: Span): Span[] => {
   const inside = pacesIn(paces, span);
   const starts = [span.from, ...inside.map(({ to }) => to)];
-  return starts.map((from, index) => ({ from, to: inside[index]?.from ?? span.to })).filter(({ from, to }) => to > from);
+  return starts
+    .map((from, index) => ({ from, to: inside[index]?.from ?? span.to }))
+    .filter(({ from, to }) => to > from);
 };
 
 export const resolveSteps = (samples: StepSample[]): StepRecord => {
@@ -75,7 +77,10 @@ export const resolveSteps = (samples: StepSample[]): StepRecord => {
 /** `approximate` when part of the total is spread from a long sample. */
 export const stepTotal = ({ timed, estimated, instants }: StepRecord, span: Span) => {
   const spread = pacedSteps(estimated, span);
-  return { count: Math.round(pacedSteps(timed, span) + instantSteps(instants, span) + spread), approximate: spread > 0 };
+  return {
+    count: Math.round(pacedSteps(timed, span) + instantSteps(instants, span) + spread),
+    approximate: spread > 0,
+  };
 };
 
 /** `strength` is the slot's steps over the cap of 150. */
@@ -89,7 +94,8 @@ export const walkingSlots = ({ timed, instants }: StepRecord): WalkingSlot[] => 
 
   instants.forEach((count, time) => add(slotOf(time), count));
   for (const pace of timed) {
-    for (let slot = slotOf(pace.from); slot < pace.to; slot += SLOT) add(slot, pace.rate * overlapWith(pace, slot, slot + SLOT));
+    for (let slot = slotOf(pace.from); slot < pace.to; slot += SLOT)
+      add(slot, pace.rate * overlapWith(pace, slot, slot + SLOT));
   }
   return [...counts]
     .filter(([, steps]) => Math.round(steps) >= WALKING_STEPS)

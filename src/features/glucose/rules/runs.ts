@@ -14,9 +14,18 @@ const mirroredSources = (readings: GlucoseReading[], mirrors: Mirrors) => {
   const originals = new Map<string, string>();
   if (!mirrors.size) return originals;
 
-  const totals = rollup(readings, (own) => own.length, ({ source }) => source);
+  const totals = rollup(
+    readings,
+    (own) => own.length,
+    ({ source }) => source,
+  );
   const sensorPairs = [...mirrors].filter(([copy]) => copy.kind === 'cgm');
-  const pairCounts = rollup(sensorPairs, (pairs) => pairs.length, ([copy]) => copy.source, ([, kept]) => kept.source);
+  const pairCounts = rollup(
+    sensorPairs,
+    (pairs) => pairs.length,
+    ([copy]) => copy.source,
+    ([, kept]) => kept.source,
+  );
   for (const source of [...pairCounts.keys()].sort()) {
     pairCounts.get(source)?.forEach((count, original) => {
       const fewer = Math.min(totals.get(source) ?? 0, totals.get(original) ?? 0);

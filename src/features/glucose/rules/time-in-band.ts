@@ -50,4 +50,4 @@ export const bandShares = (time: TimeInBand): Record<BandZone, string> => {
   return { below, in: inside, above };
 };
 
-export const coveragePercent = ({ coverage }: TimeInBand) => String(Math.round(coverage * 100) || '<1');
+export const coveragePercent = (coverage: number) => String(Math.round(coverage * 100) || '<1');

@@ -1,0 +1,41 @@
+import type { GlucoseDisplay } from '@/features/glucose/display';
+import { BAND, FAR_BELOW } from '@/features/glucose/rules/band';
+import type { DaySummary } from '@/features/glucose/rules/day-summary';
+import type { PeriodStats } from '@/features/glucose/rules/stats';
+import { coveragePercent } from '@/features/glucose/rules/time-in-band';
+import type { PhoneLocale } from '@/lib/locale/locale.types';
+import { countOf } from '@/lib/locale/numbers';
+import type { PeriodUnit } from '@/lib/time/calendar';
+import { clockLabel, clockSpanLabel, dateSpanLabel, monthLabel, zoneLabel } from '@/lib/time/labels';
+import { spanLength, type Span } from '@/lib/time/span';
+
+export const headingOf = (unit: PeriodUnit, span: Span, locale: PhoneLocale) => ({
+  title: unit === 'month' ? monthLabel(span.from) : dateSpanLabel(span, locale),
+  subtitle: (unit === 'day' ? `${clockSpanLabel(span, locale)} · ` : '') + zoneLabel(span, locale),
+});
+
+export const rangeLabel = (min: number, max: number, { figure }: GlucoseDisplay) =>
+  figure(min) === figure(max) ? figure(min) : `${figure(min)}–${figure(max)}`;
+
+/** What a screen reader says for the chart. */
+export const describeChart = (stats: PeriodStats | null, display: GlucoseDisplay, locale: PhoneLocale) => {
+  const band = `The shaded band is ${display.figure(BAND.low)} to ${display.withUnit(BAND.high)}.`;
+  if (!stats) return `Glucose chart. ${band}`;
+  const { count, avg, min, max } = stats;
+  return `Glucose chart of ${countOf(count, 'reading', locale)}: average ${display.figure(avg)}, low ${display.figure(min)}, high ${display.withUnit(max)}. ${band}`;
+};
+
+export const lowNoteOf = ({ lowMarks }: DaySummary, { figure }: GlucoseDisplay) =>
+  ['', `below ${figure(BAND.low)}`, `below ${figure(FAR_BELOW)}`][lowMarks];
+
+export const describeExtremes = ({ lowest, highest }: DaySummary, { figure }: GlucoseDisplay, locale: PhoneLocale) =>
+  `Low ${figure(lowest.mgdl)} at ${clockLabel(lowest.time, locale)} · high ${figure(highest.mgdl)} at ${clockLabel(highest.time, locale)}`;
+
+/** The average, and how much data is behind it. Coverage is of the whole day, as the partial mark is. */
+export const describeAverage = (summary: DaySummary, { figure }: GlucoseDisplay, locale: PhoneLocale) => {
+  const { band, avg, count, partial } = summary;
+  const basis = band
+    ? `sensor data ${coveragePercent(band.covered / spanLength(summary))}%`
+    : countOf(count, 'reading', locale);
+  return `Average ${figure(avg)} · ${basis}${partial ? ' (partial)' : ''}`;
+};
