@@ -10,6 +10,7 @@ const project = (platform, testMatch) => ({
   setupFiles: ['react-native-gesture-handler/jestSetup.js'],
   setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  transform: { ...require(`jest-expo/${platform}/jest-preset`).transform, '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED})`, '/node_modules/react-native-reanimated/plugin/'],
 });
 
