@@ -106,7 +106,7 @@ export const MonthGrid = ({ month, chosen, today, dotted, onMonth, onPick }: Mon
 };
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: gaps.sm, gap: gaps.sm },
+  card: { paddingVertical: gaps.sm, gap: gaps.sm, overflow: 'hidden' },
   row: { flexDirection: 'row', alignItems: 'center' },
   fill: { flex: 1 },
   grid: { paddingLeft: 0, paddingRight: 0 },

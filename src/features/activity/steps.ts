@@ -20,9 +20,11 @@ export type StepRecord = {
   instants: Map<number, number>;
 };
 
+const byStart = (a: Pace, b: Pace) => a.from - b.from;
+
 /** At each moment, the fastest of the paces that overlap there. */
 const densest = (paces: Pace[]): Pace[] => {
-  const waiting = [...paces].sort((a, b) => b.from - a.from);
+  const waiting = [...paces].sort(byStart).reverse();
   const edges = [...new Set(paces.flatMap(({ from, to }) => [from, to]))].sort((a, b) => a - b);
   let active: Pace[] = [];
   return edges.flatMap((from, index) => {
@@ -64,14 +66,18 @@ export const resolveSteps = (samples: StepSample[]): StepRecord => {
   }
   const timed = densest(short);
 
-  const leftovers = long.flatMap(({ start, end, count }) => {
+  // Shortest first, because a long sample can lie inside a longer one.
+  long.sort((a, b) => a.end - a.start - (b.end - b.start) || b.count - a.count);
+  let estimated: Pace[] = [];
+  for (const { start, end, count } of long) {
     const span = { from: start, to: end };
-    const steps = count - pacedSteps(timed, span) - instantSteps(instants, span);
-    const stretches = steps >= 1 ? uncovered(timed, span) : [];
+    const known = [...pacesIn(timed, span), ...pacesIn(estimated, span)].sort(byStart);
+    const steps = count - pacedSteps(known, span) - instantSteps(instants, span);
+    const stretches = steps >= 1 ? uncovered(known, span) : [];
     const duration = stretches.reduce((sum, stretch) => sum + spanLength(stretch), 0);
-    return stretches.map((stretch) => ({ ...stretch, rate: steps / duration }));
-  });
-  return { timed, estimated: densest(leftovers), instants };
+    estimated = [...estimated, ...stretches.map((stretch) => ({ ...stretch, rate: steps / duration }))].sort(byStart);
+  }
+  return { timed, estimated, instants };
 };
 
 /** `approximate` when part of the total is spread from a long sample. */

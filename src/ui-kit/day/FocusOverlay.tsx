@@ -5,6 +5,8 @@ import { Readout } from '../chart/Readout';
 import type { FocusLayout } from './day.types';
 
 const POINT_RADIUS = 6;
+/** The cursor stops short of its point, where a low or a high may be printed. */
+const CURSOR_CLEARANCE = 24;
 
 type FocusOverlayProps = { frame: PlotFrame; height: number; focus: FocusLayout; handles: boolean };
 
@@ -12,10 +14,22 @@ type FocusOverlayProps = { frame: PlotFrame; height: number; focus: FocusLayout;
 export const FocusOverlay = ({ frame: { top, bottom }, height, focus, handles }: FocusOverlayProps) => {
   const { readout, cursorX, point, selection } = focus;
   const handle = selection ? 'steps-bubble' : 'chart-readout';
+  const cursorParts = point
+    ? [
+        [top, point.y - CURSOR_CLEARANCE],
+        [point.y + CURSOR_CLEARANCE, bottom],
+      ]
+    : [[top, bottom]];
   return (
     <>
       {selection && <View style={[styles.selection, selection, { top, height: height - top }]} />}
-      {cursorX !== undefined && <View style={[styles.cursor, { left: cursorX - 0.5, top, height: bottom - top }]} />}
+      {cursorX !== undefined &&
+        cursorParts.map(([from, to], index) => (
+          <View
+            key={index}
+            style={[styles.cursor, { left: cursorX - 0.5, top: from, height: Math.max(0, to - from) }]}
+          />
+        ))}
       {point && (
         <View
           style={[

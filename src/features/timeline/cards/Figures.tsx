@@ -59,7 +59,7 @@ export const BandFigures = ({ view: { band, stats, display, isOngoing }, inPictu
       note={
         band
           ? `Sensor data for ${coveragePercent(band.coverage)}% of this period${isOngoing ? ' so far' : ''}`
-          : `Time in ${range} needs sensor data, and this period has none.`
+          : `Time in ${range} needs sensor data.`
       }
       handles={!inPicture}
     />

@@ -3,18 +3,16 @@ import { statsOf } from '@/features/glucose/rules/stats';
 import type { Trace } from '@/features/glucose/rules/trace';
 import { spanHolds, type Span } from '@/lib/time/span';
 import type { Box } from '@/ui-kit/chart/chart.types';
-import { extremeLabel, type Frame } from './frame';
+import { extremeLabels, type Frame } from './frame';
 import { keepBetween, labelAt, lineHeightOf, withoutOverlaps } from './labels';
 import type { TimeScale } from './time-scale';
 
 const GAP_WORDINGS = ['No sensor data', 'No data', 'Gap'];
 
-const extremeLabels = (frame: Frame, { span, x }: TimeScale, trace: Trace) => {
+const visibleExtremes = (frame: Frame, { span, x }: TimeScale, trace: Trace) => {
   const stats = statsOf(trace.readings, span);
   if (!stats) return [];
-  const high = extremeLabel(frame, 'high', x(stats.highest.time), stats.max);
-  const low = extremeLabel(frame, 'low', x(stats.lowest.time), stats.min);
-  return low.text === high.text ? [high] : [high, low];
+  return extremeLabels(frame, stats, x(stats.lowest.time), x(stats.highest.time));
 };
 
 /** The labels inside the plot, and the dotted lines along long gaps and at the present. */
@@ -42,7 +40,7 @@ export const layoutAnnotations = (
       .slice(0, 1),
   );
   const nowX = spanHolds(span, now) ? [x(now)] : [];
-  const extremes = extremeLabels(frame, scale, trace).map((label) => keepBetween(label, left, right));
+  const extremes = visibleExtremes(frame, scale, trace).map((label) => keepBetween(label, left, right));
   const notes = [...nowX.map((atX) => keepBetween(labelAt('Now', atX, top, { fontSize }), left, right)), ...gapLabels];
 
   return {

@@ -22,7 +22,7 @@ import type { TimeScale } from './time-scale';
 import { timeTicks } from './time-ticks';
 
 const MEAL_LANE = 36;
-const DARKEST_WALKING = 0.22;
+const DARKEST_WALKING = 0.17;
 const NARROWEST_WORKOUT = 3;
 
 /** The lane above the plot, for workout markers and the readout. */

@@ -80,8 +80,7 @@ export const layoutFrame = (
   };
 };
 
-/** A low printed under its mark, or a high over it. */
-export const extremeLabel = (frame: Frame, end: 'low' | 'high', x: number, mgdl: number, fontSize = frame.fontSize) => {
+const extremeLabel = (frame: Frame, end: 'low' | 'high', x: number, mgdl: number, fontSize: number) => {
   const height = lineHeightOf(fontSize);
   const top = frame.y(mgdl) + (end === 'low' ? LABEL_GAP : -LABEL_GAP - height);
   const crossesAnEdge = [frame.bandTop, frame.bandBottom].some((edge) => edge > top + 1 && edge < top + height - 1);
@@ -91,4 +90,20 @@ export const extremeLabel = (frame: Frame, end: 'low' | 'high', x: number, mgdl:
     weight: 'medium',
     ground: crossesAnEdge ? palette.card : undefined,
   });
+};
+
+/** The high printed over its mark and the low under its own, or one of them where they read the same. */
+export const extremeLabels = (
+  frame: Frame,
+  { min, max }: { min: number; max: number },
+  lowX: number,
+  highX: number,
+  fontSize = frame.fontSize,
+) => {
+  const [high, low] = [
+    extremeLabel(frame, 'high', highX, max, fontSize),
+    extremeLabel(frame, 'low', lowX, min, fontSize),
+  ];
+  if (high.text !== low.text) return [high, low];
+  return [zoneOf(min) === 'below' ? low : high];
 };

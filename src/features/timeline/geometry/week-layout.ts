@@ -16,7 +16,7 @@ import {
   type DaySlot,
   type FilledSlot,
 } from './day-slots';
-import { extremeLabel, type Frame } from './frame';
+import { extremeLabels, type Frame } from './frame';
 import { labelAt, lineHeightOf } from './labels';
 import { TODAY_STYLE } from './month-layout';
 import { boxPath, circlePath } from './shapes';
@@ -67,10 +67,7 @@ export const layoutWeek = (frame: Frame, slots: DaySlot[], today: DateKey): Week
   const namesTop = sharesTop + SHARE_BAR + gaps.sm;
   const datesTop = namesTop + lineHeightOf(fontSize) + 2;
 
-  const extremes = ({ x, summary: { min, max } }: FilledSlot) => {
-    const [high, low] = [extremeLabel(frame, 'high', x, max, fontSize), extremeLabel(frame, 'low', x, min, fontSize)];
-    return high.text === low.text ? [high] : [high, low];
-  };
+  const extremes = ({ x, summary }: FilledSlot) => extremeLabels(frame, summary, x, x, fontSize);
   const dayLabels = ({ day, x }: DaySlot) => [
     labelAt(weekdayLabel(day.from), x, namesTop, { fontSize }),
     labelAt(String(dayOfMonth(day.date)), x, datesTop, {

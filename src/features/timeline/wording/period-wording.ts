@@ -28,8 +28,14 @@ export const describeChart = (stats: PeriodStats | null, display: GlucoseDisplay
 export const lowNoteOf = ({ lowMarks }: DaySummary, { figure }: GlucoseDisplay) =>
   ['', `below ${figure(BAND.low)}`, `below ${figure(FAR_BELOW)}`][lowMarks];
 
-export const describeExtremes = ({ lowest, highest }: DaySummary, { figure }: GlucoseDisplay, locale: PhoneLocale) =>
-  `Low ${figure(lowest.mgdl)} at ${clockLabel(lowest.time, locale)} · high ${figure(highest.mgdl)} at ${clockLabel(highest.time, locale)}`;
+export const describeExtremes = (
+  { lowest, highest, count }: DaySummary,
+  { figure }: GlucoseDisplay,
+  locale: PhoneLocale,
+) => {
+  const [low, high] = [lowest, highest].map(({ mgdl, time }) => `${figure(mgdl)} at ${clockLabel(time, locale)}`);
+  return count === 1 ? low : `Low ${low} · high ${high}`;
+};
 
 /** The average, and how much data is behind it. Coverage is of the whole day, as the partial mark is. */
 export const describeAverage = (summary: DaySummary, { figure }: GlucoseDisplay, locale: PhoneLocale) => {
