@@ -14,12 +14,15 @@ import { SharedPicture } from '@/features/timeline/cards/SharedPicture';
 import { TimelineBanner } from '@/features/timeline/cards/TimelineBanner';
 import { useChartSize } from '@/features/timeline/chart-size.vm';
 import { DayDetails } from '@/features/timeline/day/DayDetails';
+import { OverlayFailure } from '@/features/timeline/day/OverlayFailure';
 import { DayList } from '@/features/timeline/days/DayList';
 import { DaysKey } from '@/features/timeline/days/DaysKey';
 import { useSystemBack } from '@/features/timeline/system-back.vm';
 import { useTimelineView } from '@/features/timeline/timeline.vm';
+import { useRestartInNewZone } from '@/lib/time/zone-restart';
 import { gaps, palette } from '@/styles/tokens';
 import { FloatingBar, useBarClearance } from '@/ui-kit/FloatingBar';
+import { UnfinishedImportNotice } from '../exchange/UnfinishedImportNotice';
 import type { PageProps } from '../routes';
 
 export const TimelinePage = ({ navigation }: PageProps<'Timeline'>) => {
@@ -29,9 +32,13 @@ export const TimelinePage = ({ navigation }: PageProps<'Timeline'>) => {
   const accessProblem = useAccessProblem();
   const [sharing, setSharing] = useState<'idle' | 'busy' | 'failed'>('idle');
   const scroller = useRef<ScrollView>(null);
-  useSystemBack(useIsFocused());
+  const isFocused = useIsFocused();
+  useSystemBack(isFocused);
+  useRestartInNewZone(isFocused);
   // A day opened from far down the list starts at its chart.
-  useEffect(() => scroller.current?.scrollTo({ y: 0, animated: false }), [unit]);
+  useEffect(() => {
+    scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [unit]);
 
   return (
     <View style={styles.window}>
@@ -44,6 +51,8 @@ export const TimelinePage = ({ navigation }: PageProps<'Timeline'>) => {
           <TimelineBanner view={view} width={cardWidth} onCalendar={() => navigation.navigate('Calendar')} />
           <SampleNotice />
           <CarbsNotice />
+          {isFocused && <UnfinishedImportNotice />}
+          {unit === 'day' && trace && !accessProblem && <OverlayFailure day={view.periods.current} />}
           {sharing === 'failed' && (
             <AmberNotice
               message="The chart could not be shared."

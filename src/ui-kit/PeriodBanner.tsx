@@ -7,6 +7,9 @@ import { corners, gaps, metrics, palette } from '@/styles/tokens';
 
 const GRADIENT = [palette.bannerTop, palette.bannerFoot] as const;
 
+/** A range of dates wraps between its two dates, never inside one. */
+const breakingAtDash = (title: string) => (title.includes(' – ') ? title.replace(/([^–]) /g, '$1\u00a0') : title);
+
 type PeriodBannerProps = {
   width: number;
   title: string;
@@ -41,7 +44,7 @@ export const PeriodBanner = ({ width, title, subtitle, controls, children }: Per
             fitWidth={room}
             centered
           >
-            {title}
+            {breakingAtDash(title)}
           </Words>
           <Words
             testID={controls && 'period-subtitle'}

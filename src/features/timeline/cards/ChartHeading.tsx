@@ -11,7 +11,7 @@ import { useTimelineStore } from '../timeline.store';
 import type { TimelineView } from '../timeline.vm';
 import { nightBefore } from '../zoom';
 
-const CAPTIONS = { day: 'Glucose', week: 'Daily range', month: 'Daily range' };
+const CAPTIONS = { day: 'Glucose', week: 'By day', month: 'By day' };
 
 const DayShortcuts = ({ view: { zoom, periods } }: { view: TimelineView }) => {
   const origin = useTimelineStore((state) => state.origin);

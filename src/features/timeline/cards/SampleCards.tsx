@@ -13,11 +13,7 @@ export const SampleNotice = () => {
   const { reader, remove } = useSampleData();
   return (
     reader && (
-      <AmberNotice
-        testID="sample-notice"
-        message="Sample data, not real readings"
-        action={{ label: 'Remove', onPress: remove }}
-      />
+      <AmberNotice testID="sample-notice" message="This is sample data" action={{ label: 'Remove', onPress: remove }} />
     )
   );
 };

@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import { AmberNotice } from '@/components/AmberNotice';
 import { GlyphButton } from '@/components/GlyphButton';
 import { Panel } from '@/components/Panel';
 import { Tappable } from '@/components/Tappable';
@@ -44,33 +43,31 @@ const ReadingStepper = ({ view: { trace, span, display, locale } }: { view: Time
 /** In words, what the chart's gestures reveal of the span on screen. */
 export const DayDetails = ({ view }: { view: TimelineView }) => {
   const { span, locale, stats, periods } = view;
-  const { steps, workouts, failures, retry } = useDayOverlays(periods.current);
+  const { steps, workouts } = useDayOverlays(periods.current);
   const showWorkout = useTimelineStore((state) => state.showWorkout);
   const total = steps && stepTotal(steps, span);
   const visibleWorkouts = workoutsIn(workouts, span);
+  const hasSteps = total !== undefined && total.count > 0;
+  if (!stats && !hasSteps && !visibleWorkouts.length) return null;
   return (
-    <>
-      {failures.length > 0 && (
-        <AmberNotice message={`Could not read ${failures.join(' or ')}.`} action={{ label: 'Retry', onPress: retry }} />
+    <Panel flush style={styles.card}>
+      {stats && <ReadingStepper view={view} />}
+      {hasSteps && (
+        <View style={styles.row}>
+          <Words testID="steps-total">{describeSteps(total, span, locale)}</Words>
+          <Words size="caption" color={palette.quiet}>
+            Grey marks walking. Drag along the times to count steps.
+          </Words>
+        </View>
       )}
-      {(stats || Boolean(total?.count) || visibleWorkouts.length > 0) && (
-        <Panel flush style={styles.card}>
-          {stats && <ReadingStepper view={view} />}
-          {total && total.count > 0 && (
-            <View style={styles.row}>
-              <Words testID="steps-total">{describeSteps(total, span, locale)}</Words>
-            </View>
-          )}
-          {visibleWorkouts.map((workout) => (
-            <Tappable key={workout.id} onPress={() => showWorkout(workout)} style={styles.row}>
-              <Words weight="medium" color={palette.workout}>
-                {clockLabel(workout.start, locale)} · {describeWorkout(workout, locale)}
-              </Words>
-            </Tappable>
-          ))}
-        </Panel>
-      )}
-    </>
+      {visibleWorkouts.map((workout) => (
+        <Tappable key={workout.id} onPress={() => showWorkout(workout)} style={styles.row}>
+          <Words weight="medium" color={palette.workout}>
+            {clockLabel(workout.start, locale)} · {describeWorkout(workout, locale)}
+          </Words>
+        </Tappable>
+      ))}
+    </Panel>
   );
 };
 
@@ -83,7 +80,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     marginTop: -1,
     paddingHorizontal: gaps.md,
-    paddingVertical: gaps.xs,
+    paddingVertical: gaps.sm,
     borderTopWidth: 1,
     borderColor: palette.edge,
   },

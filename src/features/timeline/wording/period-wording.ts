@@ -9,9 +9,12 @@ import type { PeriodUnit } from '@/lib/time/calendar';
 import { clockLabel, clockSpanLabel, dateSpanLabel, monthLabel, zoneLabel } from '@/lib/time/labels';
 import { spanLength, type Span } from '@/lib/time/span';
 
+const hoursLabel = (span: Span, locale: PhoneLocale) =>
+  clockSpanLabel(span, locale).replace('12:00 AM–12:00 AM', 'All day');
+
 export const headingOf = (unit: PeriodUnit, span: Span, locale: PhoneLocale) => ({
   title: unit === 'month' ? monthLabel(span.from) : dateSpanLabel(span, locale),
-  subtitle: (unit === 'day' ? `${clockSpanLabel(span, locale)} · ` : '') + zoneLabel(span, locale),
+  subtitle: (unit === 'day' ? `${hoursLabel(span, locale)} · ` : '') + zoneLabel(span, locale),
 });
 
 export const rangeLabel = (min: number, max: number, { figure }: GlucoseDisplay) =>
