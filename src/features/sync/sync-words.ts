@@ -1,6 +1,7 @@
 import type { PhoneLocale } from '@/lib/locale/locale.types';
 import { countOf } from '@/lib/locale/numbers';
 import { dateTimeLabel } from '@/lib/time/labels';
+import type { PersonalCloud } from './cloud/cloud.types';
 import type { SkipReason, SyncOutcome, SyncProgress } from './sync.types';
 
 type SyncState = SyncProgress & { enabled: boolean; lastSyncAt: number | null; pending: number };
@@ -15,7 +16,10 @@ const SKIPPED: Record<SkipReason, string> = {
   'newer-format': 'Another device uses a newer version of this app. Update it here to get those notes.',
 };
 
-const outcomeWords = (cloud: string, outcome: SyncOutcome | null): [title: string, ...warnings: string[]] => {
+const outcomeWords = (
+  { name: cloud, signIn }: PersonalCloud,
+  outcome: SyncOutcome | null,
+): [title: string, ...warnings: string[]] => {
   switch (outcome?.result) {
     case 'synced':
       return [`Synced with ${cloud}`, ...[...new Set(outcome.skipped)].map((reason) => SKIPPED[reason])];
@@ -29,11 +33,14 @@ const outcomeWords = (cloud: string, outcome: SyncOutcome | null): [title: strin
       return [`${cloud} storage is full`, `${NOTES_ARE_SAFE} Free some space in ${cloud} to sync them.`];
     case 'access-lost':
       return [`Access to ${cloud} was lost`, `${NOTES_ARE_SAFE} Connect again to sync them.`];
-    case 'other-account':
+    case 'other-account': {
+      // The phone's own account is known only by an opaque token.
+      const which = signIn ? ` (${outcome.account})` : '';
       return [
         'Sync paused',
-        `This is a different ${cloud} account. Upload this device’s notes to it, and get the notes that it holds?`,
+        `This is a different ${cloud} account${which}. Upload this device’s notes to it, and get the notes that it holds?`,
       ];
+    }
     case 'failed':
       return ['Sync failed', `${NOTES_ARE_SAFE} The app will try again. ${outcome.message}`];
     default:
@@ -41,13 +48,12 @@ const outcomeWords = (cloud: string, outcome: SyncOutcome | null): [title: strin
   }
 };
 
-/** `cloud` is its name, or undefined where the build has none. */
-export const describeSync = (cloud: string | undefined, state: SyncState, locale: PhoneLocale): SyncWords => {
+export const describeSync = (cloud: PersonalCloud | null, state: SyncState, locale: PhoneLocale): SyncWords => {
   const { enabled, running, outcome, lastSyncAt, pending } = state;
   const off = (detail: string) => ({ title: SYNC_OFF, detail, warnings: [] });
   if (!cloud) return off('This version of the app has no cloud sync.');
-  if (!enabled) return off(`With sync on, meal notes reach your other devices through your own ${cloud}.`);
-  if (outcome?.result === 'signed-out') return off(`Sign in to ${cloud} in the system settings, and allow this app.`);
+  if (!enabled) return off(`With sync on, meal notes reach your other devices through your own ${cloud.name}.`);
+  if (outcome?.result === 'signed-out') return off(`Sign in to ${cloud.name} in Settings, and allow this app.`);
 
   const [title, ...warnings] = outcomeWords(cloud, outcome);
   const last = lastSyncAt === null ? 'Not synced yet' : `Last synced ${dateTimeLabel(lastSyncAt, locale)}`;

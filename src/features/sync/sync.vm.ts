@@ -22,5 +22,5 @@ export const useSyncStatus = () => {
     staleTime: 0,
   });
   const state = { enabled, running, outcome: enabled ? outcome : null, lastSyncAt, pending };
-  return { ...state, ...describeSync(sync.cloud?.name, state, usePhoneLocale()) };
+  return { ...state, ...describeSync(sync.cloud, state, usePhoneLocale()) };
 };
