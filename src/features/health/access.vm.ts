@@ -2,7 +2,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { HEALTH_QUERIES, useHealthStore } from './health.context';
 
 /** What the health store allows. Like every health query, it is read again on return to the app. */
-export const useHealthAccess = () => {
+const useHealthAccess = () => {
   const store = useHealthStore();
   return useQuery({ queryKey: [HEALTH_QUERIES, 'access'], queryFn: () => store.access() });
 };
