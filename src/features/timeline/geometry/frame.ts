@@ -1,4 +1,3 @@
-import { scaleLinear } from 'd3-scale';
 import type { GlucoseDisplay } from '@/features/glucose/display';
 import { BAND, zoneOf } from '@/features/glucose/rules/band';
 import { MGDL_PER_MMOL } from '@/features/glucose/rules/reading';
@@ -43,11 +42,8 @@ export const layoutFrame = (
   const right = width - Math.ceil(textWidth('20.0', fontSize)) - gaps.md;
   const bottom = top + plotHeight;
   const labelRoom = lineHeightOf(fontSize) + LABEL_GAP;
-  const exactY = scaleLinear([scale.low, scale.high], [bottom - labelRoom, top + labelRoom]);
-  // The scale's own call costs too much for every reading of every frame.
-  const origin = exactY(0);
-  const perMgdl = exactY(1) - origin;
-  const y = (mgdl: number) => origin + perMgdl * Math.round(mgdl);
+  const perMgdl = (plotHeight - 2 * labelRoom) / (scale.high - scale.low);
+  const y = (mgdl: number) => bottom - labelRoom - perMgdl * (Math.round(mgdl) - scale.low);
 
   const valueLabel = (mgdl: number, isEdge: boolean) => ({
     ...labelAt(
