@@ -1,4 +1,5 @@
-import * as z from 'zod/mini';
+// Metro bundles whole modules, and zod's other entry points bring every locale: half a megabyte more.
+import { z } from 'zod/v3';
 import { areCarbsAllowed, isNoteAllowed } from '@/features/meals/meal.validation';
 import type { CloudEntry, SkipReason } from './sync.types';
 
@@ -8,25 +9,25 @@ const FORMAT = 1;
 const OTHER_SCHEME = /^(?!ph:|content:)[^/]*:/i;
 
 const LAST_DATE = 8.64e15;
-const instant = z.number().check(z.gte(-LAST_DATE), z.lte(LAST_DATE));
-const name = z.string().check(z.minLength(1));
+const instant = z.number().gte(-LAST_DATE).lte(LAST_DATE);
+const name = z.string().min(1);
 
-const ENVELOPE = z.object({ format: z.int(), entries: z.optional(z.unknown()) });
+const ENVELOPE = z.object({ format: z.number().int(), entries: z.optional(z.unknown()) });
 
 const ENTRIES = z.array(
   z.object({
     id: name,
-    updatedAt: z.int().check(z.gte(0)),
-    history: z.array(name).check(z.minLength(1)),
+    updatedAt: z.number().int().safe().gte(0),
+    history: z.array(name).min(1),
     meal: z.nullable(
       z.object({
         createdAt: instant,
         time: instant,
         readingId: z.nullable(z.string()),
-        photoAssetId: z.nullable(z.string().check(z.refine((id) => !OTHER_SCHEME.test(id)))),
+        photoAssetId: z.nullable(z.string().refine((id) => !OTHER_SCHEME.test(id))),
         photoTakenAt: z.nullable(instant),
-        note: z.string().check(z.refine(isNoteAllowed)),
-        carbsG: z.nullable(z.number().check(z.refine(areCarbsAllowed))),
+        note: z.string().refine(isNoteAllowed),
+        carbsG: z.nullable(z.number().refine(areCarbsAllowed)),
       }),
     ),
   }),

@@ -1,14 +1,11 @@
 import { randomUUID } from 'expo-crypto';
-import type * as CloudFileFormat from './cloud-file';
+import { decodeCloudFile, encodeCloudFile } from './cloud-file';
 import { CloudFailure, type CloudFile, type CloudFolder } from './cloud/cloud.types';
 import { holdsAll, mergeEntries } from './merge';
 import type { SyncFactStore } from './sync-facts';
 import type { CloudEntry, NoteSync, SkipReason } from './sync.types';
 
 type ReadFile = CloudFile & { entries: Map<string, CloudEntry> };
-
-// eslint-disable-next-line @typescript-eslint/no-require-imports -- loaded on first use, so that launch does not wait for zod
-const fileFormat = (): typeof CloudFileFormat => require('./cloud-file');
 
 const entriesOf = (files: ReadFile[]) => files.map(({ entries }) => entries.values());
 
@@ -39,7 +36,7 @@ export const createNoteSync = (folder: CloudFolder, facts: SyncFactStore): NoteS
       const skipped: SkipReason[] = [];
       for (const file of await folder.list()) {
         const text = await folder.read(file.id);
-        const decoded = text === null ? 'not-downloaded' : fileFormat().decodeCloudFile(text);
+        const decoded = text === null ? 'not-downloaded' : decodeCloudFile(text);
         if (typeof decoded === 'string') skipped.push(decoded);
         else pulled.push({ ...file, entries: mergeEntries([decoded]) });
       }
@@ -52,7 +49,7 @@ export const createNoteSync = (folder: CloudFolder, facts: SyncFactStore): NoteS
       if (!all.length) return;
       const keeper =
         merged.find((file) => holdsAll(file.entries, all)) ??
-        (await folder.create(`notes-${randomUUID()}.json`, fileFormat().encodeCloudFile(all)));
+        (await folder.create(`notes-${randomUUID()}.json`, encodeCloudFile(all)));
       // Until the keeper is in the cloud, it replaces only files that never got there either.
       for (const file of merged) {
         if (file.id !== keeper.id && (!keeper.heldBack || file.heldBack)) await folder.remove(file.id);

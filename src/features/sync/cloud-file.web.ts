@@ -1,2 +1,0 @@
-// The browser build has no cloud and never loads the file format. This keeps zod out of its bundle.
-export {};
