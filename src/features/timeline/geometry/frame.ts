@@ -52,7 +52,7 @@ export const layoutFrame = (
       y(mgdl) - lineHeightOf(fontSize) / 2,
       isEdge ? { fontSize, color: palette.teal, weight: 'bold' } : { fontSize },
     ),
-    left: right + gaps.xs,
+    left: right + LABEL_GAP,
   });
   const grid = GRID[display.unit].filter((mgdl) => mgdl <= scale.high);
 
