@@ -130,6 +130,12 @@ test('a swipe follows the finger to the next day, and a short one springs back',
   await expect(title).toHaveText('Sun 21 Jan 2024');
 });
 
+test('a swipe that cuts into the last one turns a second page', async ({ page }) => {
+  for (let count = 0; count < 2; count++) await fingers.drag(plot.at(0.9, 250), plot.at(0.2, 250), 2);
+  await expect(title).toHaveText('Wed 24 Jan 2024');
+  await expect.poll(async () => (await measurePlot(page)).band).toEqual(plot.band);
+});
+
 test('a vertical drag on the chart scrolls the page', async ({ page }) => {
   await fingers.drag(plot.at(0.3, 60), plot.at(0.3, 280));
   await expect.poll(async () => (await measurePlot(page)).band.y).toBeLessThan(plot.band.y - 50);

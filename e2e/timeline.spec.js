@@ -113,7 +113,12 @@ test('500 rapid swipes, steps and changes of view end on the right figures', asy
   const click = (handle) => page.getByTestId(handle).dispatchEvent('click');
   for (let round = 0; round < 100; round++) {
     await click(['view-day', 'view-week', 'view-month'][round % 3]);
+    const before = await page.getByTestId('period-title').innerText();
     await fingers.drag(plot.at(0.1, 200), plot.at(0.9, 200), 2);
+    await page.waitForFunction(
+      (title) => document.querySelector('[data-testid=period-title]').innerText !== title,
+      before,
+    );
     await click('period-previous');
     await click('period-next');
     await click('period-next');

@@ -1,11 +1,19 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
+import { StyleSheet, Text } from 'react-native';
 import { palette } from '@/styles/tokens';
 
 export type GlyphName = keyof typeof Ionicons.glyphMap;
 
 type GlyphProps = { name: GlyphName; size?: number; color?: string };
 
-/** A decorative icon: whatever holds it carries the label. */
-export const Glyph = ({ name, size = 22, color = palette.teal }: GlyphProps) => (
-  <Ionicons name={name} size={size} color={color} aria-hidden />
-);
+/** A decorative icon: whatever holds it carries the label. The font is loaded at launch, so it is plain text. */
+export const Glyph = memo(function Glyph({ name, size = 22, color = palette.teal }: GlyphProps) {
+  return (
+    <Text aria-hidden allowFontScaling={false} style={[styles.glyph, { fontSize: size, color }]}>
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </Text>
+  );
+});
+
+const styles = StyleSheet.create({ glyph: { fontFamily: Object.keys(Ionicons.font)[0], userSelect: 'none' } });

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -10,9 +10,13 @@ export const DRAG_SLOP = 12;
 const TURN_AT = 0.25;
 const FLING_SECONDS = 0.15;
 const RESISTANCE = 0.15;
+/** Once a page has been on screen this long its neighbours are drawn, hidden, so that a swipe starts at once. */
+const REST_MS = 250;
 
 type SlidingPagesProps = {
   width: number;
+  /** Changes with the period on screen. */
+  period: unknown;
   enabled: boolean;
   hasNext: boolean;
   onStep: (direction: number) => void;
@@ -24,17 +28,24 @@ type SlidingPagesProps = {
  * Slides between periods under the finger. Every page keeps its own place along an endless strip, so turning a page
  * moves nothing back, and the animation never has to meet a render on the same frame.
  */
-export const SlidingPages = ({ width, enabled, hasNext, onStep, renderPage }: SlidingPagesProps) => {
+export const SlidingPages = ({ width, period, enabled, hasNext, onStep, renderPage }: SlidingPagesProps) => {
   const [page, setPage] = useState(0);
   const [neighbour, setNeighbour] = useState(0);
+  const [restedOn, setRestedOn] = useState<unknown>();
   const restingPage = useSharedValue(0);
   const position = useSharedValue(0);
   const heading = useSharedValue(0);
 
-  const turn = (direction: number) => {
-    setPage((current) => current + direction);
-    setNeighbour(-direction);
-    onStep(direction);
+  useEffect(() => {
+    const timer = setTimeout(() => setRestedOn(period), REST_MS);
+    return () => clearTimeout(timer);
+  }, [period]);
+
+  const settle = (turn: number) => {
+    setNeighbour(0);
+    if (!turn) return;
+    setPage((current) => current + turn);
+    onStep(turn);
   };
 
   const slide = Gesture.Pan()
@@ -54,20 +65,19 @@ export const SlidingPages = ({ width, enabled, hasNext, onStep, renderPage }: Sl
     .onEnd(({ translationX, velocityX }, completed) => {
       const direction = heading.get();
       const thrown = -(translationX + velocityX * FLING_SECONDS) / width;
-      const turns = completed && thrown * direction > TURN_AT;
-      const target = restingPage.get() + (turns ? direction : 0);
-      if (turns) scheduleOnRN(turn, direction);
+      const turn = completed && thrown * direction > TURN_AT ? direction : 0;
+      const target = restingPage.get() + turn;
       heading.set(0);
       restingPage.set(target);
-      position.set(
-        withTiming(target, { duration: 180 }, (finished) => {
-          if (finished) scheduleOnRN(setNeighbour, 0);
-        }),
-      );
+      // The period changes when the slide ends or the next one cuts in, so no render competes with the animation.
+      position.set(withTiming(target, { duration: 180 }, () => scheduleOnRN(settle, turn)));
     });
 
   const strip = useAnimatedStyle(() => ({ transform: [{ translateX: -position.get() * width }] }));
-  const offsets = neighbour ? [Math.min(0, neighbour), Math.max(0, neighbour)] : [0];
+  const pages = useMemo(() => new Map([0, -1, 1].map((offset) => [offset, renderPage(offset)])), [renderPage]);
+  const offsets = [...pages.keys()].filter(
+    (offset) => !offset || offset === neighbour || (enabled && restedOn === period),
+  );
 
   return (
     <GestureDetector gesture={slide} touchAction="pan-y">
@@ -79,11 +89,11 @@ export const SlidingPages = ({ width, enabled, hasNext, onStep, renderPage }: Sl
               aria-hidden={offset !== 0}
               style={[
                 { width, left: (page + offset) * width },
-                offset !== 0 && styles.beside,
+                offset !== 0 && (offset === neighbour ? styles.beside : styles.waiting),
                 neighbour !== 0 && styles.moving,
               ]}
             >
-              {renderPage(offset)}
+              {pages.get(offset)}
             </View>
           ))}
         </Animated.View>
@@ -95,6 +105,7 @@ export const SlidingPages = ({ width, enabled, hasNext, onStep, renderPage }: Sl
 const styles = StyleSheet.create({
   window: { overflow: 'hidden' },
   beside: { position: 'absolute', top: 0 },
+  waiting: { display: 'none' },
   // A drag that began on a button must not end as a press of it.
   moving: { pointerEvents: 'none' },
 });

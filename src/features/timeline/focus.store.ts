@@ -19,6 +19,22 @@ type FocusState = {
 /** What changes on every frame of a gesture. Only the chart follows it, so the rest of the screen stays still. */
 export const useFocusStore = create<FocusState>(() => ({ focus: null, draft: null }));
 
-export const setFocus = (focus: Focus | null) => useFocusStore.setState({ focus, draft: null });
+let nextDraft: Span | null = null;
 
-export const setDraft = (draft: Span) => useFocusStore.setState({ focus: null, draft });
+export const setFocus = (focus: Focus | null) => {
+  nextDraft = null;
+  useFocusStore.setState({ focus, draft: null });
+};
+
+/** Each finger reports its own move, so the draft is shown once a frame and not once a report. */
+export const setDraft = (draft: Span) => {
+  if (!nextDraft) {
+    requestAnimationFrame(() => {
+      if (nextDraft) useFocusStore.setState({ focus: null, draft: nextDraft });
+      nextDraft = null;
+    });
+  }
+  nextDraft = draft;
+};
+
+export const latestDraft = () => nextDraft ?? useFocusStore.getState().draft;

@@ -13,12 +13,13 @@ const repeatsAnEarlierSample = (samples: GlucoseSample[], index: number) => {
   return false;
 };
 
-type Streak = { length: number; lastTime: number; undecided: GlucoseReading[] };
+type Streak = { source: string; length: number; lastTime: number; undecided: GlucoseReading[] };
 
 /** Drops exact repeats and tells sensor from meter, source by source. Samples are in time order. */
 export const inferKinds = (samples: GlucoseSample[]): GlucoseReading[] => {
   const readings: GlucoseReading[] = [];
   const streaks = new Map<string, Streak>();
+  let streak: Streak | undefined;
   let previousTime = NaN;
 
   for (let index = 0; index < samples.length; index++) {
@@ -30,9 +31,9 @@ export const inferKinds = (samples: GlucoseSample[]): GlucoseReading[] => {
     readings.push(reading);
     if (kindHint === 'meter') continue;
 
-    let streak = streaks.get(source);
+    if (streak?.source !== source) streak = streaks.get(source);
     if (!streak || time - streak.lastTime > SENSOR_INTERVAL) {
-      streak = { length: 0, lastTime: time, undecided: [] };
+      streak = { source, length: 0, lastTime: time, undecided: [] };
       streaks.set(source, streak);
     }
     streak.lastTime = time;

@@ -13,12 +13,17 @@ const preferred = (a: GlucoseReading, b: GlucoseReading) => {
 /** Pairs off readings of equal value within a minute from different sources. Readings are in time order. */
 export const findMirrors = (readings: GlucoseReading[]): Mirrors => {
   const groupOf = new Map<GlucoseReading, GlucoseReading[]>();
-  let oldest = 0;
+  let previous = readings[0];
+  let otherSourceAt = -Infinity;
 
   for (let index = 1; index < readings.length; index++) {
     const reading = readings[index];
-    while (reading.time - readings[oldest].time > MINUTE) oldest++;
+    if (reading.source !== previous.source) otherSourceAt = previous.time;
+    previous = reading;
+    if (reading.time - otherSourceAt > MINUTE) continue;
 
+    let oldest = index;
+    while (oldest > 0 && reading.time - readings[oldest - 1].time <= MINUTE) oldest--;
     for (let other = oldest; other < index; other++) {
       const earlier = readings[other];
       if (earlier.source === reading.source || !isSameGlucose(earlier.mgdl, reading.mgdl)) continue;

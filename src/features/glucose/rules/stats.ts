@@ -21,14 +21,15 @@ export const statsOf = (readings: GlucoseReading[], { from, to }: Span): PeriodS
 
   let lowest = readings[first];
   let highest = lowest;
+  let min = lowest.mgdl;
+  let max = min;
   let sum = 0;
   for (let index = first; index < end; index++) {
-    const reading = readings[index];
-    const { mgdl } = reading;
+    const { mgdl } = readings[index];
     sum += mgdl;
-    if (mgdl < lowest.mgdl) lowest = reading;
-    else if (mgdl > highest.mgdl) highest = reading;
+    if (mgdl < min) min = (lowest = readings[index]).mgdl;
+    else if (mgdl > max) max = (highest = readings[index]).mgdl;
   }
   const count = end - first;
-  return { from, to, avg: sum / count, min: lowest.mgdl, max: highest.mgdl, count, lowest, highest };
+  return { from, to, avg: sum / count, min, max, count, lowest, highest };
 };

@@ -70,6 +70,7 @@ export const ChartCard = ({ view, size, unreadable, onEditMeal }: ChartCardProps
       ) : (
         <SlidingPages
           width={size.width}
+          period={periods.current}
           enabled={!zoom}
           hasNext={periods.next !== null}
           onStep={step}

@@ -6,7 +6,7 @@ import { dayOf } from '@/lib/time/calendar';
 import { useClock } from '@/lib/time/clock.store';
 import { MINUTE, spanLength, type Span } from '@/lib/time/span';
 import { DRAG_SLOP } from '@/ui-kit/SlidingPages';
-import { setDraft, setFocus, useFocusStore } from '../focus.store';
+import { latestDraft, setDraft, setFocus } from '../focus.store';
 import type { Frame } from '../geometry/frame';
 import { readingAtX, tapTarget } from '../geometry/hit-test';
 import type { TimeScale } from '../geometry/time-scale';
@@ -36,7 +36,7 @@ const measureFingers = ([a, b]: TouchData[]) => ({
 });
 
 const settleDraft = () => {
-  const { draft } = useFocusStore.getState();
+  const draft = latestDraft();
   if (draft) useTimelineStore.getState().zoomTo(draft);
 };
 
