@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Glyph } from '@/components/Glyph';
 import { Tappable } from '@/components/Tappable';
@@ -18,6 +19,22 @@ type MarkerLaneProps<Marker> = {
   onPress: (marker: Marker) => void;
 };
 
+type BadgeProps = Pick<LaneMarker, 'glyph' | 'count'> & { kind: keyof typeof INKS };
+
+const Badge = memo(function Badge({ kind, glyph, count }: BadgeProps) {
+  return (
+    <View style={[styles.badge, styles[kind]]}>
+      {count > 1 ? (
+        <Words size="caption" weight="bold" color={INKS[kind]} maxScale={1}>
+          {count}
+        </Words>
+      ) : (
+        <Glyph name={glyph} size={15} color={INKS[kind]} />
+      )}
+    </View>
+  );
+});
+
 /** A row of meal or workout markers. One that stands for several shows their number. */
 export const MarkerLane = <Marker extends LaneMarker>({
   kind,
@@ -34,15 +51,7 @@ export const MarkerLane = <Marker extends LaneMarker>({
       onPress={() => onPress(marker)}
       style={[styles.target, kind === 'workout' && styles.atTop, { left: marker.x - metrics.touch / 2, top }]}
     >
-      <View style={[styles.badge, styles[kind]]}>
-        {marker.count > 1 ? (
-          <Words size="caption" weight="bold" color={INKS[kind]} maxScale={1}>
-            {marker.count}
-          </Words>
-        ) : (
-          <Glyph name={marker.glyph} size={15} color={INKS[kind]} />
-        )}
-      </View>
+      <Badge kind={kind} glyph={marker.glyph} count={marker.count} />
     </Tappable>
   ));
 
