@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { resolveSteps, stepTotal, walkingSlots } from '@/features/activity/steps';
 import { describeSteps } from '@/features/timeline/wording/day-wording';
 import { MINUTE } from '@/lib/time/span';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { glucoseDisplay } from '@/features/glucose/display';
 import { zoneOf } from '@/features/glucose/rules/band';
 import { summariseDay } from '@/features/glucose/rules/day-summary';

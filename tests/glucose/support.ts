@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { buildTrace } from '@/features/glucose/rules/trace';
 import { MINUTE } from '@/lib/time/span';
 

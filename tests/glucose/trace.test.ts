@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { longGaps } from '@/features/glucose/rules/gaps';
 import { statsOf } from '@/features/glucose/rules/stats';
 import { buildTrace, TRACE_MARGIN, within } from '@/features/glucose/rules/trace';

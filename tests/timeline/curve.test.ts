@@ -1,5 +1,5 @@
 import { group } from 'd3-array';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { curvePath, thinnedPoints } from '@/features/timeline/geometry/curve';
 import { scaleFor } from '@/features/timeline/geometry/frame';
 import { timeScale } from '@/features/timeline/geometry/time-scale';

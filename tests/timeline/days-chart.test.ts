@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { dayAtX } from '@/features/timeline/geometry/day-slots';
 import { DAY } from '@/lib/time/span';
 import { ZONE_COLORS } from '@/ui-kit/chart/zone-paint';

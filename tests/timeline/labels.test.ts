@@ -1,5 +1,5 @@
 import { cross } from 'd3-array';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { resolveSteps } from '@/features/activity/steps';
 import { buildTrace, within } from '@/features/glucose/rules/trace';
 import { layoutFocus } from '@/features/timeline/geometry/focus-layout';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { CLOSE_UP, magnified, nightBefore, panned, windowAround, ZOOM_REACH } from '@/features/timeline/zoom';
 import { DAY, HOUR, MINUTE, spanLength } from '@/lib/time/span';
 import { at, between, WHOLE_DAY } from '../glucose/support';
