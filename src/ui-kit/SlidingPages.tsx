@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { DraggingContext } from '@/components/Tappable';
 
 /** How far a finger travels before it is a sideways drag, and not a tap or a scroll. */
 export const DRAG_SLOP = 12;
@@ -31,6 +32,7 @@ type SlidingPagesProps = {
 export const SlidingPages = ({ width, period, enabled, hasNext, onStep, renderPage }: SlidingPagesProps) => {
   const [page, setPage] = useState(0);
   const [neighbour, setNeighbour] = useState(0);
+  const [dragging, setDragging] = useState(false);
   const [restedOn, setRestedOn] = useState<unknown>();
   const restingPage = useSharedValue(0);
   const position = useSharedValue(0);
@@ -43,6 +45,7 @@ export const SlidingPages = ({ width, period, enabled, hasNext, onStep, renderPa
 
   const settle = (turn: number) => {
     setNeighbour(0);
+    setDragging(false);
     if (!turn) return;
     setPage((current) => current + turn);
     onStep(turn);
@@ -53,6 +56,11 @@ export const SlidingPages = ({ width, period, enabled, hasNext, onStep, renderPa
     .maxPointers(1)
     .activeOffsetX([-DRAG_SLOP, DRAG_SLOP])
     .failOffsetY([-DRAG_SLOP, DRAG_SLOP])
+    .onStart(() => {
+      // Ends any slide that is still under way before this drag is announced.
+      position.set(restingPage.get());
+      scheduleOnRN(setDragging, true);
+    })
     .onUpdate(({ translationX }) => {
       const pulled = Math.max(-1, Math.min(1, -translationX / width));
       const isPastTheEnd = pulled > 0 && !hasNext;
@@ -90,10 +98,9 @@ export const SlidingPages = ({ width, period, enabled, hasNext, onStep, renderPa
               style={[
                 { width, left: (page + offset) * width },
                 offset !== 0 && (offset === neighbour ? styles.beside : styles.waiting),
-                neighbour !== 0 && styles.moving,
               ]}
             >
-              {pages.get(offset)}
+              <DraggingContext value={dragging}>{pages.get(offset)}</DraggingContext>
             </View>
           ))}
         </Animated.View>
@@ -106,6 +113,4 @@ const styles = StyleSheet.create({
   window: { overflow: 'hidden' },
   beside: { position: 'absolute', top: 0 },
   waiting: { display: 'none' },
-  // A drag that began on a button must not end as a press of it.
-  moving: { pointerEvents: 'none' },
 });

@@ -142,6 +142,11 @@ describe("a day's summary", () => {
     expect([201, 202, 2].map((count) => summaryOf(repeated(count, 100)).partial)).toEqual([true, false, false]);
   });
 
+  test("a meter day takes no coverage from the end of yesterday's sensor", () => {
+    const trace = traceOf([...series(MIDNIGHT - 11 * 60_000, [100, 100, 100]), ...series(MIDNIGHT + 36e6, [140])]);
+    expect(summariseDay(trace, dayOf('2024-01-22'), Infinity)).toMatchObject({ count: 1, band: null, partial: false });
+  });
+
   test('it is the same in the month as in its own Day view', () => {
     const read = (samples, period) =>
       preparePeriod(within(samples, widenSpan(period, TRACE_MARGIN)), period, Infinity).summaries;

@@ -44,8 +44,9 @@ export const summariseDay = (trace: Trace, day: LocalDay, now: number): DaySumma
   const stats = statsOf(trace.readings, day);
   if (!stats) return null;
   const readings = within(trace.readings, day);
-  const band = timeInBand(trace.sensor, day, now);
   const isSensorDay = readings.some(({ kind }) => kind === 'cgm');
+  // The last minutes of yesterday's sensor do not make a sensor day of a meter's.
+  const band = isSensorDay ? timeInBand(trace.sensor, day, now) : null;
   return {
     ...stats,
     date: day.date,
