@@ -8,7 +8,11 @@ export const sharePicture = async (view: RefObject<View | null>, fileName: strin
   // view-shot's browser build calls this library too, but only ever at the screen's own density.
   const { default: html2canvas } = await import('html2canvas');
   const scale = Math.max(LEAST_SCALE, window.devicePixelRatio);
-  const canvas = await html2canvas(view.current as unknown as HTMLElement, { scale, logging: false });
+  const picture = view.current as unknown as HTMLElement;
+  // The library first copies the whole page, of which only the styles and the picture matter.
+  const ignoreElements = (element: Element) =>
+    !document.head.contains(element) && !element.contains(picture) && !picture.contains(element);
+  const canvas = await html2canvas(picture, { scale, ignoreElements, logging: false });
   const png = await new Promise<Blob | null>((resolve) => canvas.toBlob(resolve, 'image/png'));
   if (!png) throw new Error('The picture could not be drawn.');
   download(png, fileName);
