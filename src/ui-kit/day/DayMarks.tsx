@@ -49,7 +49,7 @@ export const DayMarks = ({ frame, layout, handles }: DayMarksProps) => {
       ))}
       {layout.pointsPath !== '' && <Path d={layout.pointsPath} fill={paint} pointerEvents="none" />}
       {/* The curve runs on past both sides; covering those is cheaper than clipping. */}
-      <Path d={`M0 0H${left}V${bottom}H0ZM${right} 0H${width}V${bottom}H${right}Z`} fill={palette.card} />
+      <Path d={`M-1 0H${left}V${bottom}H-1ZM${right} 0H${width + 1}V${bottom}H${right}Z`} fill={palette.card} />
       {layout.meterDots.map(({ x, y, color }, index) => (
         <Circle
           key={index}
