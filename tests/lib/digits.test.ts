@@ -1,0 +1,15 @@
+import { toAsciiDigits } from '@/lib/locale/digits';
+
+test.each(['arab', 'arabext', 'deva', 'beng', 'thai', 'mymr', 'fullwide', 'adlm', 'mathbold', 'mathmono'])(
+  'the digits of the %s numbering system become ASCII',
+  (numberingSystem) => {
+    const typed = (9876543210).toLocaleString('en', { numberingSystem, useGrouping: false });
+    expect(typed).not.toBe('9876543210');
+    expect(toAsciiDigits(typed)).toBe('9876543210');
+  },
+);
+
+test('the Arabic decimal mark becomes a point, and other text is unchanged', () => {
+  expect(toAsciiDigits('١٢٫٥')).toBe('12.5');
+  expect(toAsciiDigits('½ crêpe² 12,5 🍕')).toBe('½ crêpe² 12,5 🍕');
+});
