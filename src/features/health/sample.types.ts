@@ -1,3 +1,4 @@
+import type { Span } from '@/lib/time/span';
 import type { HealthReader } from './health.types';
 
 export type SampleData = {
@@ -6,4 +7,7 @@ export type SampleData = {
   /** Null where no sample is offered. */
   show: (() => Promise<void>) | null;
   remove: () => Promise<void>;
+  /** When a sample that is now removed was on screen, until `forget` is called. */
+  wasShown: Span | null;
+  forget: () => Promise<void>;
 };

@@ -4,5 +4,20 @@ import type { SampleData } from './sample.types';
 
 export const useSampleData = (): SampleData => {
   const [shown, setShown] = usePreference<boolean>('sampleShown', false);
-  return { reader: shown ? sampleReader : null, show: () => setShown(true), remove: () => setShown(false) };
+  const [from, setFrom] = usePreference<number | null>('sampleShownAt', null);
+  const [to, setTo] = usePreference<number>('sampleRemovedAt', 0);
+  return {
+    reader: shown ? sampleReader : null,
+    async show() {
+      await setFrom(Date.now());
+      await setShown(true);
+    },
+    async remove() {
+      if (!shown) return;
+      await setTo(Date.now());
+      await setShown(false);
+    },
+    wasShown: shown || from === null ? null : { from, to },
+    forget: () => setFrom(null),
+  };
 };
