@@ -66,10 +66,23 @@ export const describeHealthStore = (name, open) =>
     test("finds and deletes one meal's carbs, leaving another's", async () => {
       const id = await store.writeCarbs(NOON, 45, { mealId: 'lunch', version: 1 });
       await store.writeCarbs(NOON, 12.5, { mealId: 'pudding', version: 1 });
-      expect(await store.findCarbs(NOON, 'lunch')).toEqual([{ id, time: at('12:00'), grams: 45 }]);
+      expect(await store.findCarbs(NOON, 'lunch')).toEqual([{ id, mealId: 'lunch', time: at('12:00'), grams: 45 }]);
       await store.deleteSample(id);
       await store.deleteSample(id);
       expect(await store.findCarbs(NOON, 'lunch')).toEqual([]);
       expect(await store.findCarbs(NOON, 'pudding')).toMatchObject([{ grams: 12.5 }]);
+    });
+
+    test('lists the carbs of a span, and deletes many at once though one is already gone', async () => {
+      const ids = [];
+      for (const clock of ['07:59', '08:00', '12:00', '17:59', '18:00']) {
+        ids.push(await store.writeCarbs(new Date(at(clock)).toISOString(), 20, { mealId: clock, version: 1 }));
+      }
+      const mealsIn = async (from, to) =>
+        (await store.listCarbs({ from: at(from), to: at(to) })).map(({ mealId }) => mealId).sort();
+      expect(await mealsIn('08:00', '18:00')).toEqual(['08:00', '12:00', '17:59']);
+      await store.deleteSample(ids[1]);
+      await store.deleteSample(ids[0], ids[1], ids[3]);
+      expect(await mealsIn('00:00', '23:00')).toEqual(['12:00', '18:00']);
     });
   });

@@ -1,3 +1,4 @@
+import { findCarbsIn } from '@/features/health/find-carbs';
 import { PermissionDenied } from '@/features/health/health.errors';
 import { checkBatchSize, forEveryType, startOf } from '@/features/health/records';
 
@@ -14,6 +15,7 @@ export const createMemoryHealthStore = () => {
     if (store.failingReads.includes(type)) throw new Error('The health store is locked.');
     return store.refuseReads ? [] : store.records[type].toSorted((a, b) => startOf(a) - startOf(b));
   };
+  const listCarbs = async ({ from, to }) => store.carbs.filter(({ time }) => time >= from && time < to);
 
   const store = {
     refuseReads: false,
@@ -58,13 +60,11 @@ export const createMemoryHealthStore = () => {
       store.carbs.push({ id, time: Date.parse(timeISO), grams, mealId });
       return id;
     },
-    findCarbs: async (timeISO, mealId) =>
-      store.carbs
-        .filter((sample) => sample.mealId === mealId && sample.time === Date.parse(timeISO))
-        .map(({ id, time, grams }) => ({ id, time, grams })),
-    async deleteSample(id) {
+    listCarbs,
+    findCarbs: findCarbsIn(listCarbs),
+    async deleteSample(...ids) {
       checkWrite();
-      store.carbs = store.carbs.filter((sample) => sample.id !== id);
+      store.carbs = store.carbs.filter((sample) => !ids.includes(sample.id));
     },
   };
   return store;

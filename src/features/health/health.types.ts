@@ -1,5 +1,6 @@
 import type { StepSample, Workout } from '@/features/activity/activity.types';
 import type { GlucoseSample } from '@/features/glucose/rules/reading';
+import type { Span } from '@/lib/time/span';
 
 export type HealthRecords = { glucose: GlucoseSample; steps: StepSample; workout: Workout };
 export type RecordType = keyof HealthRecords;
@@ -23,7 +24,7 @@ export type HealthAccess = {
 
 /** Ties a carb sample to its meal. `version` is the meal's `updatedAt`. */
 export type MealKey = { mealId: string; version: number };
-export type CarbSample = { id: string; time: number; grams: number };
+export type CarbSample = { id: string; mealId: string; time: number; grams: number };
 
 export const MAX_BATCH = 500;
 
@@ -53,8 +54,10 @@ export type HealthStore = HealthReader & {
   writeCarbs(timeISO: string, grams: number, meal: MealKey): Promise<string>;
   /** The samples that this app wrote for a meal at that time. */
   findCarbs(timeISO: string, mealId: string): Promise<CarbSample[]>;
-  /** Deletes a carb sample. One that is already gone is not an error. */
-  deleteSample(id: string): Promise<void>;
+  /** The samples that this app wrote for any meal in a span. */
+  listCarbs(span: Span): Promise<CarbSample[]>;
+  /** Deletes carb samples. One that is already gone is not an error. */
+  deleteSample(...ids: string[]): Promise<void>;
   /**
    * Writes at most `MAX_BATCH` records. A `HealthFailure` says how many were written, which need not be the first ones.
    * To resume, send the whole batch again: a phone's store keeps one copy of each.

@@ -3,8 +3,13 @@ import type { NewRecord } from './health.types';
 
 // Both phone stores let an app name a record, and keep one record for each name. The 1 is the format's version.
 const IMPORT_PREFIX = 'glucose-timeline/1/import/';
+const MEAL_PREFIX = 'glucose-timeline/1/meal/';
 
-export const carbKey = (mealId: string) => `glucose-timeline/1/meal/${mealId}`;
+export const carbKey = (mealId: string) => MEAL_PREFIX + mealId;
+
+/** The id of a sample's meal, or null for another app's sample. */
+export const readCarbKey = (key: string | null | undefined) =>
+  key?.startsWith(MEAL_PREFIX) ? key.slice(MEAL_PREFIX.length) : null;
 
 const keyFields = (record: NewRecord) => {
   if (record.type === 'glucose') return [record.time, record.time, record.mgdl, ''];

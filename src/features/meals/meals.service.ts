@@ -119,6 +119,12 @@ export const openMealService = async ({ database, health, now = Date.now }: Meal
 
     remove,
 
+    /** Deletes those meals, all or none. An unknown id is passed over. */
+    async removeMany(ids: readonly string[]) {
+      await commit(async (sql) => bury(sql, await readMealsById(sql, ids)));
+      await settleCarbs();
+    },
+
     /** Deletes every meal, with its carb sample. */
     async removeAll() {
       await commit(async (sql) => bury(sql, await readAllMeals(sql)));

@@ -1,6 +1,6 @@
 import type { HealthStore } from '../health.types';
 import { openSettings, readAccess, requestAccess } from './access';
-import { deleteSample, findCarbs, writeCarbs } from './carbs';
+import { deleteSample, findCarbs, listCarbs, writeCarbs } from './carbs';
 import { createQuery, extent } from './reads';
 import { writeBatch } from './writes';
 
@@ -11,6 +11,7 @@ export const openHealthConnectStore = async (): Promise<HealthStore> => ({
   query: createQuery(),
   extent,
   findCarbs,
+  listCarbs,
   writeCarbs,
   deleteSample,
   writeBatch,

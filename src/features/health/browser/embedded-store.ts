@@ -1,6 +1,7 @@
 import type { WorkoutType } from '@/features/activity/workout-types';
 import type { Database } from '@/lib/database/database';
 import { migrate } from '@/lib/database/migrate';
+import { findCarbsIn } from '../find-carbs';
 import type { CarbSample, HealthAccess, HealthRecords, HealthStore, NewRecord, RecordType } from '../health.types';
 import { checkBatchSize, forEveryType } from '../records';
 
@@ -38,6 +39,15 @@ const access = async (): Promise<HealthAccess> => ({
 /** The browser's health store. Rows cross to and from SQLite as one JSON text, far quicker than row by row. */
 export const openEmbeddedStore = async (database: Database): Promise<HealthStore> => {
   await migrate(database, 'browser-health', SCHEMA);
+  const listCarbs: HealthStore['listCarbs'] = async ({ from, to }) => {
+    const [{ json }] = await database.all<{ json: string }>(
+      `SELECT json_group_array(json_object('id', CAST(id AS TEXT), 'mealId', meal_id, 'time', time, 'grams', grams)) AS json
+       FROM health_carbs WHERE time >= ? AND time < ?`,
+      [from, to],
+    );
+    return JSON.parse(json) as CarbSample[];
+  };
+
   return {
     access,
     requestAccess: access,
@@ -79,14 +89,13 @@ export const openEmbeddedStore = async (database: Database): Promise<HealthStore
       return String(id);
     },
 
-    findCarbs: (timeISO, mealId) =>
-      database.all<CarbSample>(
-        'SELECT CAST(id AS TEXT) AS id, time, grams FROM health_carbs WHERE meal_id = ? AND time = ?',
-        [mealId, Date.parse(timeISO)],
-      ),
+    listCarbs,
+    findCarbs: findCarbsIn(listCarbs),
 
-    async deleteSample(id) {
-      await database.run('DELETE FROM health_carbs WHERE id = ?', [id]);
+    async deleteSample(...ids) {
+      await database.run('DELETE FROM health_carbs WHERE id IN (SELECT value FROM json_each(?))', [
+        JSON.stringify(ids),
+      ]);
     },
   };
 };

@@ -1,8 +1,9 @@
 import { openSettings } from 'expo-linking';
 import type { HealthStore } from '../health.types';
 import { readAccess, requestAccess } from './access';
-import { extent, findCarbs, query } from './reads';
-import { deleteSample, writeBatch, writeCarbs } from './writes';
+import { deleteSample, findCarbs, listCarbs, writeCarbs } from './carbs';
+import { extent, query } from './reads';
+import { writeBatch } from './writes';
 
 export const openHealthKitStore = async (): Promise<HealthStore> => ({
   access: readAccess,
@@ -11,6 +12,7 @@ export const openHealthKitStore = async (): Promise<HealthStore> => ({
   query,
   extent,
   findCarbs,
+  listCarbs,
   writeCarbs,
   deleteSample,
   writeBatch,

@@ -2,8 +2,8 @@ import { max, min } from 'd3-array';
 import { healthKitActivity, WORKOUT_TYPES } from '@/features/activity/workout-types';
 import { DAY, SECOND, spanLength, widenSpan, type Span } from '@/lib/time/span';
 import { whenRefused } from '../health.errors';
-import type { HealthReader, HealthRecords, HealthStore, RecordType } from '../health.types';
-import { carbKey, readImportKey } from '../record-keys';
+import type { HealthReader, HealthRecords, RecordType } from '../health.types';
+import { readImportKey } from '../record-keys';
 import { startOf } from '../records';
 import { ALL_TIME, clampSpan, isoTime, startingIn } from '../time-range';
 import {
@@ -99,14 +99,3 @@ const readPages = async <Type extends RecordType>(type: Type, asked: Span) => {
 export const query: HealthReader['query'] = (type, from, to) => readPages(type, { from, to }).catch(whenRefused([]));
 
 export const extent: HealthReader['extent'] = (type) => readExtent(type).catch(whenRefused(null));
-
-export const findCarbs: HealthStore['findCarbs'] = async (timeISO, mealId) => {
-  const time = Date.parse(timeISO);
-  const samples = await callHealthKit('getCarbohydratesSamples', {
-    ...queryAround({ from: time, to: time }),
-    unit: 'gram',
-  }).catch(whenRefused([]));
-  return samples
-    .filter(({ metadata }) => metadata?.HKMetadataKeySyncIdentifier === carbKey(mealId))
-    .map(({ id, startDate, value }) => ({ id, time: parseHealthKitDate(startDate), grams: value }));
-};

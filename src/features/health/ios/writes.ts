@@ -1,17 +1,16 @@
 import { healthKitActivity } from '@/features/activity/workout-types';
 import { stoppedAfter } from '../health.errors';
 import type { HealthStore, NewRecord } from '../health.types';
-import { carbKey, importKey } from '../record-keys';
+import { importKey } from '../record-keys';
 import { isoTime } from '../time-range';
-import { checkBatch, checkCarbs } from '../write.validation';
+import { checkBatch } from '../write.validation';
 import { callHealthKit } from './bridge';
 
 /** The module saves one sample to a call. */
 const SAVES_AT_ONCE = 20;
 const CALORIES_PER_KCAL = 1000;
-const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
 
-const named = (key: string, version: number) => ({
+export const named = (key: string, version: number) => ({
   HKMetadataKeySyncIdentifier: key,
   HKMetadataKeySyncVersion: version,
 });
@@ -41,16 +40,4 @@ export const writeBatch: HealthStore['writeBatch'] = async (records) => {
     const failed = results.filter((result) => result.status === 'rejected');
     if (failed.length) throw stoppedAfter(first + results.length - failed.length, failed[0].reason);
   }
-};
-
-export const writeCarbs: HealthStore['writeCarbs'] = async (timeISO, grams, { mealId, version }) => {
-  const time = Date.parse(timeISO);
-  checkCarbs(time, grams);
-  const metadata = named(carbKey(mealId), version);
-  return callHealthKit('saveCarbohydratesSample', { metadata, date: isoTime(time), value: grams, unit: 'gram' });
-};
-
-export const deleteSample: HealthStore['deleteSample'] = async (id) => {
-  // Any other text names no sample, and would reach HealthKit as nil.
-  if (UUID.test(id)) await callHealthKit('deleteCarbohydratesSample', id);
 };
