@@ -1,5 +1,8 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { PropsWithChildren } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { PhotoGrid } from '@/features/photos/PhotoGrid';
 import { useOnboardingDone } from '@/features/settings/onboarding.vm';
 import { palette } from '@/styles/tokens';
 import { AboutPage } from './about/AboutPage';
@@ -19,6 +22,9 @@ const Stack = createNativeStackNavigator<Routes>();
 
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: palette.paper, primary: palette.teal } };
 
+// On iOS a modal lies outside the root's provider, and would not hear of its insets.
+const withOwnInsets = ({ children }: PropsWithChildren) => <SafeAreaProvider>{children}</SafeAreaProvider>;
+
 export const AppNavigator = () => {
   const [onboardingDone] = useOnboardingDone();
   useFreshness();
@@ -34,10 +40,11 @@ export const AppNavigator = () => {
             <Stack.Screen name="Conflicts" component={ConflictsPage} />
             <Stack.Screen name="About" component={AboutPage} />
             {/* Full screen, because an iOS sheet's offset hides the foot of a form behind the keyboard. */}
-            <Stack.Group screenOptions={{ presentation: 'fullScreenModal' }}>
+            <Stack.Group screenOptions={{ presentation: 'fullScreenModal' }} screenLayout={withOwnInsets}>
               <Stack.Screen name="Calendar" component={CalendarPage} />
               <Stack.Screen name="MealEditor" component={MealEditorPage} />
               <Stack.Screen name="BulkAdd" component={BulkAddPage} />
+              <Stack.Screen name="PhotoGrid" component={PhotoGrid} />
             </Stack.Group>
           </>
         ) : (

@@ -1,6 +1,7 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { PhotoRoutes } from '@/features/photos/photo-grid.store';
 
-export type Routes = {
+export type Routes = PhotoRoutes & {
   Onboarding: undefined;
   Timeline: undefined;
   Calendar: undefined;

@@ -6,6 +6,7 @@ import { AmberNotice } from '@/components/AmberNotice';
 import { Panel } from '@/components/Panel';
 import { AccessState } from '@/features/health/AccessState';
 import { useAccessProblem } from '@/features/health/access.vm';
+import { HistoryHint } from '@/features/health/HistoryHint';
 import { CarbsNotice } from '@/features/meals/CarbsNotice';
 import { ChartCard } from '@/features/timeline/cards/ChartCard';
 import { BandFigures, PeriodFigures } from '@/features/timeline/cards/Figures';
@@ -72,6 +73,7 @@ export const TimelinePage = ({ navigation }: PageProps<'Timeline'>) => {
             onEditMeal={(meal) => navigation.navigate('MealEditor', meal)}
             unreadable={accessProblem !== null}
           />
+          {trace && !stats && <HistoryHint span={view.span} />}
           <BandFigures view={view} />
           {unit === 'day' && <DayDetails view={view} />}
           {unit !== 'day' && data?.stats && (

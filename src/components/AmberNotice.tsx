@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '@/lib/announcement';
 import { corners, gaps, metrics, palette } from '@/styles/tokens';
 import { Tappable } from './Tappable';
 import { Words } from './Words';
@@ -6,7 +7,7 @@ import { Words } from './Words';
 type AmberNoticeProps = { message: string; action?: { label: string; onPress: () => void }; testID?: string };
 
 export const AmberNotice = ({ message, action, testID }: AmberNoticeProps) => (
-  <View role="alert" style={styles.notice} testID={testID}>
+  <View {...useAnnouncement(message, 'alert')} style={styles.notice} testID={testID}>
     <Words weight="medium" style={styles.message}>
       {message}
     </Words>

@@ -1,50 +1,32 @@
-import { Modal, ScrollView, StyleSheet } from 'react-native';
-import { gaps, palette } from '@/styles/tokens';
-import { ActionButton } from './ActionButton';
-import { Panel } from './Panel';
-import { Words } from './Words';
+import { useEffect, useEffectEvent } from 'react';
+import { Alert } from 'react-native';
+import type { ConfirmDialogProps } from './confirm-dialog.types';
 
-type ConfirmDialogProps = {
-  title: string;
-  detail: string;
-  confirmLabel: string;
-  cancelLabel?: string;
-  destructive?: boolean;
-  onConfirm: () => void;
-  onCancel: () => void;
+/**
+ * Asks before an action, once, in the words that it is mounted with. It uses the system's alert, because React
+ * Native's `Modal` can freeze iOS over a native modal or when it closes along with a screen.
+ */
+export const ConfirmDialog = (props: ConfirmDialogProps) => {
+  const { title, detail, confirmLabel, cancelLabel = 'Cancel', destructive, onConfirm, onCancel } = props;
+  const answer = useEffectEvent((confirmed: boolean) => (confirmed ? onConfirm() : onCancel()));
+  const ask = useEffectEvent((hear: (confirmed: boolean) => void) =>
+    Alert.alert(
+      title,
+      detail,
+      [
+        { text: cancelLabel, style: 'cancel', onPress: () => hear(false) },
+        { text: confirmLabel, style: destructive ? 'destructive' : 'default', onPress: () => hear(true) },
+      ],
+      { cancelable: true, onDismiss: () => hear(false) },
+    ),
+  );
+  useEffect(() => {
+    // An alert cannot be taken back, so one that outlives its question does nothing.
+    let stillAsked = true;
+    ask((confirmed) => stillAsked && answer(confirmed));
+    return () => {
+      stillAsked = false;
+    };
+  }, []);
+  return null;
 };
-
-/** Asks before an action. It shows for as long as it is mounted. */
-export const ConfirmDialog = ({
-  title,
-  detail,
-  confirmLabel,
-  cancelLabel = 'Cancel',
-  destructive,
-  onConfirm,
-  onCancel,
-}: ConfirmDialogProps) => (
-  <Modal transparent onRequestClose={onCancel} aria-label={title}>
-    <ScrollView style={styles.scrim} contentContainerStyle={styles.centered}>
-      <Panel style={styles.dialog}>
-        <Words role="heading" size="title" weight="bold">
-          {title}
-        </Words>
-        <Words color={palette.quiet}>{detail}</Words>
-        <ActionButton
-          testID="dialog-confirm"
-          kind={destructive ? 'danger' : 'solid'}
-          label={confirmLabel}
-          onPress={onConfirm}
-        />
-        <ActionButton testID="dialog-cancel" kind="outline" label={cancelLabel} onPress={onCancel} />
-      </Panel>
-    </ScrollView>
-  </Modal>
-);
-
-const styles = StyleSheet.create({
-  scrim: { backgroundColor: palette.scrim },
-  centered: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: gaps.xl },
-  dialog: { width: '100%', maxWidth: 400 },
-});

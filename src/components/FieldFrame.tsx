@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { corners, gaps, metrics, palette, textSizes, typefaces } from '@/styles/tokens';
+import { AlertWords } from './AlertWords';
 import { useTextScale, Words } from './Words';
 
 type FieldFrameProps = { label: string; hint?: string; error?: string; children: ReactNode };
@@ -12,11 +13,7 @@ export const FieldFrame = ({ label, hint, error, children }: FieldFrameProps) =>
       {label}
     </Words>
     {children}
-    {error ? (
-      <Words role="alert" color={palette.danger}>
-        {error}
-      </Words>
-    ) : null}
+    {error ? <AlertWords color={palette.danger}>{error}</AlertWords> : null}
     {hint ? (
       <Words size="caption" color={palette.quiet}>
         {hint}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '@/lib/announcement';
 import { gaps, palette } from '@/styles/tokens';
 import { ActionButton } from './ActionButton';
 import { Words } from './Words';
@@ -24,7 +25,7 @@ export const MessageView = ({ title, detail, children, testID }: MessageViewProp
 type FailureViewProps = Omit<MessageViewProps, 'children'> & { onRetry?: () => void };
 
 export const FailureView = ({ onRetry, ...message }: FailureViewProps) => (
-  <View role="alert">
+  <View {...useAnnouncement(message.title, 'alert')}>
     <MessageView {...message}>{onRetry && <ActionButton label="Retry" onPress={onRetry} />}</MessageView>
   </View>
 );

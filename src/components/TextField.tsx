@@ -13,6 +13,8 @@ export const TextField = ({ label, hint, error, ...rest }: TextFieldProps) => {
         aria-invalid={Boolean(error)}
         accessibilityHint={error ?? hint}
         allowFontScaling={false}
+        // iOS reveals a field by scrolling the nearest scroll view, which must be the page and not the field itself.
+        scrollEnabled={false}
         placeholderTextColor={palette.quiet}
         style={[
           fieldBox(Boolean(error)),

@@ -22,6 +22,8 @@ export const palette = {
   workout: '#6d5bd0',
   steps: '#64748b',
   grid: '#d9dde3',
+  /** Invisible, yet not clear: on Android a clear view lets a touch through to the gestures beneath it. */
+  touchStop: '#ffffff01',
   scrim: 'rgba(17, 24, 39, 0.5)',
 } as const;
 

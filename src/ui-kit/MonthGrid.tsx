@@ -6,6 +6,7 @@ import { GlyphButton } from '@/components/GlyphButton';
 import { Panel } from '@/components/Panel';
 import { Tappable } from '@/components/Tappable';
 import { Words } from '@/components/Words';
+import { useAnnouncement } from '@/lib/announcement';
 import { usePhoneLocale } from '@/lib/locale/locale.store';
 import { dayOf, periodOf, shiftDate, type DateKey } from '@/lib/time/calendar';
 import { dateLabel, monthLabel, weekdayLabel } from '@/lib/time/labels';
@@ -61,6 +62,7 @@ export const MonthGrid = ({ month, chosen, today, dotted, onMonth, onPick }: Mon
     const name = `${count < 0 ? 'Previous' : 'Next'} ${unit}`;
     return <GlyphButton glyph={glyph} label={name} disabled={target > today} onPress={() => onMonth(target)} />;
   };
+  const title = monthLabel(dayOf(month).from);
   return (
     <Panel flush style={styles.card}>
       <View style={styles.row}>
@@ -73,10 +75,10 @@ export const MonthGrid = ({ month, chosen, today, dotted, onMonth, onPick }: Mon
           weight="bold"
           maxScale={1.2}
           centered
-          aria-live="polite"
+          {...useAnnouncement(title)}
           style={styles.fill}
         >
-          {monthLabel(dayOf(month).from)}
+          {title}
         </Words>
         {arrow(1, 'month', 'chevron-forward')}
         {arrow(12, 'year', 'play-forward-outline')}

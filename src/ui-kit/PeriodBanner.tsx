@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GlyphButton } from '@/components/GlyphButton';
 import { Words } from '@/components/Words';
+import { useAnnouncement } from '@/lib/announcement';
 import { corners, gaps, metrics, palette } from '@/styles/tokens';
 
 const GRADIENT = [palette.bannerTop, palette.bannerFoot] as const;
@@ -33,7 +34,7 @@ export const PeriodBanner = ({ width, title, subtitle, controls, children }: Per
             onPress={() => controls.onStep(-1)}
           />
         )}
-        <View style={styles.words} aria-live="polite">
+        <View style={styles.words} {...useAnnouncement(`${title}, ${subtitle}`)}>
           <Words
             testID={controls && 'period-title'}
             role="heading"

@@ -95,10 +95,7 @@ export const SlidingPages = ({ width, period, enabled, hasNext, onStep, renderPa
             <View
               key={page + offset}
               aria-hidden={offset !== 0}
-              style={[
-                { width, left: (page + offset) * width },
-                offset !== 0 && (offset === neighbour ? styles.beside : styles.waiting),
-              ]}
+              style={[{ width, left: (page + offset) * width }, offset !== 0 && styles.beside]}
             >
               <DraggingContext value={dragging}>{pages.get(offset)}</DraggingContext>
             </View>
@@ -111,6 +108,6 @@ export const SlidingPages = ({ width, period, enabled, hasNext, onStep, renderPa
 
 const styles = StyleSheet.create({
   window: { overflow: 'hidden' },
+  // Out of sight by position: on iOS a detector mounted under `display: 'none'` never attaches.
   beside: { position: 'absolute', top: 0 },
-  waiting: { display: 'none' },
 });

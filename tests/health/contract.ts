@@ -1,3 +1,5 @@
+import { DAY, HOUR } from '@/lib/time/span';
+
 const at = (clock) => Date.parse(`2024-01-22T${clock}:00Z`);
 const glucose = (time, mgdl = 100) => ({ type: 'glucose', time, mgdl, source: 'Sensor' });
 const NOON = '2024-01-22T12:00:00.000Z';
@@ -46,6 +48,28 @@ export const describeHealthStore = (name, open) =>
         { type: 'other', energyKcal: null },
       ]);
       expect(await store.query('steps', at('10:01'), at('23:00'))).toEqual([]);
+    });
+
+    test("keeps a reading's kind where one is given", async () => {
+      const kinds = ['meter', 'cgm', null, undefined];
+      await store.writeBatch(kinds.map((kindHint, hour) => ({ ...glucose(at(`1${hour}:00`)), kindHint })));
+      const found = await store.query('glucose', at('00:00'), at('23:00'));
+      expect(found.map(({ kindHint }) => kindHint)).toEqual(['meter', 'cgm', null, null]);
+    });
+
+    test.each([
+      ['last seven days', () => ({ start: at('10:00'), end: at('10:00') + 7 * DAY })],
+      ['end in the future', () => ({ start: Date.now() - HOUR, end: Date.now() + 9 * HOUR })],
+    ])('keeps steps and workouts that %s', async (_, times) => {
+      const span = { ...times(), source: 'Watch' };
+      await store.writeBatch([
+        { type: 'steps', ...span, count: 7001 },
+        { type: 'workout', ...span, workoutType: 'hiking', energyKcal: null },
+      ]);
+      expect(await store.query('steps', span.start, span.end)).toMatchObject([{ ...span, count: 7001 }]);
+      expect(await store.query('steps', span.start + 1, span.end)).toEqual([]);
+      expect(await store.extent('steps')).toEqual({ first: span.start, last: span.start });
+      expect(await store.query('workout', span.start, span.end)).toMatchObject([span]);
     });
 
     test('returns every record of a long range once', async () => {

@@ -5,6 +5,7 @@ import { act, configure, fireEvent, render, screen, waitFor } from '@testing-lib
 import { AppState, Platform } from 'react-native';
 import { HealthContext } from '@/features/health/health.context';
 import { CarbsNotice } from '@/features/meals/CarbsNotice';
+import { PhotoGrid } from '@/features/photos/PhotoGrid';
 import { DatabaseContext } from '@/lib/database/database';
 import { openPreferences, PreferencesContext } from '@/lib/preferences';
 import { CacheProvider } from '@/providers/CacheProvider';
@@ -49,6 +50,7 @@ const open = async (name, params) => {
                   <Stack.Screen name="MealEditor" component={MealEditorPage} />
                   <Stack.Screen name="Gallery" component={GalleryPage} />
                   <Stack.Screen name="BulkAdd" component={BulkAddPage} />
+                  <Stack.Screen name="PhotoGrid" component={PhotoGrid} />
                 </Stack.Navigator>
               </NavigationContainer>
             </MealsProvider>

@@ -4,6 +4,7 @@ import { keepEdits } from '@/features/sync/conflicts.repository';
 import { migrateSync } from '@/features/sync/sync.schema';
 import { version } from '../../package.json';
 import { content, NOON } from '../meals/support';
+import { answerAlert, openAlert } from '../support/alerts';
 import { openApps, returnToApp } from '../sync/support/app';
 import { createMemoryCloud } from '../sync/support/memory-cloud';
 
@@ -115,7 +116,7 @@ describe('conflicting edits', () => {
     await app.press(/1 edit kept/);
     expect(await app.findByTestId('conflict')).toHaveTextContent(/Lunch, with pudding.*70 g.*In useLunch.*45 g/s);
     await app.press(choice);
-    fireEvent.press(app.getByTestId('dialog-confirm'));
+    await answerAlert(choice);
     await app.findByText('No conflicting edits');
     expect(await app.entries()).toMatchObject([{ note }]);
     expect(app.health.carbs).toMatchObject([{ grams }]);
@@ -125,8 +126,8 @@ describe('conflicting edits', () => {
     const app = await open({ prepare: withConflict });
     await app.findByText('Synced with iCloud');
     await app.press(/Delete all app notes/);
-    expect(app.getByText('Delete 1 meal and 1 kept edit?')).toBeOnTheScreen();
-    await app.press('Delete all');
+    expect(openAlert().title).toBe('Delete 1 meal and 1 kept edit?');
+    await answerAlert('Delete all');
     await app.findByText('There are no notes');
     expect(app.queryByTestId('open-conflicts')).toBeNull();
     expect(app.health.carbs).toEqual([]);
@@ -139,7 +140,7 @@ test('a failed delete is shown, and the meals stay', async () => {
   const app = await open({ onboardingDone: false });
   await app.press(/Delete all app notes/);
   jest.spyOn(app.database, 'transaction').mockRejectedValueOnce(new Error('The disk is full.'));
-  await app.press('Delete all');
+  await answerAlert('Delete all');
   await app.findByText('The notes could not be deleted. The disk is full.');
   expect(await app.entries()).toMatchObject([{ deleted: false }]);
 });

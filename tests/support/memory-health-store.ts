@@ -35,6 +35,7 @@ export const createMemoryHealthStore = () => {
     }),
     requestAccess: () => store.access(),
     openSettings: async () => {},
+    readableSince: async () => -Infinity,
 
     async query(type, from, to) {
       const found = readable(type).filter((record) => startOf(record) >= from && startOf(record) < to);
@@ -49,8 +50,8 @@ export const createMemoryHealthStore = () => {
     async writeBatch(records) {
       checkBatchSize(records);
       checkWrite();
-      for (const { type, workoutType, ...fields } of records) {
-        const added = { glucose: { id: newId(), kindHint: null }, workout: { id: newId(), type: workoutType } }[type];
+      for (const { type, workoutType, kindHint = null, ...fields } of records) {
+        const added = { glucose: { id: newId(), kindHint }, workout: { id: newId(), type: workoutType } }[type];
         store.records[type].push({ ...added, ...fields });
       }
     },

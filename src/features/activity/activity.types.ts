@@ -8,6 +8,8 @@ export type Workout = {
   type: WorkoutType;
   start: number;
   end: number;
+  /** How long it lasted without its pauses, where the store says. */
+  activeMs?: number;
   energyKcal: number | null;
   source: string;
 };

@@ -1,10 +1,7 @@
-import { useMutation } from '@tanstack/react-query';
 import { ActionButton } from '@/components/ActionButton';
 import { MessageView } from '@/components/StateViews';
-import { Words } from '@/components/Words';
-import { palette } from '@/styles/tokens';
 import { useAccessRequest, type AccessProblem } from './access.vm';
-import { useHealthStore } from './health.context';
+import { CouldNotOpen, OpenStoreSettings } from './OpenStoreSettings';
 import { STORE_WORDS } from './store-words';
 
 const { name, directions } = STORE_WORDS;
@@ -35,22 +32,16 @@ type AccessStateProps = { problem: AccessProblem };
 
 /** Stands in for the chart when no glucose can be read, and leads to where that is changed. */
 export const AccessState = ({ problem }: AccessStateProps) => {
-  const store = useHealthStore();
-  const opening = useMutation({ mutationFn: () => store.openSettings() });
   const request = useAccessRequest();
   const { title, detail, button } = WORDING[problem];
   return (
     <MessageView testID="access-state" title={title} detail={detail}>
-      {button && <ActionButton testID="access-settings" label={button} onPress={() => opening.mutate()} />}
+      {button && <OpenStoreSettings testID="access-settings" label={button} />}
       {/* A store that was never asked does not list the app. One that was refused twice asks no more. */}
       {problem === 'denied' && !request.isSuccess && (
         <ActionButton kind="link" label="Ask again" disabled={request.isPending} onPress={() => request.mutate()} />
       )}
-      {(opening.isError || request.isError) && (
-        <Words role="alert" color={palette.danger} centered>
-          That could not be opened from here. Go there from your home screen.
-        </Words>
-      )}
+      {request.isError && <CouldNotOpen />}
     </MessageView>
   );
 };

@@ -1,4 +1,5 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import type { Span } from '@/lib/time/span';
 import { HEALTH_QUERIES, useHealthStore } from './health.context';
 
 /** What the health store allows. Like every health query, it is read again on return to the app. */
@@ -34,4 +35,15 @@ export const useAccessProblem = (): AccessProblem | null => {
   if (access.availability !== 'ready') return access.availability;
   if (access.read.glucose === 'denied') return 'denied';
   return hidesRefusal && anyGlucose.isSuccess && !anyGlucose.data ? 'nothing-readable' : null;
+};
+
+/** Whether the store may be withholding glucose from a span because of its age. */
+export const useMayBeHidden = ({ from }: Span) => {
+  const store = useHealthStore();
+  const problem = useAccessProblem();
+  const { data: since } = useQuery({
+    queryKey: [HEALTH_QUERIES, 'readable-since'],
+    queryFn: () => store.readableSince(),
+  });
+  return problem === null && since !== undefined && from < since;
 };

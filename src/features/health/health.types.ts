@@ -7,7 +7,7 @@ export type RecordType = keyof HealthRecords;
 
 /** A record to write. The store gives it an id. */
 export type NewRecord =
-  | { type: 'glucose'; time: number; mgdl: number; source: string }
+  | { type: 'glucose'; time: number; mgdl: number; source: string; kindHint?: GlucoseSample['kindHint'] }
   | ({ type: 'steps' } & StepSample)
   | ({ type: 'workout'; workoutType: Workout['type'] } & Omit<Workout, 'id' | 'type'>);
 
@@ -18,7 +18,7 @@ export type HealthAccess = {
   availability: 'ready' | 'unavailable' | 'needs-install';
   read: Record<RecordType | 'carbs', Permission>;
   write: Record<RecordType | 'carbs', Permission>;
-  /** Whether reads reach back without limit. Android does not tell. */
+  /** Whether reads reach back without limit. Android does not tell, nor does iOS from version 27. */
   history: Permission;
 };
 
@@ -50,6 +50,8 @@ export type HealthStore = HealthReader & {
   requestAccess(): Promise<HealthAccess>;
   /** Opens the place where access is changed. */
   openSettings(): Promise<void>;
+  /** The time from which no glucose can be withheld for its age. Earlier readings may be. */
+  readableSince(): Promise<number>;
   /** Gives the sample's id. */
   writeCarbs(timeISO: string, grams: number, meal: MealKey): Promise<string>;
   /** The samples that this app wrote for a meal at that time. */

@@ -1,12 +1,12 @@
+import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
 import { ActionButton } from '@/components/ActionButton';
 import { AmberNotice } from '@/components/AmberNotice';
 import { messageOf } from '@/lib/errors';
 import { usePhoneLocale } from '@/lib/locale/locale.store';
 import { countOf } from '@/lib/locale/numbers';
+import { useGridRequest, type PhotoRoutes } from './photo-grid.store';
 import type { Photo } from './photo.types';
-import { PhotoGrid } from './PhotoGrid';
 import { usePhotoLibrary } from './photos.context';
 import { useRefreshPhotos } from './photos.vm';
 
@@ -22,11 +22,11 @@ type ChoosePhotosButtonProps = {
 export const ChoosePhotosButton = ({ label, multiple = false, onChoose, testID }: ChoosePhotosButtonProps) => {
   const library = usePhotoLibrary();
   const locale = usePhoneLocale();
-  const [gridOpen, setGridOpen] = useState(false);
+  const navigation = useNavigation<NavigationProp<PhotoRoutes>>();
 
-  const choose = (photos: Photo[]) => {
-    setGridOpen(false);
-    if (photos.length) onChoose(photos);
+  const openGrid = () => {
+    useGridRequest.setState({ multiple, onChoose });
+    navigation.navigate('PhotoGrid');
   };
 
   const picking = useMutation({
@@ -34,7 +34,10 @@ export const ChoosePhotosButton = ({ label, multiple = false, onChoose, testID }
       if ((await library.access()) === 'unasked') await library.widenAccess();
       return library.pick(multiple);
     },
-    onSuccess: (choice) => (choice ? choose(choice.photos) : setGridOpen(true)),
+    onSuccess(choice) {
+      if (!choice) openGrid();
+      else if (choice.photos.length) onChoose(choice.photos);
+    },
     onSettled: useRefreshPhotos(),
   });
   const unreadable = picking.data?.unreadable ?? 0;
@@ -52,7 +55,6 @@ export const ChoosePhotosButton = ({ label, multiple = false, onChoose, testID }
       {unreadable > 0 && (
         <AmberNotice message={`${countOf(unreadable, 'file', locale)} could not be read as a photo.`} />
       )}
-      {gridOpen && <PhotoGrid multiple={multiple} onChoose={choose} onClose={() => setGridOpen(false)} />}
     </>
   );
 };

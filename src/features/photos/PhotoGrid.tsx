@@ -1,7 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/ActionButton';
 import { Page } from '@/components/Page';
 import { FailureView, MessageView, WaitingView } from '@/components/StateViews';
@@ -9,21 +9,28 @@ import { usePhoneLocale } from '@/lib/locale/locale.store';
 import { countOf } from '@/lib/locale/numbers';
 import { dateLabel } from '@/lib/time/labels';
 import { gaps } from '@/styles/tokens';
+import { useGridRequest } from './photo-grid.store';
 import type { Photo } from './photo.types';
 import { PhotoAccessNotice } from './PhotoAccessNotice';
 import { PhotoOption } from './PhotoOption';
 import { useAllPhotos } from './photos.vm';
 
-type PhotoGridProps = { multiple: boolean; onChoose: (photos: Photo[]) => void; onClose: () => void };
-
-/** The whole library to choose from, where the system's picker will not do. It shows for as long as it is mounted. */
-export const PhotoGrid = ({ multiple, onChoose, onClose }: PhotoGridProps) => {
+/** A screen with the whole library to choose from, where the system's picker will not do. */
+export const PhotoGrid = () => {
+  const navigation = useNavigation();
+  const { multiple, onChoose } = useGridRequest();
   const locale = usePhoneLocale();
   const library = useAllPhotos();
   const [chosen, setChosen] = useState<Photo[]>([]);
   const isChosen = (photo: Photo) => chosen.some(({ id }) => id === photo.id);
   const toggle = (photo: Photo) =>
     setChosen(isChosen(photo) ? chosen.filter(({ id }) => id !== photo.id) : [...chosen, photo]);
+  const finish = (photos: Photo[]) => {
+    // A second tap, while the grid slides away, must not close the form beneath it.
+    if (!navigation.isFocused()) return;
+    onChoose(photos);
+    navigation.goBack();
+  };
   const title = multiple ? 'Choose photos' : 'Choose a photo';
 
   const confirm = multiple && (
@@ -31,46 +38,42 @@ export const PhotoGrid = ({ multiple, onChoose, onClose }: PhotoGridProps) => {
       testID="photo-grid-confirm"
       label={`Use ${countOf(chosen.length, 'photo', locale)}`}
       disabled={!chosen.length}
-      onPress={() => onChoose(chosen)}
+      onPress={() => finish(chosen)}
     />
   );
 
   return (
-    <Modal animationType="slide" onRequestClose={onClose} aria-label={title}>
-      <SafeAreaProvider>
-        <Page title={title} modal onBack={onClose} scrolls={false} footer={confirm}>
-          <FlashList
-            data={library.data}
-            extraData={chosen}
-            numColumns={3}
-            keyExtractor={({ id }) => id}
-            contentContainerStyle={styles.content}
-            onEndReached={() => void library.fetchNextPage({ cancelRefetch: false })}
-            ListHeaderComponent={
-              <View style={styles.cell}>
-                <PhotoAccessNotice />
-              </View>
-            }
-            ListFooterComponent={
-              <>
-                {library.isPending && <WaitingView label="Loading photos" />}
-                {library.isError && <FailureView title="Photos could not be loaded" onRetry={library.refetch} />}
-                {library.data?.length === 0 && <MessageView title="No photos to choose from." />}
-              </>
-            }
-            renderItem={({ item }) => (
-              <PhotoOption
-                photo={item}
-                caption={(takenAt) => dateLabel(takenAt, locale)}
-                chosen={isChosen(item)}
-                onPress={() => (multiple ? toggle(item) : onChoose([item]))}
-                style={styles.cell}
-              />
-            )}
+    <Page title={title} modal onBack={navigation.goBack} scrolls={false} footer={confirm}>
+      <FlashList
+        data={library.data}
+        extraData={chosen}
+        numColumns={3}
+        keyExtractor={({ id }) => id}
+        contentContainerStyle={styles.content}
+        onEndReached={() => void library.fetchNextPage({ cancelRefetch: false })}
+        ListHeaderComponent={
+          <View style={styles.cell}>
+            <PhotoAccessNotice />
+          </View>
+        }
+        ListFooterComponent={
+          <>
+            {library.isPending && <WaitingView label="Loading photos" />}
+            {library.isError && <FailureView title="Photos could not be loaded" onRetry={library.refetch} />}
+            {library.data?.length === 0 && <MessageView title="No photos to choose from." />}
+          </>
+        }
+        renderItem={({ item }) => (
+          <PhotoOption
+            photo={item}
+            caption={(takenAt) => dateLabel(takenAt, locale)}
+            chosen={isChosen(item)}
+            onPress={() => (multiple ? toggle(item) : finish([item]))}
+            style={styles.cell}
           />
-        </Page>
-      </SafeAreaProvider>
-    </Modal>
+        )}
+      />
+    </Page>
   );
 };
 

@@ -56,7 +56,7 @@ export const MarkerLane = <Marker extends LaneMarker>({
   ));
 
 const styles = StyleSheet.create({
-  target: { position: 'absolute', alignItems: 'center' },
+  target: { position: 'absolute', alignItems: 'center', backgroundColor: palette.touchStop },
   atTop: { justifyContent: 'flex-start' },
   badge: { minWidth: MARKER_SIZE, height: MARKER_SIZE, alignItems: 'center', justifyContent: 'center' },
   meal: { borderRadius: MARKER_SIZE / 2, backgroundColor: palette.amber },

@@ -21,10 +21,13 @@ export const MonthMarks = memo(function MonthMarks({ frame, layout, handles }: M
         opacity={BAR_OPACITY}
         handle={handles ? 'month-bar' : undefined}
       />
-      <Path d={layout.middlePath} fill={paint} pointerEvents="none" />
+      {/* On iOS an empty path clips nothing, so its gradient would flood the chart. */}
+      {layout.middlePath !== '' && <Path d={layout.middlePath} fill={paint} pointerEvents="none" />}
       <Path d={layout.averagePath} fill={palette.card} pointerEvents="none" />
-      <Path d={layout.partialOutlinePath} fill="none" stroke={paint} pointerEvents="none" />
-      <Path d={layout.partialAveragePath} fill={paint} pointerEvents="none" />
+      {layout.partialOutlinePath !== '' && (
+        <Path d={layout.partialOutlinePath} fill="none" stroke={paint} pointerEvents="none" />
+      )}
+      {layout.partialAveragePath !== '' && <Path d={layout.partialAveragePath} fill={paint} pointerEvents="none" />}
       <DayFlags {...layout.flags} />
     </>
   );

@@ -1,7 +1,7 @@
 import type { HealthStore } from '../health.types';
 import { openSettings, readAccess, requestAccess } from './access';
 import { deleteSample, findCarbs, listCarbs, writeCarbs } from './carbs';
-import { createQuery, extent } from './reads';
+import { createQuery, extent, readableSince } from './reads';
 import { writeBatch } from './writes';
 
 export const openHealthConnectStore = async (): Promise<HealthStore> => ({
@@ -10,6 +10,7 @@ export const openHealthConnectStore = async (): Promise<HealthStore> => ({
   openSettings,
   query: createQuery(),
   extent,
+  readableSince,
   findCarbs,
   listCarbs,
   writeCarbs,

@@ -3,6 +3,7 @@ import { healthConnectExercise, WORKOUT_TYPES } from '@/features/activity/workou
 import type { Span } from '@/lib/time/span';
 import { whenRefused } from '../health.errors';
 import type { HealthReader, HealthRecords, QueryOptions, RecordType } from '../health.types';
+import { provenReach } from '../history';
 import { readImportKey } from '../record-keys';
 import { startingIn } from '../time-range';
 import { RECORD_NAMES } from './client';
@@ -71,4 +72,9 @@ export const extent: HealthReader['extent'] = async (type) => {
   };
   const [first, last] = await Promise.all([startAt('first'), startAt('last')]);
   return first === undefined || last === undefined ? null : { first, last };
+};
+
+export const readableSince = async () => {
+  const oldest = await readOutermost(RECORD_NAMES.glucose, 'first').catch(whenRefused(undefined));
+  return provenReach(oldest && { time: Date.parse(oldest.time), key: oldest.metadata?.clientRecordId });
 };

@@ -26,7 +26,8 @@ export const interval = (start: number, end: number) => ({
 export const insert = (records: HealthConnectRecord[]) =>
   callHealthConnect(toWrite(records[0].recordType), () => insertRecords(records));
 
-// A file does not say whether a sensor or a meter took a reading, so neither specimen nor method is claimed.
+const SPECIMENS = { cgm: SpecimenSource.INTERSTITIAL_FLUID, meter: SpecimenSource.CAPILLARY_BLOOD };
+
 const toStored = (record: NewRecord): HealthConnectRecord => {
   const metadata = { clientRecordId: importKey(record) };
   if (record.type === 'glucose') {
@@ -35,7 +36,7 @@ const toStored = (record: NewRecord): HealthConnectRecord => {
       metadata,
       time: isoTime(record.time),
       level: { value: record.mgdl, unit: 'milligramsPerDeciliter' },
-      specimenSource: SpecimenSource.UNKNOWN,
+      specimenSource: record.kindHint ? SPECIMENS[record.kindHint] : SpecimenSource.UNKNOWN,
       mealType: MealType.UNKNOWN,
       relationToMeal: RelationToMeal.UNKNOWN,
     };

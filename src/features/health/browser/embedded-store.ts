@@ -13,18 +13,29 @@ const SCHEMA = [
    CREATE TABLE health_carbs (
      id INTEGER PRIMARY KEY AUTOINCREMENT, meal_id TEXT NOT NULL, time REAL NOT NULL, grams REAL NOT NULL);
    CREATE INDEX health_carbs_by_meal ON health_carbs (meal_id);`,
+  'ALTER TABLE health_records ADD COLUMN kind TEXT',
 ];
 
-type Row = [id: number, start: number, end: number, value: number, workoutType: WorkoutType, source: string];
+type Row = [
+  id: number,
+  start: number,
+  end: number,
+  value: number,
+  workoutType: WorkoutType,
+  source: string,
+  kindHint: HealthRecords['glucose']['kindHint'],
+];
 
 const FROM_ROW: { [Type in RecordType]: (row: Row) => HealthRecords[Type] } = {
-  glucose: ([id, time, , mgdl, , source]) => ({ id: String(id), time, mgdl, source, kindHint: null }),
+  glucose: ([id, time, , mgdl, , source, kindHint]) => ({ id: String(id), time, mgdl, source, kindHint }),
   steps: ([, start, end, count, , source]) => ({ start, end, count, source }),
   workout: ([id, start, end, energyKcal, type, source]) => ({ id: String(id), type, start, end, energyKcal, source }),
 };
 
 const toColumns = (record: NewRecord) => {
-  if (record.type === 'glucose') return [record.type, record.time, record.time, record.mgdl, null, record.source];
+  if (record.type === 'glucose') {
+    return [record.type, record.time, record.time, record.mgdl, null, record.source, record.kindHint];
+  }
   if (record.type === 'steps') return [record.type, record.start, record.end, record.count, null, record.source];
   return [record.type, record.start, record.end, record.energyKcal, record.workoutType, record.source];
 };
@@ -53,10 +64,11 @@ export const openEmbeddedStore = async (database: Database): Promise<HealthStore
     requestAccess: access,
     // This store has no permissions to change.
     openSettings: async () => {},
+    readableSince: async () => -Infinity,
 
     async query(type, from, to) {
       const [{ json }] = await database.all<{ json: string }>(
-        `SELECT json_group_array(json_array(id, CAST(start AS INTEGER), CAST(finish AS INTEGER), value, workout_type, source)) AS json
+        `SELECT json_group_array(json_array(id, CAST(start AS INTEGER), CAST(finish AS INTEGER), value, workout_type, source, kind)) AS json
          FROM (SELECT * FROM health_records WHERE type = ? AND start >= ? AND start < ? ORDER BY start, id)`,
         [type, from, to],
       );
@@ -75,8 +87,9 @@ export const openEmbeddedStore = async (database: Database): Promise<HealthStore
     async writeBatch(records) {
       checkBatchSize(records);
       await database.run(
-        `INSERT INTO health_records (type, start, finish, value, workout_type, source)
-         SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5 FROM json_each(?)`,
+        `INSERT INTO health_records (type, start, finish, value, workout_type, source, kind)
+         SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6
+         FROM json_each(?)`,
         [JSON.stringify(records.map(toColumns))],
       );
     },

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import type { HealthAccess } from '../health.types';
 import { mapTypes, withoutStore } from '../records';
 import { callHealthKit } from './bridge';
@@ -5,6 +6,9 @@ import { callHealthKit } from './bridge';
 const TYPE_NAMES = { glucose: 'BloodGlucose', steps: 'StepCount', workout: 'Workout', carbs: 'Carbohydrates' };
 
 const STATUS = { neverAsked: 0, granted: 2 };
+
+/** From iOS 27 a person can share recent data alone, and the library cannot ask whether they did. */
+export const canLimitHistory = () => parseInt(String(Platform.Version), 10) >= 27;
 
 // One type to a call, because the module passes a list through a set and answers in any order.
 const writeStatus = async (name: string) =>
@@ -20,7 +24,7 @@ export const readAccess = async (): Promise<HealthAccess> => {
     // iOS hides whether a read was refused. Only one that was never asked for is known to fail.
     read: mapTypes((type) => (statuses[type] === STATUS.neverAsked ? 'denied' : 'unknown')),
     write: mapTypes((type) => (statuses[type] === STATUS.granted ? 'granted' : 'denied')),
-    history: 'granted',
+    history: canLimitHistory() ? 'unknown' : 'granted',
   };
 };
 

@@ -1,9 +1,15 @@
 import { NativeModules } from 'react-native';
+import type { ReadingKind } from '@/features/glucose/rules/reading';
 import { messageOf } from '@/lib/errors';
 import { HealthFailure, PermissionDenied } from '../health.errors';
 
 // react-native-health's typings differ from its Objective-C, so these are declared from the source.
-export type Metadata = { HKMetadataKeySyncIdentifier?: string; HKWasUserEntered?: boolean | number };
+export type Metadata = {
+  HKMetadataKeySyncIdentifier?: string;
+  HKWasUserEntered?: boolean | number;
+  /** This app's own key, for the kind of an imported reading. HealthKit has none. */
+  GlucoseTimelineKind?: ReadingKind;
+};
 type Origin = { sourceName: string; metadata?: Metadata | null };
 export type QuantitySample = Origin & { id: string; startDate: string; value: number };
 export type StepsSample = Origin & { start: string; end: string; quantity: number };
@@ -11,7 +17,7 @@ export type WorkoutSample = Origin & { id: string; start: string; end: string; a
 
 export type SampleQuery = { startDate: string; endDate: string; limit?: number; ascending?: boolean };
 type Permissions = { permissions: { read: string[]; write: string[] } };
-type Named = { metadata: { HKMetadataKeySyncIdentifier: string; HKMetadataKeySyncVersion: number } };
+type Named = { metadata: Metadata & { HKMetadataKeySyncIdentifier: string; HKMetadataKeySyncVersion: number } };
 type Interval = { startDate: string; endDate: string };
 
 type Calls = {

@@ -2,7 +2,7 @@ import { openSettings } from 'expo-linking';
 import type { HealthStore } from '../health.types';
 import { readAccess, requestAccess } from './access';
 import { deleteSample, findCarbs, listCarbs, writeCarbs } from './carbs';
-import { extent, query } from './reads';
+import { extent, query, readableSince } from './reads';
 import { writeBatch } from './writes';
 
 export const openHealthKitStore = async (): Promise<HealthStore> => ({
@@ -11,6 +11,7 @@ export const openHealthKitStore = async (): Promise<HealthStore> => ({
   openSettings,
   query,
   extent,
+  readableSince,
   findCarbs,
   listCarbs,
   writeCarbs,

@@ -3,9 +3,11 @@ import { healthKitActivity, WORKOUT_TYPES } from '@/features/activity/workout-ty
 import { DAY, SECOND, spanLength, widenSpan, type Span } from '@/lib/time/span';
 import { whenRefused } from '../health.errors';
 import type { HealthReader, HealthRecords, RecordType } from '../health.types';
+import { provenReach } from '../history';
 import { readImportKey } from '../record-keys';
 import { startOf } from '../records';
 import { ALL_TIME, clampSpan, isoTime, startingIn } from '../time-range';
+import { canLimitHistory } from './access';
 import {
   callHealthKit,
   parseHealthKitDate,
@@ -25,7 +27,7 @@ const toGlucose = ({ id, startDate, value, sourceName, metadata }: QuantitySampl
   time: parseHealthKitDate(startDate),
   mgdl: value,
   source: readImportKey(metadata?.HKMetadataKeySyncIdentifier)?.source ?? sourceName,
-  kindHint: metadata?.HKWasUserEntered ? 'meter' : null,
+  kindHint: metadata?.HKWasUserEntered ? 'meter' : (metadata?.GlucoseTimelineKind ?? null),
 });
 
 const toSteps = ({ start, end, quantity, sourceName, metadata }: StepsSample): HealthRecords['steps'] => ({
@@ -99,3 +101,12 @@ const readPages = async <Type extends RecordType>(type: Type, asked: Span) => {
 export const query: HealthReader['query'] = (type, from, to) => readPages(type, { from, to }).catch(whenRefused([]));
 
 export const extent: HealthReader['extent'] = (type) => readExtent(type).catch(whenRefused(null));
+
+export const readableSince = async () => {
+  if (!canLimitHistory()) return -Infinity;
+  const first = { ...queryAround(ALL_TIME), limit: 1, ascending: true, unit: 'mgPerdL' } as const;
+  const oldest = (await callHealthKit('getBloodGlucoseSamples', first).catch(whenRefused([]))).at(0);
+  return provenReach(
+    oldest && { time: parseHealthKitDate(oldest.startDate), key: oldest.metadata?.HKMetadataKeySyncIdentifier },
+  );
+};

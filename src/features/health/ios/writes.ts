@@ -18,8 +18,12 @@ export const named = (key: string, version: number) => ({
 const save = (record: NewRecord) => {
   const metadata = named(importKey(record), Date.now());
   if (record.type === 'glucose') {
-    const startDate = isoTime(record.time);
-    return callHealthKit('saveBloodGlucoseSample', { metadata, startDate, value: record.mgdl, unit: 'mgPerdL' });
+    return callHealthKit('saveBloodGlucoseSample', {
+      metadata: { ...metadata, ...(record.kindHint && { GlucoseTimelineKind: record.kindHint }) },
+      startDate: isoTime(record.time),
+      value: record.mgdl,
+      unit: 'mgPerdL',
+    });
   }
   const sample = { metadata, startDate: isoTime(record.start), endDate: isoTime(record.end) };
   if (record.type === 'steps') return callHealthKit('saveSteps', { ...sample, value: record.count });

@@ -5,6 +5,7 @@ import { Tappable } from '@/components/Tappable';
 import { Words } from '@/components/Words';
 import { stepTotal } from '@/features/activity/steps';
 import { within } from '@/features/glucose/rules/trace';
+import { useAnnouncement } from '@/lib/announcement';
 import { clockLabel } from '@/lib/time/labels';
 import { gaps, metrics, palette } from '@/styles/tokens';
 import { setFocus, useFocusStore } from '../focus.store';
@@ -17,6 +18,7 @@ import { describeReading, describeSteps, describeWorkout } from '../wording/day-
 /** Goes from reading to reading, as holding and sliding does. */
 const ReadingStepper = ({ view: { trace, span, display, locale } }: { view: TimelineView }) => {
   const reading = useFocusStore(({ focus }) => (focus?.kind === 'reading' ? focus.reading : undefined));
+  const words = reading ? describeReading(reading, display, locale) : '';
   const step = (direction: number) => {
     const readings = within(trace?.readings ?? [], span);
     const index = readings.findIndex(({ id }) => id === reading?.id);
@@ -31,9 +33,9 @@ const ReadingStepper = ({ view: { trace, span, display, locale } }: { view: Time
         color={reading ? palette.ink : palette.quiet}
         centered
         style={styles.fill}
-        aria-live="polite"
+        {...useAnnouncement(words)}
       >
-        {reading ? describeReading(reading, display, locale) : 'Hold the chart to read it'}
+        {words || 'Hold the chart to read it'}
       </Words>
       <GlyphButton testID="reading-next" glyph="chevron-forward" label="Next reading" onPress={() => step(1)} />
     </View>

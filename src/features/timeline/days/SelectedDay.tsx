@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/ActionButton';
 import { GlyphButton } from '@/components/GlyphButton';
 import { Words } from '@/components/Words';
+import { useAnnouncement } from '@/lib/announcement';
 import { dayOf, shiftDate } from '@/lib/time/calendar';
 import { useClock } from '@/lib/time/clock.store';
 import { shortDateLabel } from '@/lib/time/labels';
@@ -17,6 +18,10 @@ export const SelectedDay = ({ view: { data, display, locale } }: { view: Timelin
   const isToday = useClock(({ today }) => today === date);
   const summary = data?.summaries.find((day) => day.date === date);
   const step = (direction: number) => showPlace({ unit: 'month', date: shiftDate(date, direction, 'day') });
+  const title = shortDateLabel(dayOf(date).from, locale);
+  const extremes = summary ? describeExtremes(summary, display, locale) : data ? 'No readings on this day' : ' ';
+  const average = summary ? describeAverage(summary, display, locale) : ' ';
+  const spoken = useAnnouncement(`${title}. ${extremes}. ${average}`);
   return (
     <View testID="selected-day" style={styles.card}>
       <View style={styles.row}>
@@ -26,8 +31,8 @@ export const SelectedDay = ({ view: { data, display, locale } }: { view: Timelin
           label="Select the day before"
           onPress={() => step(-1)}
         />
-        <Words weight="bold" maxScale={1.5} centered aria-live="polite" style={styles.date}>
-          {shortDateLabel(dayOf(date).from, locale)}
+        <Words weight="bold" maxScale={1.5} centered {...spoken} style={styles.date}>
+          {title}
         </Words>
         <GlyphButton
           testID="selected-next"
@@ -44,12 +49,12 @@ export const SelectedDay = ({ view: { data, display, locale } }: { view: Timelin
           style={styles.atEnd}
         />
       </View>
-      <View style={styles.figures} aria-live="polite">
+      <View style={styles.figures} {...spoken}>
         <Words size="caption" weight="medium">
-          {summary ? describeExtremes(summary, display, locale) : data ? 'No readings on this day' : ' '}
+          {extremes}
         </Words>
         <Words size="caption" color={palette.quiet}>
-          {summary ? describeAverage(summary, display, locale) : ' '}
+          {average}
         </Words>
       </View>
     </View>
