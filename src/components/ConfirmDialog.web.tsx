@@ -1,9 +1,13 @@
-import { Modal, ScrollView, StyleSheet } from 'react-native';
+import { useEffect, useState } from 'react';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { gaps, palette } from '@/styles/tokens';
 import { ActionButton } from './ActionButton';
 import type { ConfirmDialogProps } from './confirm-dialog.types';
 import { Panel } from './Panel';
 import { Words } from './Words';
+
+/** The second half of a double tap must not answer the question that the first half raised. */
+const DEAF_MS = 500;
 
 /** Asks before an action. It shows for as long as it is mounted. */
 export const ConfirmDialog = ({
@@ -14,25 +18,33 @@ export const ConfirmDialog = ({
   destructive,
   onConfirm,
   onCancel,
-}: ConfirmDialogProps) => (
-  <Modal transparent onRequestClose={onCancel} aria-label={title}>
-    <ScrollView style={styles.scrim} contentContainerStyle={styles.centered}>
-      <Panel style={styles.dialog}>
-        <Words role="heading" size="title" weight="bold">
-          {title}
-        </Words>
-        <Words color={palette.quiet}>{detail}</Words>
-        <ActionButton
-          testID="dialog-confirm"
-          kind={destructive ? 'danger' : 'solid'}
-          label={confirmLabel}
-          onPress={onConfirm}
-        />
-        <ActionButton testID="dialog-cancel" kind="outline" label={cancelLabel} onPress={onCancel} />
-      </Panel>
-    </ScrollView>
-  </Modal>
-);
+}: ConfirmDialogProps) => {
+  const [listening, setListening] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setListening(true), DEAF_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return (
+    <Modal transparent onRequestClose={onCancel} aria-label={title}>
+      <ScrollView style={styles.scrim} contentContainerStyle={styles.centered}>
+        <Panel style={styles.dialog}>
+          <Words role="heading" size="title" weight="bold">
+            {title}
+          </Words>
+          <Words color={palette.quiet}>{detail}</Words>
+          <ActionButton
+            testID="dialog-confirm"
+            kind={destructive ? 'danger' : 'solid'}
+            label={confirmLabel}
+            onPress={onConfirm}
+          />
+          <ActionButton testID="dialog-cancel" kind="outline" label={cancelLabel} onPress={onCancel} />
+        </Panel>
+      </ScrollView>
+      {!listening && <View style={StyleSheet.absoluteFill} />}
+    </Modal>
+  );
+};
 
 const styles = StyleSheet.create({
   scrim: { backgroundColor: palette.scrim },

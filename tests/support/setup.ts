@@ -4,7 +4,14 @@ configureGlobal({ seed: 20240122 });
 
 // Each opened database is a new, real SQLite engine.
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn(() => jest.requireActual('./sqlite').openEngine()) }));
-jest.mock('expo-crypto', () => ({ randomUUID: () => jest.requireActual('node:crypto').randomUUID() }));
+jest.mock('expo-crypto', () => {
+  const { createHash, randomUUID } = jest.requireActual('node:crypto');
+  return {
+    randomUUID: () => randomUUID(),
+    CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
+    digest: async (algorithm, bytes) => new Uint8Array(createHash(algorithm).update(bytes).digest()).buffer,
+  };
+});
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true, loadAsync: async () => {} }));
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'en-GB', regionCode: 'GB', decimalSeparator: '.', digitGroupingSeparator: ',' }],

@@ -2,7 +2,7 @@ import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { ActionButton } from '@/components/ActionButton';
 import { AmberNotice } from '@/components/AmberNotice';
-import { messageOf } from '@/lib/errors';
+import { explain } from '@/lib/errors';
 import { usePhoneLocale } from '@/lib/locale/locale.store';
 import { countOf } from '@/lib/locale/numbers';
 import { useGridRequest, type PhotoRoutes } from './photo-grid.store';
@@ -51,7 +51,7 @@ export const ChoosePhotosButton = ({ label, multiple = false, onChoose, testID }
         disabled={picking.isPending}
         onPress={() => picking.mutate()}
       />
-      {picking.isError && <AmberNotice message={`No photo was added. ${messageOf(picking.error)}`} />}
+      {picking.isError && <AmberNotice message={`No photo was added. ${explain(picking.error)}`} />}
       {unreadable > 0 && (
         <AmberNotice message={`${countOf(unreadable, 'file', locale)} could not be read as a photo.`} />
       )}
