@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { HEALTH_QUERIES } from '@/features/health/health.context';
+import { readHealthAgain } from '@/features/timeline/reads/refresh.vm';
 import { useOnForeground } from '@/lib/foreground';
 import { refreshLocale } from '@/lib/locale/locale.store';
 import { refreshClock } from '@/lib/time/clock.store';
@@ -19,7 +19,7 @@ export const useFreshness = () => {
     return () => clearInterval(timer);
   }, []);
   useOnForeground(() => {
-    refreshPresent();
-    void cache.invalidateQueries({ queryKey: [HEALTH_QUERIES] });
+    refreshLocale();
+    void readHealthAgain(cache);
   });
 };

@@ -76,7 +76,7 @@ export const TimelinePage = ({ navigation }: PageProps<'Timeline'>) => {
           {trace && !stats && <HistoryHint span={view.span} />}
           <BandFigures view={view} />
           {unit === 'day' && <DayDetails view={view} />}
-          {unit !== 'day' && data?.stats && (
+          {unit !== 'day' && data?.figures?.stats && (
             <>
               <DaysKey unit={unit} />
               <DayList summaries={data.summaries} />

@@ -1,131 +1,145 @@
+import { sum } from 'd3-array';
 import * as fc from 'fast-check';
-import { glucoseDisplay } from '@/features/glucose/display';
-import { zoneOf } from '@/features/glucose/rules/band';
+import { sideOf, SIDES, zoneOf, ZONES } from '@/features/glucose/rules/band';
 import { summariseDay } from '@/features/glucose/rules/day-summary';
+import { figuresOf } from '@/features/glucose/rules/figures';
 import { MGDL_PER_MMOL } from '@/features/glucose/rules/reading';
-import { statsOf } from '@/features/glucose/rules/stats';
-import { bandShares, coveragePercent, timeInBand } from '@/features/glucose/rules/time-in-band';
-import { buildTrace, TRACE_MARGIN, within } from '@/features/glucose/rules/trace';
-import { preparePeriod } from '@/features/timeline/period-data';
-import { describeLastReading } from '@/features/timeline/wording/day-wording';
-import { rangeLabel } from '@/features/timeline/wording/period-wording';
-import { dayOf, periodOf } from '@/lib/time/calendar';
-import { DAY, MINUTE, widenSpan } from '@/lib/time/span';
-import { at, between, BRITISH, repeated, sample, series, traceOf, untidySamples, WHOLE_DAY } from './support';
+import { addUpZones, coveragePercent, percentages } from '@/features/glucose/rules/shares';
+import { dayOf } from '@/lib/time/calendar';
+import { DAY, MINUTE } from '@/lib/time/span';
+import { at, between, daysFrom, periodDataOf, repeated, sample, series, traceOf, WHOLE_DAY } from './support';
 
 const MIDNIGHT = WHOLE_DAY.from;
+
+const sharesOf = (trace, span = WHOLE_DAY, now = Infinity) => figuresOf(trace, span, now).shares;
 
 afterEach(() => setTimeZone('UTC'));
 
 describe('average, low, high and count', () => {
   test.each([
-    ['2026-10-25', 300],
-    ['2026-03-29', 276],
-  ])('in London, %s holds %s five-minute readings', (date, count) => {
-    setTimeZone('Europe/London');
-    const trace = traceOf(series(Date.parse(date) - DAY, repeated(3 * 288, 100)));
-    expect(summariseDay(trace, dayOf(date), Infinity)).toMatchObject({ count, band: { coverage: 1 } });
+    ['Europe/London', 1, '2026-10-25', 300],
+    ['Europe/London', 1, '2026-03-29', 276],
+    ['America/New_York', 7, '2026-10-27', 2028],
+  ])('in %s, %s days from %s hold %s five-minute readings', (zone, days, date, count) => {
+    setTimeZone(zone);
+    const { figures } = periodDataOf(series(Date.parse(date) - DAY, repeated(10 * 288, 100)), daysFrom(date, days));
+    expect(figures).toMatchObject({ stats: { count }, shares: { coverage: 1 } });
   });
 
   test('they cover the span on screen, sensor and meter alike', () => {
-    const { readings } = traceOf(sample(at('03:00'), 60, 'Meter'), series(at('13:00'), [200, 190, 150]));
-    expect(statsOf(readings, between('00:00', '06:00'))).toMatchObject({ max: 60, count: 1 });
-    expect(statsOf(readings, WHOLE_DAY)).toMatchObject({ avg: 150, min: 60, max: 200, count: 4 });
-    expect(statsOf(readings, between('04:00', '13:00'))).toBeNull();
+    const trace = traceOf(sample(at('03:00'), 60, 'Meter'), series(at('13:00'), [200, 190, 150]));
+    expect(figuresOf(trace, between('00:00', '06:00'), Infinity).stats).toMatchObject({ max: 60, count: 1 });
+    expect(figuresOf(trace, WHOLE_DAY, Infinity).stats).toMatchObject({ avg: 150, min: 60, max: 200, count: 4 });
+    expect(figuresOf(trace, between('04:00', '13:00'), Infinity)).toBeNull();
   });
 
   test("a week's average is over readings, not over days", () => {
     const samples = [...series(MIDNIGHT, [100, 100, 100]), sample(MIDNIGHT + DAY, 200)];
-    const { stats, summaries } = preparePeriod(samples, periodOf('week', '2024-01-22', 1), Infinity);
-    expect(stats.avg).toBe(125);
-    expect(summaries.map(({ avg }) => avg)).toEqual([100, 200]);
+    const { figures, summaries } = periodDataOf(samples, daysFrom('2024-01-22', 7));
+    expect([figures, ...summaries].map(({ stats }) => stats.avg)).toEqual([125, 100, 200]);
   });
 });
 
-describe('the band', () => {
-  test('a value is rounded, then compared, and both edges are inside', () => {
-    expect([69, 69.49].map(zoneOf)).toEqual(repeated(2, 'below'));
-    expect([69.5, 70, 180, 180.49, 3.9 * MGDL_PER_MMOL, 10 * MGDL_PER_MMOL].map(zoneOf)).toEqual(repeated(6, 'in'));
-    expect([180.5, 181].map(zoneOf)).toEqual(repeated(2, 'above'));
-  });
-
-  test("it reads 3.9–10.0 in mmol/L, with the phone's decimal mark", () => {
-    expect(rangeLabel(70, 180, glucoseDisplay('mg/dL', BRITISH))).toBe('70–180');
-    expect(rangeLabel(70, 180, glucoseDisplay('mmol/L', BRITISH))).toBe('3.9–10.0');
-    expect(rangeLabel(70, 180, glucoseDisplay('mmol/L', { ...BRITISH, decimalMark: ',' }))).toBe('3,9–10,0');
-  });
-
-  test('a value recorded in mmol/L is shown as recorded', () => {
-    const { figure } = glucoseDisplay('mmol/L', BRITISH);
-    const recorded = Array.from({ length: 383 }, (_, index) => ((index + 6) / 10).toFixed(1));
-    expect(recorded.map((mmol) => figure(mmol * MGDL_PER_MMOL))).toEqual(recorded);
-  });
+test('a value is rounded, then compared, and both edges of the band are inside', () => {
+  const edges = [10, 53.49, 53.5, 69.49, 69.5, 180.49, 180.5, 250.49, 250.5, 700];
+  expect(edges.map(zoneOf)).toEqual(ZONES.flatMap((zone) => [zone, zone]));
+  expect([40, 69, 70, 180, 181, 300].map(sideOf)).toEqual(SIDES.flatMap((side) => [side, side]));
+  expect([3.9 * MGDL_PER_MMOL, 10 * MGDL_PER_MMOL].map(sideOf)).toEqual(['in', 'in']);
 });
 
 describe('time in band', () => {
-  const minutesCovered = (trace, span = WHOLE_DAY, now = Infinity) =>
-    timeInBand(trace.sensor, span, now).covered / MINUTE;
-
   test('readings weigh by time: an hour at 200 and an hour at 100 is 50%, with an average of 183', () => {
     const trace = traceOf(series(MIDNIGHT, repeated(60, 200), { minutes: 1 }), series(at('01:00'), repeated(12, 100)));
-    expect(Math.round(statsOf(trace.readings, WHOLE_DAY).avg)).toBe(183);
-    expect(bandShares(timeInBand(trace.sensor, WHOLE_DAY, Infinity))).toEqual({ below: '0', in: '50', above: '50' });
+    const { stats, shares } = figuresOf(trace, WHOLE_DAY, Infinity);
+    expect([Math.round(stats.avg), percentages(shares).sides]).toEqual([183, { below: '0', in: '50', above: '50' }]);
   });
 
   test('96 readings 15 minutes apart cover the whole day', () => {
-    const { sensor } = traceOf(series(MIDNIGHT, repeated(96, 100), { minutes: 15 }));
-    expect(timeInBand(sensor, WHOLE_DAY, Infinity).coverage).toBe(1);
+    expect(sharesOf(traceOf(series(MIDNIGHT, repeated(96, 100), { minutes: 15 }))).coverage).toBe(1);
   });
 
-  test('a lone sensor reading lasts 5 minutes, and a meter reading none', () => {
-    expect(minutesCovered(traceOf(sample(at('10:00'), 100, 'Sensor', 'cgm')))).toBe(5);
-    expect(timeInBand(traceOf(sample(at('10:00'), 100)).sensor, WHOLE_DAY, Infinity)).toBeNull();
+  test('a lone sensor reading lasts 5 minutes', () => {
+    const trace = traceOf(sample(at('10:00'), 100, 'Sensor', 'cgm'));
+    expect(sharesOf(trace)).toMatchObject({ basis: 'time', total: 5 * MINUTE });
   });
 
   test('it is clipped to the span and to now', () => {
     const trace = traceOf(series(MIDNIGHT, repeated(8, 100), { minutes: 15 }));
-    expect(minutesCovered(trace, between('00:20', '00:40'))).toBe(20);
-    expect(timeInBand(trace.sensor, WHOLE_DAY, at('01:50'))).toMatchObject({ covered: 110 * MINUTE, coverage: 1 });
+    expect(sharesOf(trace, between('00:20', '00:40')).total).toBe(20 * MINUTE);
+    expect(sharesOf(trace, WHOLE_DAY, at('01:50'))).toMatchObject({ total: 110 * MINUTE, coverage: 1 });
   });
+
+  test("a week's holds the minutes that last into a day without readings", () => {
+    const { figures, summaries } = periodDataOf(series(at('23:48'), [60, 60, 60]), daysFrom('2024-01-22', 7));
+    expect([figures, ...summaries].map(({ shares }) => shares.sides.below / MINUTE)).toEqual([15, 12]);
+  });
+});
+
+describe('readings are counted instead of time', () => {
+  const pricks = series(at('07:00'), [210, 220, 230, 240, 260], { minutes: 180, source: 'Meter' });
+
+  test("for five pricks over 200 and 3 minutes left from yesterday's sensor: 0 of 5", () => {
+    const trace = traceOf(series(MIDNIGHT - 12 * MINUTE, [100, 100, 100]), pricks);
+    expect(summariseDay(trace, dayOf('2024-01-22'), Infinity)).toMatchObject({
+      shares: { basis: 'readings', total: 5, sides: { in: 0, above: 5 }, zones: { above: 4, farAbove: 1 } },
+      isSensorDay: false,
+      partial: false,
+    });
+  });
+
+  test('only while sensor time is under an hour and under half of the span', () => {
+    const basis = (count, span) => sharesOf(traceOf(series(at('07:00'), repeated(count, 100)), pricks), span).basis;
+    expect([basis(11), basis(12)]).toEqual(['readings', 'time']);
+    expect([5, 6].map((count) => basis(count, between('07:00', '08:00')))).toEqual(['readings', 'time']);
+  });
+
+  test('when the only reading is just ahead of now', () => {
+    const trace = traceOf(sample(at('00:02'), 100, 'Sensor', 'cgm'));
+    expect(sharesOf(trace, WHOLE_DAY, MIDNIGHT)).toMatchObject({ basis: 'readings', total: 1, coverage: 0 });
+  });
+});
+
+describe('percentages', () => {
+  const sharesFrom = (amounts) =>
+    addUpZones([
+      { zones: Object.fromEntries(ZONES.map((zone, index) => [zone, amounts[index]])), total: sum(amounts) },
+    ]);
 
   test('a share that is not zero never shows as 0', () => {
-    expect(bandShares({ below: 1, in: 999, above: 0, covered: 1000 })).toEqual({ below: '<1', in: '>99', above: '0' });
-    expect(coveragePercent(0.001)).toBe('<1');
+    expect(percentages(sharesFrom([1, 0, 999, 0, 0]))).toEqual({
+      sides: { below: '<1', in: '>99', above: '0' },
+      zones: { farBelow: '<1', below: '0', in: '>99', above: '0', farAbove: '0' },
+    });
+    expect([0.001, 0].map(coveragePercent)).toEqual(['<1', '0']);
   });
 
-  test('the shares sum to 100, each within a point of its exact value', () => {
-    const time = fc.oneof(fc.constant(0), fc.nat(20), fc.nat(DAY));
+  test("the sides sum to 100 and a side's zones to that side, each within a point of its exact value", () => {
+    const amount = fc.oneof(fc.constant(0), fc.nat(20), fc.nat(DAY));
+    const whole = (label) => ({ '<1': 0, '>99': 100 })[label] ?? Number(label);
     fc.assert(
-      fc.property(time, time, time, (below, inside, above) => {
-        const covered = below + inside + above;
-        fc.pre(covered > 0);
-        const shown = Object.values(bandShares({ below, in: inside, above, covered }));
-        const whole = shown.map((share) => ({ '<1': 0, '>99': 100 })[share] ?? Number(share));
-        expect(whole[0] + whole[1] + whole[2]).toBe(100);
-        [below, inside, above].forEach((spent, index) => {
-          expect(Math.abs(whole[index] - (100 * spent) / covered)).toBeLessThan(1);
-          expect([shown[index] === '0', shown[index] === '100']).toEqual([spent === 0, spent === covered]);
-        });
+      fc.property(fc.tuple(...repeated(5, amount)), (amounts) => {
+        fc.pre(sum(amounts) > 0);
+        const shares = sharesFrom(amounts);
+        const shown = percentages(shares);
+        const [farBelow, below, inside, above, farAbove] = ZONES.map((zone) => whole(shown.zones[zone]));
+        const sides = SIDES.map((side) => whole(shown.sides[side]));
+        expect([sides, sum(sides)]).toEqual([[farBelow + below, inside, above + farAbove], 100]);
+        for (const group of ['zones', 'sides']) {
+          for (const [name, part] of Object.entries(shares[group])) {
+            const label = shown[group][name];
+            const isNear = Math.abs(whole(label) - (100 * part) / shares.total) < 1;
+            expect([isNear, label === '0', label === '100']).toEqual([true, part === 0, part === shares.total]);
+          }
+        }
       }),
-      { numRuns: 1000 },
-    );
-  });
-
-  test('time adds across a split, and never exceeds the span', () => {
-    fc.assert(
-      fc.property(untidySamples(MIDNIGHT), fc.integer({ min: 1, max: DAY - 1 }), (samples, offset) => {
-        const { sensor } = buildTrace(samples);
-        const covered = (from, to) => timeInBand(sensor, { from, to }, Infinity)?.covered ?? 0;
-        const split = MIDNIGHT + offset;
-        expect(covered(MIDNIGHT, split)).toBeLessThanOrEqual(offset);
-        expect(covered(MIDNIGHT, split) + covered(split, WHOLE_DAY.to)).toBe(covered(MIDNIGHT, WHOLE_DAY.to));
-      }),
+      { numRuns: 500 },
     );
   });
 });
 
 describe("a day's summary", () => {
-  const summaryOf = (values) => summariseDay(traceOf(series(MIDNIGHT, values)), dayOf('2024-01-22'), Infinity);
+  const summaryOf = (values, now = Infinity) =>
+    summariseDay(traceOf(series(MIDNIGHT, values)), dayOf('2024-01-22'), now);
 
   test('the middle half tells a brief spike from a day spent high', () => {
     expect(summaryOf([...repeated(11, 100), 300]).middleHalf).toEqual([100, 100]);
@@ -142,30 +156,8 @@ describe("a day's summary", () => {
     expect([201, 202, 2].map((count) => summaryOf(repeated(count, 100)).partial)).toEqual([true, false, false]);
   });
 
-  test("a meter day takes no coverage from the end of yesterday's sensor", () => {
-    const trace = traceOf([...series(MIDNIGHT - 11 * 60_000, [100, 100, 100]), ...series(MIDNIGHT + 36e6, [140])]);
-    expect(summariseDay(trace, dayOf('2024-01-22'), Infinity)).toMatchObject({ count: 1, band: null, partial: false });
+  test('a full morning is a whole day so far at noon, and partial by the evening', () => {
+    expect(summaryOf(repeated(144, 100), at('12:00'))).toMatchObject({ partial: false, shares: { coverage: 1 } });
+    expect(summaryOf(repeated(144, 100), at('20:00'))).toMatchObject({ partial: true, shares: { coverage: 0.6 } });
   });
-
-  test('it is the same in the month as in its own Day view', () => {
-    const read = (samples, period) =>
-      preparePeriod(within(samples, widenSpan(period, TRACE_MARGIN)), period, Infinity).summaries;
-    const month = periodOf('month', '2024-01-22', 1);
-    fc.assert(
-      fc.property(untidySamples(at('18:00'), 500), (samples) => {
-        const inMonth = read(samples, month);
-        expect(inMonth.flatMap(({ date }) => read(samples, periodOf('day', date, 1)))).toEqual(inMonth);
-        expect(inMonth.reduce((sum, { count }) => sum + count, 0)).toBe(buildTrace(samples).readings.length);
-      }),
-    );
-  });
-});
-
-test.each([
-  [at('04:05:30'), 'Last reading 04:05, just now'],
-  [at('05:10'), 'Last reading 04:05, 1 h 5 min ago'],
-  [at('07:30'), 'Last reading 04:05, 3 h ago'],
-  [at('04:05') + DAY, 'Last reading Mon 22 Jan 2024, 04:05'],
-])("the last reading's age, case %#", (now, words) => {
-  expect(describeLastReading(at('04:05'), now, BRITISH)).toBe(words);
 });

@@ -1,6 +1,9 @@
 import * as fc from 'fast-check';
-import { buildTrace } from '@/features/glucose/rules/trace';
-import { MINUTE } from '@/lib/time/span';
+import { MGDL_PER_MMOL } from '@/features/glucose/rules/reading';
+import { buildTrace, TRACE_MARGIN, within } from '@/features/glucose/rules/trace';
+import { joinDays, prepareDay } from '@/features/timeline/reads/period-data';
+import { dayOf } from '@/lib/time/calendar';
+import { DAY, MINUTE, widenSpan } from '@/lib/time/span';
 
 export const BRITISH = {
   languageTag: 'en-GB',
@@ -30,11 +33,27 @@ export const sample = (time, mgdl, source = 'Sensor', kindHint = null) => ({
 export const series = (start, values, { minutes = 5, source = 'Sensor' } = {}) =>
   values.flatMap((mgdl, index) => (mgdl === null ? [] : [sample(start + index * minutes * MINUTE, mgdl, source)]));
 
+export const throughMmol = (mgdl) => Number((mgdl / MGDL_PER_MMOL).toFixed(1)) * MGDL_PER_MMOL;
 export const repeated = (count, mgdl) => Array(count).fill(mgdl);
 export const inTimeOrder = (...lists) => lists.flat().sort((a, b) => a.time - b.time);
-export const traceOf = (...lists) => buildTrace(inTimeOrder(...lists));
+export const traceOf = (...lists) => buildTrace(inTimeOrder(...lists), Infinity);
 export const valuesOf = (readings) => readings.map(({ mgdl }) => mgdl);
 export const linesOf = (trace) => trace.runs().map(valuesOf);
+
+/** So many local days from a date on. */
+export const daysFrom = (date, count) => {
+  const days = Array.from({ length: count }, (_, index) =>
+    dayOf(new Date(Date.parse(date) + index * DAY).toISOString().slice(0, 10)),
+  );
+  return { days, from: days[0].from, to: days.at(-1).to };
+};
+
+/** What a read of the period gives, from samples in time order. */
+export const periodDataOf = (samples, period, now = Infinity) => {
+  const trace = buildTrace(within(samples, widenSpan(period, TRACE_MARGIN)), now);
+  const days = period.days.map((day) => prepareDay(trace, day, now));
+  return joinDays(days, period, now, () => trace);
+};
 
 /** Samples from `start` on, with equal times, jitter, gaps, flags and up to three sources that often agree. */
 export const untidySamples = (start, maxLength = 300) =>

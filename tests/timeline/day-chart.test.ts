@@ -68,7 +68,9 @@ describe('marks', () => {
 
   test('shading darkens with the steps, and no further past 150', () => {
     const opacityOf = (count) => {
-      const slots = walkingSlots(resolveSteps([{ start: at('10:00'), end: at('10:05'), count, source: 'Phone' }]));
+      const slots = walkingSlots(
+        resolveSteps([{ start: at('10:00'), end: at('10:05'), count, source: 'Phone' }], Infinity),
+      );
       return dayChart(trace, { slots }).walking[0].opacity;
     };
     expect(opacityOf(75)).toBeCloseTo(opacityOf(150) / 2);
@@ -98,7 +100,7 @@ describe('a tap', () => {
   });
 
   test('on the line between two distant readings picks the nearer', () => {
-    const shown = traceOf(series(at('10:00'), [100, 100, 100], { minutes: 15 }));
+    const shown = traceOf(series(at('10:00'), [100, 100, 100, 100], { minutes: 15 }));
     expect(tap('10:09', 100, { shown, span: between('10:00', '10:30') }).reading.time).toBe(at('10:15'));
   });
 

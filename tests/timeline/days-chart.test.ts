@@ -28,7 +28,7 @@ describe('the month', () => {
         const month = readPeriod(samples, 'month', '2024-01-01');
         const { bars, frame } = daysChart(month);
         expect(bars).toHaveLength(month.summaries.length);
-        month.summaries.forEach(({ min, max }, index) => {
+        month.summaries.forEach(({ stats: { min, max } }, index) => {
           const [top, foot] = endsOf(bars[index]);
           expect(Math.max(Math.abs(top - frame.y(max)), Math.abs(foot - frame.y(min)))).toBeLessThan(1.001);
         });

@@ -51,7 +51,7 @@ const dayFaults = (trace, { meals = [], focus, ...options }) =>
     const chart = dayChart(trace, { ...options, look });
     const { frame, scale } = chart;
     const mealsTop = frame.bottom - gaps.xs + (metrics.touch - MARKER_SIZE) / 2;
-    const steps = resolveSteps([{ start: WHOLE_DAY.from, end: WHOLE_DAY.to, count: 99_999, source: 'Ring' }]);
+    const steps = resolveSteps([{ start: WHOLE_DAY.from, end: WHOLE_DAY.to, count: 99_999, source: 'Ring' }], Infinity);
     const topLane = focus
       ? [layoutFocus(frame, scale, focus, steps, look.locale).readout]
       : workoutMarkers(options.workouts, scale, look.locale).map(({ x }) => square('a workout', x, 0, MARKER_SIZE));
@@ -80,7 +80,7 @@ test('no label is covered or cut on an untidy day, at any zoom', () => {
       fc.array(anyTime),
       anyFocus,
       (samples, span, now, times, kind) => {
-        const trace = buildTrace(within(samples, WHOLE_DAY));
+        const trace = buildTrace(within(samples, WHOLE_DAY), Infinity);
         const meals = times.toSorted().map((time) => ({ id: time, time, carbsG: null }));
         const workouts = times.map((time) => workout(time, time + 30 * MINUTE));
         const reading = trace.readings.at(-1);

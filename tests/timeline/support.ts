@@ -1,16 +1,13 @@
 import { glucoseDisplay } from '@/features/glucose/display';
 import { statsOf } from '@/features/glucose/rules/stats';
-import { TRACE_MARGIN, within } from '@/features/glucose/rules/trace';
 import { layoutDay, topLaneHeight } from '@/features/timeline/geometry/day-layout';
 import { daySlots } from '@/features/timeline/geometry/day-slots';
 import { layoutFrame, scaleFor } from '@/features/timeline/geometry/frame';
 import { layoutMonth } from '@/features/timeline/geometry/month-layout';
 import { timeScale } from '@/features/timeline/geometry/time-scale';
 import { layoutWeek } from '@/features/timeline/geometry/week-layout';
-import { preparePeriod } from '@/features/timeline/period-data';
 import { periodOf } from '@/lib/time/calendar';
-import { widenSpan } from '@/lib/time/span';
-import { BRITISH, WHOLE_DAY } from '../glucose/support';
+import { BRITISH, periodDataOf, WHOLE_DAY } from '../glucose/support';
 
 const PHONE = { width: 364, fontSize: 12, unit: 'mg/dL', locale: BRITISH };
 
@@ -30,7 +27,8 @@ export const dayChart = (trace, options = {}) => {
 
 export const readPeriod = (samples, unit, date) => {
   const period = periodOf(unit, date, 1);
-  return { period, ...preparePeriod(within(samples, widenSpan(period, TRACE_MARGIN)), period, Infinity) };
+  const data = periodDataOf(samples, period);
+  return { period, ...data, stats: data.figures?.stats ?? null };
 };
 
 /** The Week or Month chart of a period from `readPeriod`. */

@@ -1,90 +1,105 @@
-import { bisector } from 'd3-array';
-import { HOUR, MINUTE, overlapWith, spanHolds, spanLength, type Span } from '@/lib/time/span';
+import { rollups, max, sum } from 'd3-array';
+import { touching, within } from '@/features/glucose/rules/time-order';
+import { HOUR, MINUTE, overlapWith, type Span } from '@/lib/time/span';
 import type { StepSample } from './activity.types';
+import { createStepLedger } from './step-ledger';
 
 /** A sample longer than this is a day's total, not a walk. */
 const LONGEST_WALK_SAMPLE = 6 * HOUR;
+/** What is left of a count below this is rounding error. */
+const NO_STEPS = 0.01;
 const SLOT = 5 * MINUTE;
 const WALKING_STEPS = 60;
 const FULL_SHADE_STEPS = 150;
 
-/** A stretch at a steady rate, in steps per millisecond. */
+/** A span at a steady rate, in steps per millisecond. */
 type Pace = Span & { rate: number };
 
-/** Step samples with their overlaps resolved. Each list of paces is in time order and never overlaps itself. */
+/** Step samples with their overlaps resolved. Each list is in time order and never overlaps itself. */
 export type StepRecord = {
   timed: Pace[];
-  /** What long samples add to the time that no shorter one covers. */
+  /** What long samples add. */
   estimated: Pace[];
-  /** Samples of no length, by time. */
-  instants: Map<number, number>;
+  /** Samples of no length. */
+  instants: { time: number; count: number }[];
 };
 
-const byStart = (a: Pace, b: Pace) => a.from - b.from;
-
-/** At each moment, the fastest of the paces that overlap there. */
-const densest = (paces: Pace[]): Pace[] => {
-  const waiting = [...paces].sort(byStart).reverse();
-  const edges = [...new Set(paces.flatMap(({ from, to }) => [from, to]))].sort((a, b) => a - b);
-  let active: Pace[] = [];
-  return edges.flatMap((from, index) => {
-    active = active.filter(({ to }) => to > from);
-    while (waiting.length && waiting[waiting.length - 1].from === from) active.push(...waiting.splice(-1));
-    return active.length ? [{ from, to: edges[index + 1], rate: Math.max(...active.map(({ rate }) => rate)) }] : [];
-  });
+/** Adds up paces that overlap, as the rate by which each time changes their sum. */
+const createPaceSum = (times: Float64Array) => {
+  const rateChanges = new Float64Array(times.length);
+  const countChanges = new Int32Array(times.length);
+  return {
+    add(first: number, last: number, rate: number) {
+      rateChanges[first] += rate;
+      rateChanges[last] -= rate;
+      countChanges[first]++;
+      countChanges[last]--;
+    },
+    paces() {
+      const paces: Pace[] = [];
+      for (let index = 0, rate = 0, count = 0; index < times.length; index++) {
+        count += countChanges[index];
+        rate = count ? rate + rateChanges[index] : 0;
+        if (count) paces.push({ from: times[index], to: times[index + 1], rate });
+      }
+      return paces;
+    },
+  };
 };
 
-const indexEndingAfter = bisector(({ to }: Pace) => to).right;
-const indexStartingAt = bisector(({ from }: Pace) => from).left;
+const shortestFirst = (a: StepSample, b: StepSample) =>
+  a.end - a.start - (b.end - b.start) || a.start - b.start || b.count - a.count;
 
-const pacesIn = (paces: Pace[], { from, to }: Span) =>
-  paces.slice(indexEndingAfter(paces, from), indexStartingAt(paces, to));
+const instantsOf = (samples: StepSample[]) =>
+  rollups(
+    samples,
+    (together) => max(together, ({ count }) => count) ?? 0,
+    ({ start }) => start,
+  )
+    .map(([time, count]) => ({ time, count }))
+    .sort((a, b) => a.time - b.time);
+
+/**
+ * Phone and watch record one walk at different grains. So, shortest first, each sample adds only what those before it
+ * leave of its count, over the time that they leave, or over its whole length if they leave none. None runs past now.
+ */
+export const resolveSteps = (samples: StepSample[], now: number): StepRecord => {
+  const begun = samples.filter(({ start, end, count }) => start <= now && start <= end && count >= 0);
+  const isInstant = ({ start, end }: StepSample) => start === Math.min(end, now);
+  const times = new Float64Array([...new Set(begun.flatMap(({ start, end }) => [start, Math.min(end, now)]))]).sort();
+  const indices = new Map<number, number>();
+  times.forEach((time, index) => indices.set(time, index));
+  const indexAt = (time: number) => indices.get(Math.min(time, now)) ?? 0;
+
+  const ledger = createStepLedger(times);
+  const instants = instantsOf(begun.filter(isInstant));
+  for (const { time, count } of instants) ledger.bookInstant(indexAt(time), count);
+
+  const [timed, estimated] = [createPaceSum(times), createPaceSum(times)];
+  for (const { start, end, count } of begun.filter((sample) => !isInstant(sample)).sort(shortestFirst)) {
+    const [first, last] = [indexAt(start), indexAt(end)];
+    const steps = count - ledger.stepsBetween(first, last);
+    const free = ledger.claim(first, last).map((index) => ({ first: index, last: index + 1 }));
+    if (steps < NO_STEPS) continue;
+
+    const parts = free.length ? free : [{ first, last }];
+    const rate = steps / sum(parts, (part) => times[part.last] - times[part.first]);
+    for (const part of parts) {
+      ledger.bookPace(part.first, part.last, rate);
+      (end - start > LONGEST_WALK_SAMPLE ? estimated : timed).add(part.first, part.last, rate);
+    }
+  }
+  return { timed: timed.paces(), estimated: estimated.paces(), instants };
+};
 
 const pacedSteps = (paces: Pace[], span: Span) =>
-  pacesIn(paces, span).reduce((sum, { from, to, rate }) => sum + rate * overlapWith(span, from, to), 0);
-
-const instantSteps = (instants: StepRecord['instants'], span: Span) =>
-  [...instants].reduce((sum, [time, count]) => (spanHolds(span, time) ? sum + count : sum), 0);
-
-const uncovered = (paces: Pace[], span: Span): Span[] => {
-  const inside = pacesIn(paces, span);
-  const starts = [span.from, ...inside.map(({ to }) => to)];
-  return starts
-    .map((from, index) => ({ from, to: inside[index]?.from ?? span.to }))
-    .filter(({ from, to }) => to > from);
-};
-
-export const resolveSteps = (samples: StepSample[]): StepRecord => {
-  const instants = new Map<number, number>();
-  const short: Pace[] = [];
-  const long: StepSample[] = [];
-  for (const sample of samples) {
-    const { start, end, count } = sample;
-    if (end === start) instants.set(start, Math.max(count, instants.get(start) ?? 0));
-    else if (end - start > LONGEST_WALK_SAMPLE) long.push(sample);
-    else short.push({ from: start, to: end, rate: count / (end - start) });
-  }
-  const timed = densest(short);
-
-  // Shortest first, because a long sample can lie inside a longer one.
-  long.sort((a, b) => a.end - a.start - (b.end - b.start) || b.count - a.count);
-  let estimated: Pace[] = [];
-  for (const { start, end, count } of long) {
-    const span = { from: start, to: end };
-    const known = [...pacesIn(timed, span), ...pacesIn(estimated, span)].sort(byStart);
-    const steps = count - pacedSteps(known, span) - instantSteps(instants, span);
-    const stretches = steps >= 1 ? uncovered(known, span) : [];
-    const duration = stretches.reduce((sum, stretch) => sum + spanLength(stretch), 0);
-    estimated = [...estimated, ...stretches.map((stretch) => ({ ...stretch, rate: steps / duration }))].sort(byStart);
-  }
-  return { timed, estimated, instants };
-};
+  sum(touching(paces, span), ({ from, to, rate }) => rate * overlapWith(span, from, to));
 
 /** `approximate` when part of the total is spread from a long sample. */
 export const stepTotal = ({ timed, estimated, instants }: StepRecord, span: Span) => {
   const spread = pacedSteps(estimated, span);
   return {
-    count: Math.round(pacedSteps(timed, span) + instantSteps(instants, span) + spread),
+    count: Math.round(pacedSteps(timed, span) + sum(within(instants, span), ({ count }) => count) + spread),
     approximate: spread > 0,
   };
 };
@@ -98,7 +113,7 @@ export const walkingSlots = ({ timed, instants }: StepRecord): WalkingSlot[] => 
   const slotOf = (time: number) => Math.floor(time / SLOT) * SLOT;
   const add = (slot: number, steps: number) => counts.set(slot, (counts.get(slot) ?? 0) + steps);
 
-  instants.forEach((count, time) => add(slotOf(time), count));
+  for (const { time, count } of instants) add(slotOf(time), count);
   for (const pace of timed) {
     for (let slot = slotOf(pace.from); slot < pace.to; slot += SLOT)
       add(slot, pace.rate * overlapWith(pace, slot, slot + SLOT));

@@ -5,8 +5,7 @@ import { usePhoneLocale } from '@/lib/locale/locale.store';
 import { periodOf, shiftDate, type DateKey, type Period, type PeriodUnit } from '@/lib/time/calendar';
 import { useClock } from '@/lib/time/clock.store';
 import type { Span } from '@/lib/time/span';
-import { traceAcrossMidnight } from './period-data';
-import { periodQuery, usePeriodRead } from './reads.vm';
+import { periodQuery, usePeriodRead } from './reads/reads.vm';
 
 const holdsDate = ({ days }: Period, date: DateKey) => days.some((day) => day.date === date);
 
@@ -38,11 +37,7 @@ export const useVisibleGlucose = ({ previous, current, next }: Periods, zoom: Sp
   if (zoom && zoom.to > current.to && after) needed.push(after);
 
   const data = needed.every((read) => read.isSuccess) ? own.data : undefined;
-  const [beforeData, afterData] = [before?.data, after?.data];
-  const trace = useMemo(
-    () => data && (beforeData || afterData ? traceAcrossMidnight(current, data, beforeData, afterData) : data.trace),
-    [current, data, beforeData, afterData],
-  );
+  const trace = data?.trace;
   return {
     data,
     trace,

@@ -1,13 +1,13 @@
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/shallow';
 import { statsOf } from '@/features/glucose/rules/stats';
-import { timeInBand } from '@/features/glucose/rules/time-in-band';
+import { figuresOf } from '@/features/glucose/rules/figures';
 import { useGlucoseDisplay } from '@/features/glucose/unit.vm';
 import { usePhoneLocale } from '@/lib/locale/locale.store';
 import { useClock } from '@/lib/time/clock.store';
 import { firstDateOf } from '@/lib/time/calendar';
 import { usePeriods, useVisibleGlucose } from './period.vm';
-import { useBoundedCache } from './reads.vm';
+import { useBoundedCache } from './reads/bounded-cache.vm';
 import { useTimelineStore } from './timeline.store';
 import { headingOf } from './wording/period-wording';
 
@@ -27,10 +27,11 @@ export const useTimelineView = () => {
   const span = zoom ?? periods.current;
   const until = useClock(({ now }) => Math.min(now, span.to));
   const stats = useMemo(
-    () => (zoom && trace ? statsOf(trace.readings, zoom) : (data?.stats ?? null)),
+    () => (zoom && trace ? statsOf(trace.readings, zoom) : (data?.figures?.stats ?? null)),
     [data, trace, zoom],
   );
-  const band = useMemo(() => (trace ? timeInBand(trace.sensor, span, until) : null), [trace, span, until]);
+  const shares = useMemo(() => trace && figuresOf(trace, span, until)?.shares, [trace, span, until]);
+  const band = shares?.basis === 'time' ? shares : null;
   const heading = useMemo(() => headingOf(unit, span, locale), [unit, span, locale]);
 
   return { ...glucose, unit, zoom, periods, span, stats, band, heading, display, locale, isOngoing: until < span.to };

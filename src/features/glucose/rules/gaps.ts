@@ -1,18 +1,19 @@
 import { HOUR, type Span } from '@/lib/time/span';
-import type { GlucoseReading } from './reading';
-import { within } from './trace';
+import { soFar, within } from './time-order';
+import type { Trace } from './trace';
 
 const LONG_GAP = HOUR;
 
-/** The stretches of over an hour without sensor readings. None in a span where no sensor was worn at all. */
-export const longGaps = (sensor: GlucoseReading[], span: Span): Span[] => {
-  const inside = within(sensor, span);
-  if (!inside.length) return [];
+/** The spans of over an hour without sensor readings, up to now. None where no sensor was worn at all. */
+export const longGaps = ({ readings }: Trace, span: Span, now: number): Span[] => {
+  const passed = soFar(span, now);
+  const sensor = within(readings, passed).filter(({ kind }) => kind === 'cgm');
+  if (!sensor.length) return [];
 
   const gaps: Span[] = [];
-  let from = span.from;
-  for (let index = 0; index <= inside.length; index++) {
-    const to = index < inside.length ? inside[index].time : span.to;
+  let { from } = passed;
+  for (let index = 0; index <= sensor.length; index++) {
+    const to = index < sensor.length ? sensor[index].time : passed.to;
     if (to - from > LONG_GAP) gaps.push({ from, to });
     from = to;
   }

@@ -10,7 +10,14 @@ export type GlucoseSample = {
   kindHint: ReadingKind | null;
 };
 
-export type GlucoseReading = Omit<GlucoseSample, 'kindHint'> & { kind: ReadingKind };
+export type GlucoseReading = Omit<GlucoseSample, 'kindHint'> & {
+  kind: ReadingKind;
+  /** Whether the store gave the kind. A dot that it did not flag is only a "single reading". */
+  flagged: boolean;
+};
+
+/** No device measures outside this, in mg/dL. Both ends are possible. */
+export const POSSIBLE_MGDL = { least: 10, most: 700 } as const;
 
 export const MGDL_PER_MMOL = 18.016;
 

@@ -1,38 +1,39 @@
-import { bisector } from 'd3-array';
-import { HOUR, type Span } from '@/lib/time/span';
-import { inferKinds } from './kinds';
-import { findMirrors } from './mirrors';
+import { HOUR } from '@/lib/time/span';
+import { KIND_REACH, splitByKind } from './kinds';
+import { coverOf, joinLines, type Cover } from './lines';
+import { LONGEST_DAY } from './local-clock';
+import { mergeMeters, mergeSensors } from './mirrors';
 import type { GlucoseReading, GlucoseSample } from './reading';
-import { joinRuns } from './runs';
+import { sortBySource } from './sources';
+import { interleave } from './time-order';
 
-/** Read this far beyond a span, and no reading's kind, line or duration depends on where the span ends. */
-export const TRACE_MARGIN = 2 * HOUR;
+export { indexAtTime, within } from './time-order';
+
+/**
+ * Read this far beyond whole days, and nothing in them depends on where the read ends. A line runs on into the next
+ * day, mirrors are judged over all of that day, and its readings' kinds by what lies beyond it.
+ */
+export const TRACE_MARGIN = Math.ceil((LONGEST_DAY + KIND_REACH) / HOUR) * HOUR;
 
 export type Trace = {
   /** Every reading that counts, in time order. */
   readings: GlucoseReading[];
-  /** Those from a sensor. */
-  sensor: GlucoseReading[];
-  /** The unbroken lines, joined on first use: only the Day view draws them. */
+  /** Those of kind `meter`. */
+  dots: GlucoseReading[];
+  /** The rest, as unbroken lines. */
   runs: () => GlucoseReading[][];
+  cover: Cover[];
+  /** Samples with an impossible value or time, in time order. */
+  leftOut: GlucoseSample[];
 };
 
-export const buildTrace = (samples: GlucoseSample[]): Trace => {
-  const all = inferKinds(samples);
-  const mirrors = findMirrors(all);
-  const readings = mirrors.size ? all.filter((reading) => !mirrors.has(reading)) : all;
-  let runs: GlucoseReading[][] | undefined;
-  return {
-    readings,
-    sensor: readings.filter((reading) => reading.kind === 'cgm'),
-    runs: () => (runs ??= joinRuns(all, mirrors)),
-  };
+/** The one way from a store's samples, in any order, to what every mark and figure is made of. */
+export const buildTrace = (samples: GlucoseSample[], now: number): Trace => {
+  const { flaggedMeters, others, leftOut } = sortBySource(samples, now);
+  const kinds = others.map(splitByKind);
+  const dots = mergeMeters([...flaggedMeters, ...kinds.map(({ singles }) => singles)]);
+  const sensors = mergeSensors(kinds.map(({ sensor }) => sensor));
+  const lines = joinLines(sensors.readings, sensors.sensorOf);
+  const runs = lines.map(({ readings }) => readings);
+  return { readings: interleave(sensors.readings, dots), dots, runs: () => runs, cover: coverOf(lines), leftOut };
 };
-
-type Timed = { time: number };
-
-/** The index of the first item at or after a time. */
-export const indexAtTime: (items: Timed[], time: number) => number = bisector(({ time }: Timed) => time).left;
-
-export const within = <Item extends Timed>(items: Item[], { from, to }: Span) =>
-  items.slice(indexAtTime(items, from), indexAtTime(items, to));

@@ -42,7 +42,7 @@ const DayShortcuts = ({ view: { zoom, periods } }: { view: TimelineView }) => {
 };
 
 const LowDayCount = ({ view: { data, display, locale } }: { view: TimelineView }) => {
-  if (!data?.stats) return null;
+  if (!data?.figures?.stats) return null;
   const count = data.summaries.filter(({ lowMarks }) => lowMarks > 0).length;
   return (
     <View style={[styles.row, styles.caption]}>

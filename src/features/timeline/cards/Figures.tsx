@@ -1,6 +1,6 @@
 import { BAND } from '@/features/glucose/rules/band';
 import type { GlucoseReading } from '@/features/glucose/rules/reading';
-import { bandShares, coveragePercent } from '@/features/glucose/rules/time-in-band';
+import { coveragePercent, percentages } from '@/features/glucose/rules/shares';
 import { countLabel } from '@/lib/locale/numbers';
 import { BandCard } from '@/ui-kit/BandCard';
 import { StatsStrip, type Stat } from '@/ui-kit/StatsStrip';
@@ -48,14 +48,14 @@ export const BandFigures = ({ view: { band, stats, display, isOngoing }, inPictu
   if (!stats) return null;
   const range = rangeLabel(BAND.low, BAND.high, display);
   const weights = band && {
-    below: band.below / band.covered,
-    in: band.in / band.covered,
-    above: band.above / band.covered,
+    below: band.sides.below / band.total,
+    in: band.sides.in / band.total,
+    above: band.sides.above / band.total,
   };
   return (
     <BandCard
       band={range}
-      time={band && weights && { percents: bandShares(band), weights }}
+      time={band && weights && { percents: percentages(band).sides, weights }}
       note={
         band
           ? `Sensor data for ${coveragePercent(band.coverage)}% of this period${isOngoing ? ' so far' : ''}`

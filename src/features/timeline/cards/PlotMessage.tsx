@@ -3,7 +3,7 @@ import { ActionButton } from '@/components/ActionButton';
 import { Words } from '@/components/Words';
 import { dateKeyAt } from '@/lib/time/calendar';
 import { corners, gaps, metrics, palette } from '@/styles/tokens';
-import { useGlucoseExtent } from '../reads.vm';
+import { useGlucoseExtent } from '../reads/reads.vm';
 import { useTimelineStore } from '../timeline.store';
 import type { TimelineView } from '../timeline.vm';
 

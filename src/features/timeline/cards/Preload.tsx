@@ -1,5 +1,6 @@
 import type { Period } from '@/lib/time/calendar';
-import { useDayOverlays, usePeriodRead } from '../reads.vm';
+import { useDayOverlays } from '../reads/overlays.vm';
+import { usePeriodRead } from '../reads/reads.vm';
 
 const PreloadOverlays = ({ day }: { day: Period }) => {
   useDayOverlays(day);

@@ -6,7 +6,8 @@ import { firstDateOf, periodOf, type DateKey } from '@/lib/time/calendar';
 import { useClock } from '@/lib/time/clock.store';
 import { palette } from '@/styles/tokens';
 import { MonthGrid } from '@/ui-kit/MonthGrid';
-import { useBoundedCache, usePeriodRead } from '../reads.vm';
+import { useBoundedCache } from '../reads/bounded-cache.vm';
+import { usePeriodRead } from '../reads/reads.vm';
 import { useTimelineStore } from '../timeline.store';
 
 /** A month of dates with a dot on those that have readings, from the same read as the month's bars. */

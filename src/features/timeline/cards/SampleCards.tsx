@@ -6,7 +6,7 @@ import { Words } from '@/components/Words';
 import { useSampleData } from '@/features/health/sample.vm';
 import { useClock } from '@/lib/time/clock.store';
 import { gaps, palette } from '@/styles/tokens';
-import { useGlucoseExtent } from '../reads.vm';
+import { useGlucoseExtent } from '../reads/reads.vm';
 import { useTimelineStore } from '../timeline.store';
 
 export const SampleNotice = () => {

@@ -10,7 +10,7 @@ import { clockLabel } from '@/lib/time/labels';
 import { gaps, metrics, palette } from '@/styles/tokens';
 import { setFocus, useFocusStore } from '../focus.store';
 import { workoutsIn } from '../geometry/day-layout';
-import { useDayOverlays } from '../reads.vm';
+import { useDayOverlays } from '../reads/overlays.vm';
 import { useTimelineStore } from '../timeline.store';
 import type { TimelineView } from '../timeline.vm';
 import { describeReading, describeSteps, describeWorkout } from '../wording/day-wording';

@@ -12,13 +12,14 @@ import { topLaneHeight } from '../geometry/day-layout';
 import { timeScale } from '../geometry/time-scale';
 import { useFrame } from '../frame.vm';
 import type { ChartPageProps } from '../page.types';
-import { useDayOverlays, usePeriodRead } from '../reads.vm';
+import { useDayOverlays } from '../reads/overlays.vm';
+import { usePeriodRead } from '../reads/reads.vm';
 import { unionOf, ZOOM_REACH } from '../zoom';
 import { DayChart } from './DayChart';
 import { DayFocus, DayMeals } from './DayLanes';
 import { DayTouchAreas } from './DayTouchAreas';
 
-const NO_READINGS = buildTrace([]);
+const NO_READINGS = buildTrace([], 0);
 
 export type DayActions = {
   onPickReading: (reading: GlucoseReading) => void;

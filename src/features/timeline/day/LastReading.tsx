@@ -3,7 +3,7 @@ import { Words } from '@/components/Words';
 import { within } from '@/features/glucose/rules/trace';
 import { useClock } from '@/lib/time/clock.store';
 import { gaps, palette } from '@/styles/tokens';
-import { useGlucoseExtent } from '../reads.vm';
+import { useGlucoseExtent } from '../reads/reads.vm';
 import type { TimelineView } from '../timeline.vm';
 import { describeLastReading } from '../wording/day-wording';
 

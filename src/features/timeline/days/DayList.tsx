@@ -34,7 +34,7 @@ const DayRows = memo(function DayRows({ summaries, lowOnly }: { summaries: DaySu
         key={index}
         {...{ title, detail, lowNote }}
         date={summary.date}
-        range={rangeLabel(summary.min, summary.max, display)}
+        range={rangeLabel(summary.stats.min, summary.stats.max, display)}
         unit={display.unit}
         description={[title, describeExtremes(summary, display, locale), display.unit, detail, lowNote].join(', ')}
         onOpen={openDay}

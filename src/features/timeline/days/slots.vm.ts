@@ -5,13 +5,13 @@ import { useClock } from '@/lib/time/clock.store';
 import { useFrame } from '../frame.vm';
 import { daySlots } from '../geometry/day-slots';
 import type { ChartSize } from '../geometry/frame';
-import { usePeriodRead } from '../reads.vm';
+import { usePeriodRead } from '../reads/reads.vm';
 import { describeChart } from '../wording/period-wording';
 
 /** What Week and Month are both drawn from. */
 export const useDaySlots = (period: Period, size: ChartSize) => {
   const { data } = usePeriodRead(period);
-  const stats = data?.stats ?? null;
+  const stats = data?.figures?.stats ?? null;
   const frame = useFrame(size, 0, stats);
   const slots = useMemo(() => daySlots(frame, period.days, data?.summaries ?? []), [frame, period, data]);
   const today = useClock((clock) => clock.today);

@@ -28,7 +28,7 @@ export const layoutAnnotations = (
   const { span, x } = scale;
   // Gaps are judged over the whole day, so that zooming into one still marks it.
   const surroundings = { from: Math.min(day.from, span.from), to: Math.min(now, Math.max(day.to, span.to)) };
-  const gaps = longGaps(trace.sensor, surroundings)
+  const gaps = longGaps(trace, surroundings, now)
     .filter(({ from, to }) => from < span.to && to > span.from)
     .map(({ from, to }) => scale.stretch(from, to));
 

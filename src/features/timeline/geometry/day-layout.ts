@@ -1,7 +1,7 @@
 import { rollups } from 'd3-array';
 import type { Workout } from '@/features/activity/activity.types';
 import type { WalkingSlot } from '@/features/activity/steps';
-import { zoneOf } from '@/features/glucose/rules/band';
+import { sideOf } from '@/features/glucose/rules/band';
 import type { GlucoseReading } from '@/features/glucose/rules/reading';
 import { within, type Trace } from '@/features/glucose/rules/trace';
 import type { PhoneLocale } from '@/lib/locale/locale.types';
@@ -91,7 +91,7 @@ export const layoutDay = (
   const runs = visibleRuns(trace.runs(), span);
   const meterDots = within(trace.readings, span)
     .filter(({ kind }) => kind === 'meter')
-    .map(({ time, mgdl }) => ({ x: x(time), y: frame.y(mgdl), color: ZONE_COLORS[zoneOf(mgdl)] }));
+    .map(({ time, mgdl }) => ({ x: x(time), y: frame.y(mgdl), color: ZONE_COLORS[sideOf(mgdl)] }));
   const dotBoxes = meterDots.map((dot) => ({ left: dot.x - 5, top: dot.y - 5, width: 10, height: 10 }));
   const annotations = layoutAnnotations(frame, scale, trace, day, now, dotBoxes);
   const { axis, labels, rulesPath } = layoutAxis(frame, scale, locale);

@@ -1,4 +1,4 @@
-import { zoneOf } from '@/features/glucose/rules/band';
+import { sideOf } from '@/features/glucose/rules/band';
 import type { DaySummary } from '@/features/glucose/rules/day-summary';
 import type { LocalDay } from '@/lib/time/calendar';
 import { ZONE_COLORS } from '@/ui-kit/chart/zone-paint';
@@ -32,11 +32,18 @@ export const dayAtX = (frame: Frame, days: LocalDay[], x: number) =>
 
 export const rangeShape = (
   { y }: Frame,
-  { x, summary: { date, min, max, partial } }: FilledSlot,
+  {
+    x,
+    summary: {
+      date,
+      stats: { min, max },
+      partial,
+    },
+  }: FilledSlot,
   width: number,
 ): RangeShape => {
   const height = Math.max(THINNEST_RANGE, y(min) - y(max));
-  const color = zoneOf(min) === zoneOf(max) ? ZONE_COLORS[zoneOf(min)] : null;
+  const color = sideOf(min) === sideOf(max) ? ZONE_COLORS[sideOf(min)] : null;
   return { date, partial, color, left: x - width / 2, top: (y(min) + y(max) - height) / 2, width, height };
 };
 

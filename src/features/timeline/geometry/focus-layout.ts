@@ -1,5 +1,5 @@
 import { stepTotal, type StepRecord } from '@/features/activity/steps';
-import { zoneOf } from '@/features/glucose/rules/band';
+import { sideOf } from '@/features/glucose/rules/band';
 import type { PhoneLocale } from '@/lib/locale/locale.types';
 import { fontSizeToFit, textWidth } from '@/lib/text-width';
 import { clockLabel } from '@/lib/time/labels';
@@ -31,7 +31,7 @@ export const layoutFocus = (
     const x = scale.x(time);
     return {
       cursorX: x,
-      point: { x, y: frame.y(mgdl), color: ZONE_COLORS[zoneOf(mgdl)] },
+      point: { x, y: frame.y(mgdl), color: ZONE_COLORS[sideOf(mgdl)] },
       readout: readoutAt(frame, x, describeReading(focus.reading, frame.display, locale)),
     };
   }

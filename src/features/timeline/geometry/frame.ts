@@ -1,5 +1,5 @@
 import type { GlucoseDisplay } from '@/features/glucose/display';
-import { BAND, zoneOf } from '@/features/glucose/rules/band';
+import { BAND, sideOf } from '@/features/glucose/rules/band';
 import { MGDL_PER_MMOL } from '@/features/glucose/rules/reading';
 import { textWidth } from '@/lib/text-width';
 import { gaps, palette } from '@/styles/tokens';
@@ -82,7 +82,7 @@ const extremeLabel = (frame: Frame, end: 'low' | 'high', x: number, mgdl: number
   const crossesAnEdge = [frame.bandTop, frame.bandBottom].some((edge) => edge > top + 1 && edge < top + height - 1);
   return labelAt(frame.display.figure(mgdl), x, top, {
     fontSize,
-    color: ZONE_TEXT_COLORS[zoneOf(mgdl)],
+    color: ZONE_TEXT_COLORS[sideOf(mgdl)],
     weight: 'medium',
     ground: crossesAnEdge ? palette.card : undefined,
   });
@@ -101,5 +101,5 @@ export const extremeLabels = (
     extremeLabel(frame, 'low', lowX, min, fontSize),
   ];
   if (high.text !== low.text) return [high, low];
-  return [zoneOf(min) === 'below' ? low : high];
+  return [sideOf(min) === 'below' ? low : high];
 };

@@ -1,7 +1,7 @@
 import { least, pairs } from 'd3-array';
 import type { Workout } from '@/features/activity/activity.types';
 import type { GlucoseReading } from '@/features/glucose/rules/reading';
-import { LONGEST_JOIN } from '@/features/glucose/rules/runs';
+import { LONGEST_JOIN } from '@/features/glucose/rules/lines';
 import { within, type Trace } from '@/features/glucose/rules/trace';
 import { spanHolds } from '@/lib/time/span';
 import { metrics } from '@/styles/tokens';

@@ -52,7 +52,12 @@ export const layoutMonth = (frame: Frame, slots: DaySlot[], today: DateKey): Mon
     const height = Math.max(THINNEST_RANGE, y(lower) - y(upper));
     return boxPath({ left: x - width / 2, top: (y(lower) + y(upper) - height) / 2, width, height });
   };
-  const tick = ({ x, summary: { avg, min, max } }: FilledSlot) =>
+  const tick = ({
+    x,
+    summary: {
+      stats: { avg, min, max },
+    },
+  }: FilledSlot) =>
     Math.min(y(min) - y(avg), y(avg) - y(max)) < TICK_CLEARANCE
       ? ''
       : boxPath({ left: x - width / 2, top: y(avg) - TICK / 2, width, height: TICK });

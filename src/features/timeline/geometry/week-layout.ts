@@ -1,5 +1,5 @@
 import { line } from 'd3-shape';
-import { zoneOf, type BandZone } from '@/features/glucose/rules/band';
+import { sideOf, type Side } from '@/features/glucose/rules/band';
 import { fontSizeToFit } from '@/lib/text-width';
 import { dayOfMonth, type DateKey } from '@/lib/time/calendar';
 import { weekdayLabel } from '@/lib/time/labels';
@@ -30,11 +30,12 @@ const layoutShares = (slots: FilledSlot[], top: number, width: number) => {
   const paths = { below: '', in: '', above: '' };
   for (const {
     x,
-    summary: { band },
+    summary: { shares, isSensorDay },
   } of slots) {
-    if (!band) continue;
+    if (!isSensorDay) continue;
+    const band = shares.sides;
     // A zone that was entered at all stays visible.
-    const weight = (zone: BandZone) => band[zone] && Math.max(band[zone] / band.covered, 1 / width);
+    const weight = (zone: Side) => band[zone] && Math.max(band[zone] / shares.total, 1 / width);
     const perWeight = width / (weight('below') + weight('in') + weight('above'));
     let left = x - width / 2;
     for (const zone of ['below', 'in', 'above'] as const) {
@@ -53,9 +54,9 @@ const capsOf = (frame: Frame, slot: FilledSlot) => {
     top: atTop,
     width,
     height: THINNEST_RANGE,
-    color: ZONE_COLORS[zoneOf(mgdl)],
+    color: ZONE_COLORS[sideOf(mgdl)],
   });
-  return [cap(slot.summary.max, top), cap(slot.summary.min, top + height - THINNEST_RANGE)];
+  return [cap(slot.summary.stats.max, top), cap(slot.summary.stats.min, top + height - THINNEST_RANGE)];
 };
 
 export const layoutWeek = (frame: Frame, slots: DaySlot[], today: DateKey): WeekLayout => {
@@ -67,7 +68,7 @@ export const layoutWeek = (frame: Frame, slots: DaySlot[], today: DateKey): Week
   const namesTop = sharesTop + SHARE_BAR + gaps.sm;
   const datesTop = namesTop + lineHeightOf(fontSize) + 2;
 
-  const extremes = ({ x, summary }: FilledSlot) => extremeLabels(frame, summary, x, x, fontSize);
+  const extremes = ({ x, summary }: FilledSlot) => extremeLabels(frame, summary.stats, x, x, fontSize);
   const dayLabels = ({ day, x }: DaySlot) => [
     labelAt(weekdayLabel(day.from), x, namesTop, { fontSize }),
     labelAt(String(dayOfMonth(day.date)), x, datesTop, {
@@ -78,7 +79,7 @@ export const layoutWeek = (frame: Frame, slots: DaySlot[], today: DateKey): Week
   ];
   const averageLine = line<DaySlot>(
     ({ x }) => x,
-    ({ summary }) => y(summary?.avg ?? 0),
+    ({ summary }) => y(summary?.stats.avg ?? 0),
   ).defined(isFilled);
 
   return {
@@ -86,7 +87,7 @@ export const layoutWeek = (frame: Frame, slots: DaySlot[], today: DateKey): Week
     whiskers: filled.map((slot) => rangeShape(frame, slot, WHISKER)),
     caps: filled.flatMap((slot) => capsOf(frame, slot)),
     averageLinePath: averageLine(slots) ?? '',
-    averagePointsPath: filled.map(({ x, summary }) => circlePath(x, y(summary.avg), POINT_RADIUS)).join(''),
+    averagePointsPath: filled.map(({ x, summary }) => circlePath(x, y(summary.stats.avg), POINT_RADIUS)).join(''),
     sharePaths: layoutShares(filled, sharesTop, Math.min(56, room * 0.74)),
     flags: layoutFlags(filled, bottom, room),
     labels: [...filled.flatMap(extremes), ...slots.flatMap(dayLabels)],

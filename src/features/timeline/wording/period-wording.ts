@@ -2,12 +2,12 @@ import type { GlucoseDisplay } from '@/features/glucose/display';
 import { BAND, FAR_BELOW } from '@/features/glucose/rules/band';
 import type { DaySummary } from '@/features/glucose/rules/day-summary';
 import type { PeriodStats } from '@/features/glucose/rules/stats';
-import { coveragePercent } from '@/features/glucose/rules/time-in-band';
+import { coveragePercent } from '@/features/glucose/rules/shares';
 import type { PhoneLocale } from '@/lib/locale/locale.types';
 import { countOf } from '@/lib/locale/numbers';
 import type { PeriodUnit } from '@/lib/time/calendar';
 import { clockLabel, clockSpanLabel, dateSpanLabel, monthLabel, zoneLabel } from '@/lib/time/labels';
-import { spanLength, type Span } from '@/lib/time/span';
+import { type Span } from '@/lib/time/span';
 
 const hoursLabel = (span: Span, locale: PhoneLocale) =>
   clockSpanLabel(span, locale).replace('12:00 AM–12:00 AM', 'All day');
@@ -32,7 +32,7 @@ export const lowNoteOf = ({ lowMarks }: DaySummary, { figure }: GlucoseDisplay) 
   ['', `below ${figure(BAND.low)}`, `below ${figure(FAR_BELOW)}`][lowMarks];
 
 export const describeExtremes = (
-  { lowest, highest, count }: DaySummary,
+  { stats: { lowest, highest, count } }: DaySummary,
   { figure }: GlucoseDisplay,
   locale: PhoneLocale,
 ) => {
@@ -40,11 +40,14 @@ export const describeExtremes = (
   return count === 1 ? low : `Low ${low} · high ${high}`;
 };
 
-/** The average, and how much data is behind it. Coverage is of the whole day, as the partial mark is. */
+/** The average, and how much data is behind it. */
 export const describeAverage = (summary: DaySummary, { figure }: GlucoseDisplay, locale: PhoneLocale) => {
-  const { band, avg, count, partial } = summary;
-  const basis = band
-    ? `sensor data ${coveragePercent(band.covered / spanLength(summary))}%`
-    : countOf(count, 'reading', locale);
+  const {
+    isSensorDay,
+    shares,
+    stats: { avg, count },
+    partial,
+  } = summary;
+  const basis = isSensorDay ? `sensor data ${coveragePercent(shares.coverage)}%` : countOf(count, 'reading', locale);
   return `Average ${figure(avg)} · ${basis}${partial ? ' (partial)' : ''}`;
 };

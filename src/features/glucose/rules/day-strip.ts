@@ -1,0 +1,34 @@
+import { zoneOf, type Zone } from './band';
+import { keptWithDay } from './day-summary';
+import { linesIn } from './lines';
+import { clockMinuteAt, clockPartsOf } from './local-clock';
+import type { GlucoseReading } from './reading';
+import { soFar, touching, within } from './time-order';
+
+/** A meter reading at its minute of the local clock. */
+export type ClockDot = { minute: number; zone: Zone; reading: GlucoseReading };
+
+/**
+ * A day on the local clock, in minutes from 0 to 1,440, so that days line up whatever their length. What no span covers
+ * is a gap. Spans overlap in a repeated hour, and where two sensors do.
+ */
+export type DayStrip = { spans: { fromMinute: number; toMinute: number; zone: Zone }[]; ticks: ClockDot[] };
+
+export const stripOf = keptWithDay((day): DayStrip => {
+  const { trace, asOf } = day;
+  const strip: DayStrip = { spans: [], ticks: [] };
+  for (const part of clockPartsOf(day)) {
+    const passed = soFar(part, asOf);
+    for (const { spells } of linesIn(trace.cover, passed)) {
+      for (const { from, to, zone } of touching(spells, passed)) {
+        const fromMinute = clockMinuteAt(part, Math.max(from, passed.from));
+        const toMinute = clockMinuteAt(part, Math.min(to, passed.to));
+        if (toMinute > fromMinute) strip.spans.push({ fromMinute, toMinute, zone });
+      }
+    }
+    for (const reading of within(trace.dots, part)) {
+      strip.ticks.push({ minute: clockMinuteAt(part, reading.time), zone: zoneOf(reading.mgdl), reading });
+    }
+  }
+  return strip;
+});

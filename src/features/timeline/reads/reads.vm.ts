@@ -1,0 +1,45 @@
+import { queryOptions, useQuery } from '@tanstack/react-query';
+import type { HealthReader } from '@/features/health/health.types';
+import { useShownHealth, type ShownHealth } from '@/features/health/reader.vm';
+import { refreshClock } from '@/lib/time/clock.store';
+import { followLateData, isStillArriving } from './lateness';
+import type { DayRun, PeriodData } from './period-data';
+import { createPeriodReader } from './period-reader';
+import type { Round } from './sample-shelf';
+
+const periodReaders = new WeakMap<HealthReader, ReturnType<typeof createPeriodReader>>();
+
+const periodReaderFor = (reader: HealthReader) => {
+  const read = periodReaders.get(reader) ?? createPeriodReader(reader);
+  periodReaders.set(reader, read);
+  return read;
+};
+
+export const periodQuery = ({ reader, queryKey: health }: ShownHealth, period: DayRun) =>
+  queryOptions({
+    // The days' boundaries are in the key, so a change of time zone computes afresh.
+    queryKey: [...health, 'period', period.from, period.to, period.days.map(({ to }) => to).join()],
+    queryFn: async ({ client, queryKey }): Promise<PeriodData> => {
+      // The round is a health query too, so whatever invalidates or resets those also outdates the kept samples.
+      const round = await client.fetchQuery({
+        queryKey: [...health, 'round'],
+        queryFn: (): Round => ({}),
+        gcTime: Infinity,
+      });
+      const shown = client.getQueryData<PeriodData>(queryKey);
+      const data = await periodReaderFor(reader)(period, round, shown);
+      // A reading that has just arrived must not be later than the screen's idea of now.
+      if (data !== shown && isStillArriving(period, Date.now())) refreshClock();
+      return data;
+    },
+    // Another view may have found a late reading since. Asking costs no store call if the samples are fresh.
+    ...followLateData(period, 0),
+  });
+
+export const usePeriodRead = (period: DayRun) => useQuery(periodQuery(useShownHealth(), period));
+
+/** When the first and the newest reading were taken. Read only when asked for. */
+export const useGlucoseExtent = (enabled: boolean) => {
+  const { reader, queryKey } = useShownHealth();
+  return useQuery({ queryKey: [...queryKey, 'extent'], queryFn: () => reader.extent('glucose'), enabled });
+};
