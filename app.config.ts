@@ -16,6 +16,7 @@ const ICLOUD_ENTITLEMENTS = {
 const HEALTH_PERMISSIONS = [
   ...['BLOOD_GLUCOSE', 'STEPS', 'EXERCISE', 'NUTRITION'].flatMap((type) => [`READ_${type}`, `WRITE_${type}`]),
   'READ_ACTIVE_CALORIES_BURNED',
+  'READ_TOTAL_CALORIES_BURNED',
   'READ_HEALTH_DATA_HISTORY',
 ];
 
@@ -64,7 +65,10 @@ const config: ExpoConfig = {
       },
     ],
     'react-native-health-connect',
-    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    // Built with Xcode 27, an app without the scene life cycle does not launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true }, android: { minSdkVersion: 26 } }],
+    // A right-to-left language would mirror a chart's labels and markers, but not its drawing.
+    ['expo-localization', { supportsRTL: false }],
     [
       'expo-media-library',
       {

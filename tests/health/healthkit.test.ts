@@ -59,6 +59,19 @@ test('names every activity that the library knows, and reads no energy as null',
   expect(ACTIVITY_NAMES).toEqual(expect.arrayContaining(WORKOUT_TYPES.map(healthKitActivity)));
 });
 
+test("a workout's band holds its pauses, and its duration does not", async () => {
+  healthKit.add('Workout', TEN, { end: TEN + HOUR, activity: 'Running', paused: 20 * MINUTE });
+  expect(await thatDay(await open(), 'workout')).toMatchObject([{ end: TEN + HOUR, activeMs: 40 * MINUTE }]);
+});
+
+test.each([
+  ['26.4', 'granted'],
+  ['27.0', 'unknown'],
+])('on iOS %s history is %s', async (iosVersion, history) => {
+  healthKit.iosVersion = iosVersion;
+  expect(await (await open()).access()).toMatchObject({ history });
+});
+
 test('saves a workout that other apps read rightly: Other for an unknown type, and energy in kcal', async () => {
   await (await open()).writeBatch([workoutRow(TEN, { workoutType: 'paragliding', energyKcal: 150 })]);
   expect(healthKit.samples).toMatchObject([{ activity: 'Other', value: 150 }]);
@@ -104,7 +117,7 @@ test('saves a few samples at a time, and says how many went in before a failure'
   const rows = Array.from({ length: 500 }, (_, index) => glucoseRow(TEN + index * MINUTE));
   await expect(store.writeBatch(rows)).rejects.toMatchObject({
     written: 133,
-    message: expect.stringContaining('Disk full'),
+    cause: { message: expect.stringContaining('Disk full') },
   });
   expect(healthKit.mostSavesInFlight).toBe(20);
 });

@@ -59,6 +59,7 @@ test('Android declares exactly the permissions in use', () => {
     'health.READ_HEALTH_DATA_HISTORY',
     'health.READ_NUTRITION',
     'health.READ_STEPS',
+    'health.READ_TOTAL_CALORIES_BURNED',
     'health.WRITE_BLOOD_GLUCOSE',
     'health.WRITE_EXERCISE',
     'health.WRITE_NUTRITION',
@@ -90,6 +91,29 @@ test('backup and updates are off, and the back button reaches the navigator', ()
   expect(ios.expoPlist.EXUpdatesEnabled).toBe(false);
 });
 
+test('iOS uses the scene life cycle', () => {
+  expect(JSON.stringify(ios.infoPlist.UIApplicationSceneManifest)).toContain('ExpoAppSceneDelegate');
+});
+
+const androidString = (name) => android.strings.resources.string.find(({ $ }) => $.name === name)?._;
+
+test('the layout is never mirrored', () => {
+  expect(androidString('ExpoLocalization_supportsRTL')).toBe('false');
+  expect(ios.infoPlist.ExpoLocalization_supportsRTL).toBe(false);
+  // On iOS any value of this one, even false, allows mirroring.
+  expect(ios.infoPlist).not.toHaveProperty('ExpoLocalization_forcesRTL');
+});
+
+test("the system's dialogs and pickers keep the light theme", () => {
+  expect(androidString('expo_system_ui_user_interface_style')).toBe('light');
+  expect(ios.infoPlist.UIUserInterfaceStyle).toBe('Light');
+});
+
+test('Reanimated is a release that keeps a resting style, which the one that Expo pins may drop', () => {
+  const { version } = JSON.parse(readFileSync('node_modules/react-native-reanimated/package.json', 'utf8'));
+  expect(version.localeCompare('4.5.3', 'en', { numeric: true })).toBeGreaterThanOrEqual(0);
+});
+
 test("the splash screen and the icon use the app's colours", () => {
   expect(android.colors.resources.color).toContainEqual({ $: { name: 'splashscreen_background' }, _: palette.paper });
   expect(config.android.adaptiveIcon.backgroundColor).toBe(palette.teal);
@@ -106,6 +130,8 @@ describe('the patch to react-native-health is applied (if not, run `npm ci`)', (
     ['it returns metadata with steps as with workouts', '+Queries', '[sample metadata] : [NSNull null]', 2],
     ['it saves metadata with steps', '+Methods_Fitness', 'metadataFromOptions', 1],
     ['it saves metadata with workouts', '+Methods_Workout', 'metadataFromOptions', 1],
-    ['it makes one date formatter for all samples', '+Utils', 'static NSDateFormatter', 1],
+    ['it makes one date formatter', '+Utils', '[NSDateFormatter new]', 1],
+    ['it prints and parses dates with that one', '+Utils', '[RNHealthDateFormatter() ', 2],
+    ["it returns a workout's duration", '+Queries', '@"duration" : @([sample duration])', 1],
   ])('%s', (_, part, text, times) => expect(count(part, text)).toBe(times));
 });

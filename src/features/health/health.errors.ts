@@ -1,6 +1,6 @@
-import { messageOf } from '@/lib/errors';
+import { ExplainedError } from '@/lib/errors';
 
-export class HealthFailure extends Error {
+export class HealthFailure extends ExplainedError {
   /** How many records of a batch were written before the failure. */
   written = 0;
 }
@@ -18,6 +18,10 @@ export class QuotaReached extends HealthFailure {
   }
 }
 
+/** The store's own words mean nothing to a person, so they are kept as the cause. */
+export const unexplainedFailure = (cause: unknown) =>
+  new HealthFailure('The health store reported a problem. Try again, and restart the phone if it goes on.', { cause });
+
 /** For a read's `catch`: a refusal gives `empty`, and any other failure goes on. */
 export const whenRefused =
   <Empty>(empty: Empty) =>
@@ -28,4 +32,4 @@ export const whenRefused =
 
 /** The error that stopped a batch, with the number of its records that were written. */
 export const stoppedAfter = (written: number, error: unknown) =>
-  Object.assign(error instanceof HealthFailure ? error : new HealthFailure(messageOf(error)), { written });
+  Object.assign(error instanceof HealthFailure ? error : unexplainedFailure(error), { written });

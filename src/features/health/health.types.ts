@@ -28,8 +28,11 @@ export type CarbSample = { id: string; mealId: string; time: number; grams: numb
 
 export const MAX_BATCH = 500;
 
-/** `energy: false` lets a store leave out workouts' energy, which costs Health Connect a call for each. */
-export type QueryOptions = { energy?: boolean };
+/**
+ * Health Connect reads workouts' energy apart. By default it is left out if that fails; `required` fails the query
+ * instead, and `false` saves the calls.
+ */
+export type QueryOptions = { energy?: 'required' | false };
 
 export type HealthReader = {
   /** Every record that starts at or after `from` and before `to`, oldest first. A refused read is empty. */

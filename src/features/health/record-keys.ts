@@ -24,8 +24,9 @@ export const importKey = (record: NewRecord) =>
 /** What the file said of an imported record, or null for any other record. */
 export const readImportKey = (key: string | null | undefined) => {
   if (!key?.startsWith(IMPORT_PREFIX)) return null;
-  const [, , , value, workoutName, ...source] = key.slice(IMPORT_PREFIX.length).split('/');
+  const [, , end, value, workoutName, ...source] = key.slice(IMPORT_PREFIX.length).split('/');
   return {
+    end: Number(end),
     source: source.join('/'),
     workout: workoutName ? { type: workoutTypeNamed(workoutName), energyKcal: value ? Number(value) : null } : null,
   };

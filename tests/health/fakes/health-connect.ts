@@ -6,7 +6,16 @@ import { NativeModules } from 'react-native';
 
 const OWN_PACKAGE = 'com.example.glucosetimeline';
 const HISTORY = 'read ReadHealthDataHistory';
-const THIRTY_DAYS = 30 * 86_400_000;
+const DAY = 86_400_000;
+const THIRTY_DAYS = 30 * DAY;
+
+// Android's RateLimiter.java: each allowance refills evenly over its own period.
+const RATE_LIMITS = [
+  { access: 'read', most: 2000, period: DAY / 96 },
+  { access: 'read', most: 16_000, period: DAY },
+  { access: 'write', most: 1000, period: DAY / 96 },
+  { access: 'write', most: 8000, period: DAY },
+];
 
 const freshState = () => ({
   sdkStatus: 3,
@@ -16,8 +25,9 @@ const freshState = () => ({
   refuses: (permission) => false,
   asked: [],
   granted: new Set(),
-  /** How many more reads and writes are allowed. */
+  /** How many more reads and writes are allowed, besides the real limits. */
   quota: Infinity,
+  allowances: RATE_LIMITS.map((limit) => ({ ...limit, left: limit.most, at: 0 })),
   /** The native methods and record types, such as `readRecords Steps`, that fail as a broken connection does. */
   broken: [],
   /** The most records in each page in turn, whatever was asked for. */
@@ -48,14 +58,25 @@ const fail = (code, message) => {
 const requireClient = () =>
   healthConnect.initialized || fail('CLIENT_NOT_INITIALIZED', 'Health Connect client is not initialized');
 
+const spendCall = (access) => {
+  const allowances = healthConnect.allowances.filter((allowance) => allowance.access === access);
+  for (const allowance of allowances) {
+    const { most, period, left, at } = allowance;
+    const refill = (Math.max(0, Date.now() - at) / period) * most;
+    Object.assign(allowance, { left: Math.min(most, left + refill), at: Date.now() });
+  }
+  if (healthConnect.quota-- <= 0 || allowances.some(({ left }) => left < 1))
+    fail('SERVICE_UNAVAILABLE', 'API call quota exceeded, availableQuota: 0.3 requested: 1');
+  for (const allowance of allowances) allowance.left -= 1;
+};
+
 const admit = (method, access, type) => {
   requireClient();
   healthConnect.calls.push(method);
   if (healthConnect.broken.includes(`${method} ${type}`)) fail('UNDERLYING_ERROR', 'Binder died');
   if (!healthConnect.granted.has(`${access} ${type}`)) fail('PERMISSION_ERROR', `Caller lacks permission for ${type}`);
   if (access === 'read' && healthConnect.inBackground) fail('PERMISSION_ERROR', 'Caller must be in foreground');
-  if (healthConnect.quota-- <= 0)
-    fail('SERVICE_UNAVAILABLE', 'API call quota exceeded, availableQuota: 0.3 requested: 1');
+  spendCall(access);
 };
 
 const parseInstant = (text) =>
@@ -67,22 +88,27 @@ const parseRange = ({ startTime, endTime }) => {
   return from < to ? { from, to } : fail('ARGUMENT_VALIDATION_ERROR', 'end time needs be after start time');
 };
 
-const visible = (type) =>
+const visible = (type, { from, to }) =>
   healthConnect.records.filter(
     (record) =>
+      record.start >= from &&
+      record.start < to &&
       record.type === type &&
       (healthConnect.granted.has(HISTORY) ||
         record.metadata.dataOrigin === OWN_PACKAGE ||
         record.start > Date.now() - THIRTY_DAYS),
   );
 
-const toReply = ({ type, start, end, mgdl, grams, ...fields }) => {
+const toReply = ({ type, start, end, mgdl, grams, kcal, ...fields }) => {
+  // Android stores a record of no length, and the client fails on it.
+  if (end <= start) fail('ARGUMENT_VALIDATION_ERROR', 'startTime must be before endTime.');
   if (type === 'BloodGlucose') {
     const level = { inMilligramsPerDeciliter: mgdl, inMillimolesPerLiter: mgdl / 18 };
     return { time: formatInstant(start), level, specimenSource: 0, ...fields };
   }
   const carbs = type === 'Nutrition' && { totalCarbohydrate: { inGrams: grams ?? 0 } };
-  return { startTime: formatInstant(start), endTime: formatInstant(end), ...carbs, ...fields };
+  const energy = type.endsWith('CaloriesBurned') && { energy: { inKilocalories: kcal, inCalories: kcal * 1000 } };
+  return { startTime: formatInstant(start), endTime: formatInstant(end), ...carbs, ...energy, ...fields };
 };
 
 const fromRequest = ({ recordType: type, time, startTime, endTime, level, totalCarbohydrate, metadata, ...fields }) => {
@@ -140,25 +166,16 @@ NativeModules.HealthConnect = {
   },
   getGrantedPermissions: async () => requireClient() && reportGrants(),
   async readRecords(type, { timeRangeFilter, ascendingOrder = true, pageSize = 1000, pageToken }) {
-    const { from, to } = parseRange(timeRangeFilter);
+    const range = parseRange(timeRangeFilter);
     admit('readRecords', 'read', type);
     if (pageSize > 5000) fail('ARGUMENT_VALIDATION_ERROR', 'Maximum page size is 5000');
-    const all = visible(type)
-      .filter(({ start }) => start >= from && start < to)
-      .sort((a, b) => (ascendingOrder ? a.start - b.start : b.start - a.start));
+    const all = visible(type, range).sort((a, b) => (ascendingOrder ? a.start - b.start : b.start - a.start));
     const [page, first] = pageToken ? pageToken.split(':').map(Number) : [0, 0];
     const next = first + Math.min(pageSize, healthConnect.pageLengths[page % healthConnect.pageLengths.length]);
     return {
       records: all.slice(first, next).map(toReply),
       pageToken: next < all.length ? `${page + 1}:${next}` : healthConnect.lastToken,
     };
-  },
-  async aggregateRecord({ recordType, timeRangeFilter }) {
-    const { from, to } = parseRange(timeRangeFilter);
-    admit('aggregateRecord', 'read', recordType);
-    const share = ({ start, end }) => Math.max(0, Math.min(end, to) - Math.max(start, from)) / (end - start);
-    const kcal = visible(recordType).reduce((sum, record) => sum + record.kcal * share(record), 0);
-    return { ACTIVE_CALORIES_TOTAL: { inKilocalories: kcal, inCalories: kcal * 1000 }, dataOrigins: [] };
   },
   async insertRecords(records) {
     const parsed = records.map(fromRequest);

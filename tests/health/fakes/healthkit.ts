@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import { NativeModules } from 'react-native';
+import { NativeModules, Platform } from 'react-native';
 
 // Stands in for react-native-health's Objective-C, as patched, with HealthKit behind it as Apple documents it.
 
@@ -12,6 +12,7 @@ export const ACTIVITY_NAMES = [
 ].map(([, name]) => name);
 
 const MGDL_PER_MMOL = 18.0156;
+const DAY = 86_400_000;
 const ERRORS = {
   denied: [4, 'Not authorized'],
   neverAsked: [5, 'Authorization not determined'],
@@ -20,6 +21,9 @@ const ERRORS = {
 
 const freshState = () => ({
   available: true,
+  iosVersion: '26.0',
+  /** Whether the person shares only the last 30 days, as iOS 27 lets them. */
+  recentOnly: false,
   locked: false,
   asked: false,
   /** What the person turns off on the permission sheet, such as `read StepCount`. */
@@ -50,6 +54,8 @@ export const healthKit = {
     }),
 };
 
+if (Platform.OS === 'ios') Object.defineProperty(Platform, 'Version', { get: () => healthKit.iosVersion });
+
 const parseDate = (text) => (/T\d\d:\d\d:\d\d\.\d{3}(Z|[+-]\d\d:?\d\d)$/.test(text) ? Date.parse(text) : null);
 const dateOption = (text, fallback) => (text === undefined ? fallback : parseDate(text));
 const formatDate = (time) => new Date(Math.round(time) + 3_600_000).toISOString().replace('Z', '+0100');
@@ -78,6 +84,7 @@ const read = (type, input, callback, shape) => {
     .filter((sample) => sample.type === type && sample.start >= from && sample.start < to)
     // A refused read shows the app its own samples alone.
     .filter((sample) => sample.own || !healthKit.refuses(`read ${type}`))
+    .filter((sample) => sample.own || !healthKit.recentOnly || sample.start > Date.now() - 30 * DAY)
     .sort((a, b) => (input.ascending ? a.end - b.end : b.end - a.end))
     .slice(0, input.limit || Infinity);
   healthKit.reads += 1;
@@ -115,7 +122,7 @@ const keep = (sample) => {
 const save = (type, fields, callback, toError = describedError) => {
   const { start, end, value = 0, metadata = {} } = fields;
   const halfNamed = 'HKMetadataKeySyncIdentifier' in metadata !== 'HKMetadataKeySyncVersion' in metadata;
-  if (start === null || end === null || end < start || !(value >= 0) || halfNamed) {
+  if (start === null || end === null || end < start || end - start > 4 * DAY || !(value >= 0) || halfNamed) {
     healthKit.crashes.push(fields);
     throw new Error('_HKObjectValidationFailureException');
   }
@@ -156,6 +163,7 @@ NativeModules.AppleHealthKit = Object.create({
           ...intervalShape(sample),
           id: sample.id,
           activityName: sample.activity,
+          duration: (sample.end - sample.start - (sample.paused ?? 0)) / 1000,
           calories: sample.value ?? 0,
         })),
   saveBloodGlucoseSample(input, callback) {

@@ -3,6 +3,7 @@ import { openHealthConnectSettings, requestPermission } from 'react-native-healt
 import type { HealthAccess } from '../health.types';
 import { mapTypes, withoutStore } from '../records';
 import { connect, readGrants, RECORD_NAMES, toRead, toWrite } from './client';
+import { CALORIE_NAMES } from './energy';
 
 const STORE_LISTING = 'market://details?id=com.google.android.apps.healthdata&url=healthconnect%3A%2F%2Fonboarding';
 
@@ -25,7 +26,7 @@ export const requestAccess = async () => {
     await requestPermission([
       ...names.map(toRead),
       ...names.map(toWrite),
-      toRead('ActiveCaloriesBurned'),
+      ...CALORIE_NAMES.map(toRead),
       { accessType: 'read', recordType: 'ReadHealthDataHistory' },
     ]);
   }

@@ -6,7 +6,7 @@ import {
   type Permission,
 } from 'react-native-health-connect';
 import { messageOf } from '@/lib/errors';
-import { HealthFailure, PermissionDenied, QuotaReached } from '../health.errors';
+import { HealthFailure, PermissionDenied, QuotaReached, unexplainedFailure } from '../health.errors';
 import type { HealthAccess } from '../health.types';
 
 export const RECORD_NAMES = {
@@ -37,12 +37,9 @@ export const readGrants = async () => {
 };
 
 const toFailure = async (error: unknown, needed: Permission) => {
-  const message = messageOf(error);
   // The quota error has no code of its own.
-  if (/quota|rate limit/i.test(message)) return new QuotaReached();
-  if ((error as { code?: string }).code !== 'PERMISSION_ERROR') {
-    return new HealthFailure(`Health Connect reported a problem: ${message}`);
-  }
+  if (/quota|rate limit/i.test(messageOf(error))) return new QuotaReached();
+  if ((error as { code?: string }).code !== 'PERMISSION_ERROR') return unexplainedFailure(error);
   // A call from the background fails with the same code, and must not pass for a refusal, which reads as empty.
   return (await readGrants())(needed)
     ? new HealthFailure('Health Connect answers only while this app is on screen. Try again.')

@@ -1,12 +1,13 @@
 import { readRecords, type ReadRecordsOptions, type RecordResult, type RecordType } from 'react-native-health-connect';
-import { spanLength, type Span } from '@/lib/time/span';
+import type { Span } from '@/lib/time/span';
 import { ALL_TIME, clampSpan, isoTime } from '../time-range';
 import { callHealthConnect, toRead } from './client';
+import { fenceUnreadable, isUnreadable, readableParts } from './unreadable';
 
 /** The most that Health Connect allows. Each page counts against its quota. */
 const PAGE_SIZE = 5000;
 
-export const rangeFilter = ({ from, to }: Span) =>
+const rangeFilter = ({ from, to }: Span) =>
   ({ operator: 'between', startTime: isoTime(Math.floor(from)), endTime: isoTime(Math.ceil(to)) }) as const;
 
 const readPage = <Name extends RecordType>(name: Name, options: ReadRecordsOptions) =>
@@ -24,10 +25,29 @@ const readUpTo = async <Name extends RecordType>(wanted: number, name: Name, opt
   return found;
 };
 
-export const readAll = async <Name extends RecordType>(name: Name, asked: Span) => {
-  const span = clampSpan(asked, ALL_TIME);
-  return spanLength(span) > 0 ? readUpTo(Infinity, name, { timeRangeFilter: rangeFilter(span) }) : [];
+/** Reads around any record that the client refuses. */
+const readAround = async <Name extends RecordType>(name: Name, span: Span, wanted: number, ascendingOrder: boolean) => {
+  const read = (part: Span) => readUpTo(wanted, name, { timeRangeFilter: rangeFilter(part), ascendingOrder });
+  let found: RecordResult<Name>[] = [];
+  const collect = async (whole: Span) => {
+    const parts = readableParts(name, whole);
+    for (const part of ascendingOrder ? parts : parts.reverse()) {
+      if (found.length >= wanted) return;
+      try {
+        found = found.concat(await read(part));
+      } catch (error) {
+        if (!isUnreadable(error)) throw error;
+        await fenceUnreadable(name, part, read);
+        await collect(part);
+      }
+    }
+  };
+  await collect(span);
+  return found;
 };
 
+export const readAll = <Name extends RecordType>(name: Name, span: Span) =>
+  readAround(name, clampSpan(span, ALL_TIME), Infinity, true);
+
 export const readOutermost = async <Name extends RecordType>(name: Name, end: 'first' | 'last') =>
-  (await readUpTo(1, name, { timeRangeFilter: rangeFilter(ALL_TIME), ascendingOrder: end === 'first' })).at(0);
+  (await readAround(name, ALL_TIME, 1, end === 'first')).at(0);

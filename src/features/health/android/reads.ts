@@ -1,4 +1,11 @@
-import { ExerciseType, RecordingMethod, SpecimenSource, type RecordResult } from 'react-native-health-connect';
+import { sum } from 'd3-array';
+import {
+  ExerciseSegmentType,
+  ExerciseType,
+  RecordingMethod,
+  SpecimenSource,
+  type RecordResult,
+} from 'react-native-health-connect';
 import { healthConnectExercise, WORKOUT_TYPES } from '@/features/activity/workout-types';
 import type { Span } from '@/lib/time/span';
 import { whenRefused } from '../health.errors';
@@ -7,7 +14,7 @@ import { provenReach } from '../history';
 import { readImportKey } from '../record-keys';
 import { startingIn } from '../time-range';
 import { RECORD_NAMES } from './client';
-import { createEnergyFiller } from './energy';
+import { fillEnergy } from './energy';
 import { readAll, readOutermost } from './pages';
 
 type Stored<Type extends RecordType> = RecordResult<(typeof RECORD_NAMES)[Type]>;
@@ -37,32 +44,46 @@ const intervalOf = (record: Stored<'steps' | 'workout'>) => ({
 
 const toSteps = (record: Stored<'steps'>): HealthRecords['steps'] => ({ ...intervalOf(record), count: record.count });
 
+const lengthOf = ({ startTime, endTime }: { startTime: string; endTime: string }) =>
+  Date.parse(endTime) - Date.parse(startTime);
+
+const pausedTime = ({ segments = [] }: Stored<'workout'>) =>
+  sum(
+    segments.filter(({ segmentType }) => segmentType === ExerciseSegmentType.PAUSE),
+    lengthOf,
+  );
+
 const toWorkout = (record: Stored<'workout'>): HealthRecords['workout'] => ({
   id: record.metadata?.id ?? '',
   ...intervalOf(record),
   type: WORKOUT_TYPES.find((type) => ExerciseType[healthConnectExercise(type)] === record.exerciseType) ?? 'other',
+  activeMs: lengthOf(record) - pausedTime(record),
   energyKcal: null,
 });
 
-export const createQuery = (): HealthReader['query'] => {
-  const fillEnergy = createEnergyFiller();
-  const read: { [Type in RecordType]: (span: Span, options: QueryOptions) => Promise<HealthRecords[Type][]> } = {
-    glucose: async (span) => (await readAll(RECORD_NAMES.glucose, span)).map(toGlucose),
-    steps: async (span) => (await readAll(RECORD_NAMES.steps, span)).map(toSteps),
-    async workout(span, { energy = true }) {
-      const imported: HealthRecords['workout'][] = [];
-      const recorded: HealthRecords['workout'][] = [];
-      for (const record of await readAll(RECORD_NAMES.workout, span)) {
-        const fromFile = readImportKey(record.metadata?.clientRecordId)?.workout;
-        (fromFile ? imported : recorded).push({ ...toWorkout(record), ...fromFile });
-      }
-      if (energy) await fillEnergy(recorded);
-      return [...imported, ...recorded];
-    },
-  };
-  return async (type, from, to, options = {}) =>
-    startingIn({ from, to }, await read[type]({ from, to }, options).catch(whenRefused([])));
+const readWorkouts = async (span: Span, { energy }: QueryOptions) => {
+  const imported: HealthRecords['workout'][] = [];
+  const recorded: HealthRecords['workout'][] = [];
+  for (const record of await readAll(RECORD_NAMES.workout, span)) {
+    const fromFile = readImportKey(record.metadata?.clientRecordId)?.workout;
+    (fromFile ? imported : recorded).push({ ...toWorkout(record), ...fromFile });
+  }
+  try {
+    if (energy !== false) await fillEnergy(recorded).catch(whenRefused(undefined));
+  } catch (error) {
+    if (energy === 'required') throw error;
+  }
+  return [...imported, ...recorded];
 };
+
+const READ: { [Type in RecordType]: (span: Span, options: QueryOptions) => Promise<HealthRecords[Type][]> } = {
+  glucose: async (span) => (await readAll(RECORD_NAMES.glucose, span)).map(toGlucose),
+  steps: async (span) => (await readAll(RECORD_NAMES.steps, span)).map(toSteps),
+  workout: readWorkouts,
+};
+
+export const query: HealthReader['query'] = async (type, from, to, options = {}) =>
+  startingIn({ from, to }, await READ[type]({ from, to }, options).catch(whenRefused([])));
 
 export const extent: HealthReader['extent'] = async (type) => {
   const startAt = async (end: 'first' | 'last') => {

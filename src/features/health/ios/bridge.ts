@@ -1,7 +1,6 @@
 import { NativeModules } from 'react-native';
 import type { ReadingKind } from '@/features/glucose/rules/reading';
-import { messageOf } from '@/lib/errors';
-import { HealthFailure, PermissionDenied } from '../health.errors';
+import { HealthFailure, PermissionDenied, unexplainedFailure } from '../health.errors';
 
 // react-native-health's typings differ from its Objective-C, so these are declared from the source.
 export type Metadata = {
@@ -13,7 +12,15 @@ export type Metadata = {
 type Origin = { sourceName: string; metadata?: Metadata | null };
 export type QuantitySample = Origin & { id: string; startDate: string; value: number };
 export type StepsSample = Origin & { start: string; end: string; quantity: number };
-export type WorkoutSample = Origin & { id: string; start: string; end: string; activityName: string; calories: number };
+export type WorkoutSample = Origin & {
+  id: string;
+  start: string;
+  end: string;
+  activityName: string;
+  calories: number;
+  /** In seconds, without pauses. */
+  duration: number;
+};
 
 export type SampleQuery = { startDate: string; endDate: string; limit?: number; ascending?: boolean };
 type Permissions = { permissions: { read: string[]; write: string[] } };
@@ -46,7 +53,7 @@ const toFailure = (error: object) => {
   const number = errorNumber(error);
   if (number === HK_ERROR.denied || number === HK_ERROR.neverAsked) return new PermissionDenied();
   if (number === HK_ERROR.locked) return new HealthFailure('Health is closed while the phone is locked. Try again.');
-  return new HealthFailure(`Health reported a problem: ${messageOf(error)}`);
+  return unexplainedFailure(error);
 };
 
 /** Calls the native module itself: the package's own export copies its methods, and finds none on the New Architecture. */

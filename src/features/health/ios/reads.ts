@@ -30,27 +30,30 @@ const toGlucose = ({ id, startDate, value, sourceName, metadata }: QuantitySampl
   kindHint: metadata?.HKWasUserEntered ? 'meter' : (metadata?.GlucoseTimelineKind ?? null),
 });
 
-const toSteps = ({ start, end, quantity, sourceName, metadata }: StepsSample): HealthRecords['steps'] => ({
-  start: parseHealthKitDate(start),
-  end: parseHealthKitDate(end),
-  // HealthKit allows fractions of a step; the CSV format does not.
-  count: Math.round(quantity),
-  source: readImportKey(metadata?.HKMetadataKeySyncIdentifier)?.source ?? sourceName,
-});
-
-const toWorkout = (sample: WorkoutSample): HealthRecords['workout'] => {
-  const imported = readImportKey(sample.metadata?.HKMetadataKeySyncIdentifier);
+const intervalOf = ({ start, end, sourceName, metadata }: StepsSample | WorkoutSample) => {
+  const imported = readImportKey(metadata?.HKMetadataKeySyncIdentifier);
   return {
-    id: sample.id,
-    start: parseHealthKitDate(sample.start),
-    end: parseHealthKitDate(sample.end),
-    source: imported?.source ?? sample.sourceName,
-    ...(imported?.workout ?? {
-      type: WORKOUT_TYPES.find((type) => healthKitActivity(type) === sample.activityName) ?? 'other',
-      energyKcal: sample.calories || null,
-    }),
+    start: parseHealthKitDate(start),
+    end: imported?.end ?? parseHealthKitDate(end),
+    source: imported?.source ?? sourceName,
   };
 };
+
+const toSteps = (sample: StepsSample): HealthRecords['steps'] => ({
+  ...intervalOf(sample),
+  // HealthKit allows fractions of a step; the CSV format does not.
+  count: Math.round(sample.quantity),
+});
+
+const toWorkout = (sample: WorkoutSample): HealthRecords['workout'] => ({
+  id: sample.id,
+  ...intervalOf(sample),
+  ...(readImportKey(sample.metadata?.HKMetadataKeySyncIdentifier)?.workout ?? {
+    type: WORKOUT_TYPES.find((type) => healthKitActivity(type) === sample.activityName) ?? 'other',
+    activeMs: sample.duration * SECOND,
+    energyKcal: sample.calories || null,
+  }),
+});
 
 const FETCH: { [Type in RecordType]: (query: SampleQuery) => Promise<HealthRecords[Type][]> } = {
   glucose: async (query) =>

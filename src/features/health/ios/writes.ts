@@ -1,4 +1,5 @@
 import { healthKitActivity } from '@/features/activity/workout-types';
+import { DAY } from '@/lib/time/span';
 import { stoppedAfter } from '../health.errors';
 import type { HealthStore, NewRecord } from '../health.types';
 import { importKey } from '../record-keys';
@@ -8,6 +9,8 @@ import { callHealthKit } from './bridge';
 
 /** The module saves one sample to a call. */
 const SAVES_AT_ONCE = 20;
+/** HealthKit crashes on a longer sample. The record's name keeps its true end. */
+const LONGEST_SAMPLE = 4 * DAY;
 const CALORIES_PER_KCAL = 1000;
 
 export const named = (key: string, version: number) => ({
@@ -25,7 +28,8 @@ const save = (record: NewRecord) => {
       unit: 'mgPerdL',
     });
   }
-  const sample = { metadata, startDate: isoTime(record.start), endDate: isoTime(record.end) };
+  const end = Math.min(record.end, record.start + LONGEST_SAMPLE);
+  const sample = { metadata, startDate: isoTime(record.start), endDate: isoTime(end) };
   if (record.type === 'steps') return callHealthKit('saveSteps', { ...sample, value: record.count });
   return callHealthKit('saveWorkout', {
     ...sample,
