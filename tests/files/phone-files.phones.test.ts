@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 import { createDraftFile } from '@/lib/files/draft-file';
 import { pickFile } from '@/lib/files/pick-file';
@@ -80,3 +81,15 @@ test('a picture is shared as a PNG, and stays until the sweep, which takes picks
   sweepCachedFiles();
   expect(files.map(({ exists }) => exists)).toEqual([false, false, false, true]);
 });
+
+if (Platform.OS === 'ios') {
+  test("the sweep takes the system's own copy of a picked file, and no other temporary file", () => {
+    const files = ['org.test.glucose-Inbox', 'ReactNative'].map((folder) => {
+      const file = new File(Paths.document.parentDirectory, 'tmp', folder, 'readings.csv');
+      file.create({ intermediates: true });
+      return file;
+    });
+    sweepCachedFiles();
+    expect(files.map(({ exists }) => exists)).toEqual([false, true]);
+  });
+}

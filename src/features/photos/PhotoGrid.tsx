@@ -50,7 +50,8 @@ export const PhotoGrid = () => {
         numColumns={3}
         keyExtractor={({ id }) => id}
         contentContainerStyle={styles.content}
-        onEndReached={() => void library.fetchNextPage({ cancelRefetch: false })}
+        // Fetching past the end renews the data, on which the list reaches its end again, without stop.
+        onEndReached={() => library.hasNextPage && void library.fetchNextPage({ cancelRefetch: false })}
         ListHeaderComponent={
           <View style={styles.cell}>
             <PhotoAccessNotice />

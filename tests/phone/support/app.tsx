@@ -1,5 +1,6 @@
 import { health } from './health';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Profiler } from 'react';
 import { AppState, BackHandler } from 'react-native';
 import { createdStores } from 'zustand';
 import { refreshLocale } from '@/lib/locale/locale.store';
@@ -51,9 +52,15 @@ beforeEach(() => {
   photoLibrary.reset();
 });
 
+/** More renders than this in a second are a loop. */
+const RESTLESS = 100;
+let renders = 0;
+
 /** Lets a second pass, in which reads finish, neighbouring pages are drawn and announcements are made. */
 export const rest = async () => {
+  renders = 0;
   for (let turn = 0; turn < 8; turn++) await act(() => jest.advanceTimersByTimeAsync(125));
+  expect(renders).toBeLessThan(RESTLESS);
 };
 
 const pressAndRest = async (finding) => {
@@ -68,7 +75,11 @@ export const install = async () => {
   for (const store of createdStores) store.setState(store.getInitialState(), true);
   refreshLocale();
   refreshClock();
-  render(<GlucoseApp />);
+  render(
+    <Profiler id="app" onRender={() => renders++}>
+      <GlucoseApp />
+    </Profiler>,
+  );
   await screen.findByTestId('onboarding-continue', {}, { timeout: 600_000 });
 };
 

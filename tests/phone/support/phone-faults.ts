@@ -12,11 +12,21 @@ const textOf = (node) => (typeof node === 'string' ? node : node.children.map(te
 const isNativeModal = (node) =>
   node.type === Modal || (isHost(node) && (node.props.stackPresentation ?? 'push') !== 'push');
 
+const SIZES = new Map(
+  Object.entries({ RNSVGRect: ['width', 'height'], RNSVGCircle: ['r'], RNSVGEllipse: ['rx', 'ry'] }),
+);
+
 const enclosesNothing = ({ type, props }) => {
   if (type === 'RNSVGPath') return !/[lhvcsqta]/i.test(props.d ?? '') || /NaN|Infinity/.test(props.d);
-  const sizes = { RNSVGRect: ['width', 'height'], RNSVGCircle: ['r'], RNSVGEllipse: ['rx', 'ry'] }[type] ?? [];
+  const sizes = SIZES.get(type) ?? [];
   return sizes.some((size) => !(parseFloat(props[size]) > 0));
 };
+
+/** A shape takes its fill and its stroke from the nearest element that sets them. */
+const hasGradient = (path) =>
+  ['fill', 'stroke'].some(
+    (paint) => path.findLast(({ props }) => props.propList?.includes(paint))?.props[paint]?.brushRef,
+  );
 
 const isClear = (node) => Number(processColor(styleOf(node).backgroundColor) ?? 0) >>> 24 === 0;
 const stopsTouches = (node) =>
@@ -45,8 +55,7 @@ const wasAnnounced = (text) =>
 const RULES = {
   ios: {
     // react-native-svg, RNSVGRenderable.mm: it clips to the shape, then fills everything.
-    'gradient on an empty shape': (node) =>
-      isHost(node) && (node.props.fill?.brushRef || node.props.stroke?.brushRef) && enclosesNothing(node),
+    'gradient on an empty shape': (node, above) => enclosesNothing(node) && hasGradient([...above, node]),
     // RNGestureHandlerManager.mm: it waits 2.5 s for a native view, and then gives up for good.
     'gesture detector without a native view': (node, above) =>
       node.type === GestureDetector && [...above, node.find(isHost)].some((view) => styleOf(view).display === 'none'),
