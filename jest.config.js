@@ -1,5 +1,5 @@
 const UNTRANSPILED =
-  '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|@shopify|standard-navigation|d3-|internmap|recyclerlistview';
+  '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|@shopify|standard-navigation|d3-|internmap';
 
 const project = (platform, testMatch) => ({
   displayName: platform,

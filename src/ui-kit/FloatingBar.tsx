@@ -17,7 +17,7 @@ export type BarItem = { label: string; glyph: GlyphName; testID: string; onPress
 const useBarBottom = () => Math.max(useSafeAreaInsets().bottom, gaps.md);
 
 /** The room that a scrolling page leaves at its foot for the bar. */
-export const useBarClearance = () => useBarBottom() + BAR_HEIGHT + gaps.md;
+export const useBarClearance = () => useBarBottom() + BAR_HEIGHT + gaps.sm;
 
 export const FloatingBar = ({ items }: { items: BarItem[] }) => {
   const width = Math.min(useWindowDimensions().width - 2 * metrics.barInset, WIDEST);

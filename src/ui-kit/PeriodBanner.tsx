@@ -1,92 +1,73 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { GlyphName } from '@/components/Glyph';
 import { GlyphButton } from '@/components/GlyphButton';
-import { Words } from '@/components/Words';
+import { useTextScale, Words } from '@/components/Words';
 import { useAnnouncement } from '@/lib/announcement';
 import { corners, gaps, metrics, palette } from '@/styles/tokens';
+import { useHandle } from './handles';
 
 const GRADIENT = [palette.bannerTop, palette.bannerFoot] as const;
+/** With less room than this between the buttons, at the normal text size, the title takes a row of its own. */
+const NARROWEST_TITLE = 110;
 
 /** A range of dates wraps between its two dates, never inside one. */
 const breakingAtDash = (title: string) => (title.includes(' – ') ? title.replace(/([^–]) /g, '$1\u00a0') : title);
+
+export type BannerButton = { glyph: GlyphName; label: string; testID: string; disabled?: boolean; onPress: () => void };
 
 type PeriodBannerProps = {
   width: number;
   title: string;
   subtitle: string;
-  /** Without these the banner is only a heading, as in the shared picture. */
-  controls?: { unit: string; hasNext: boolean; onStep: (direction: number) => void; onCalendar: () => void };
+  /** The first stands before the title, and the rest after it. */
+  buttons?: BannerButton[];
   children?: ReactNode;
 };
 
-export const PeriodBanner = ({ width, title, subtitle, controls, children }: PeriodBannerProps) => {
-  const room = width - 2 * gaps.sm - (controls ? 3 * metrics.touch : 0);
+export const PeriodBanner = ({ width, title, subtitle, buttons = [], children }: PeriodBannerProps) => {
+  const handle = useHandle();
+  const scale = useTextScale();
+  const fullRoom = width - 2 * gaps.xs;
+  const roomBetween = fullRoom - buttons.length * metrics.touch;
+  const isStacked = roomBetween < NARROWEST_TITLE * scale;
+  const look = { color: palette.onDark, centered: true, fitWidth: isStacked ? fullRoom : roomBetween };
+  const [first, ...rest] = buttons.map((button) => (
+    <GlyphButton key={button.testID} color={palette.onDark} {...button} />
+  ));
+  const heading = (
+    <View
+      style={[styles.heading, { minHeight: metrics.touch * scale }]}
+      {...useAnnouncement(`${title} ${subtitle}`.trim())}
+    >
+      <Words testID={handle('period-title')} role="heading" size="title" weight="bold" {...look}>
+        {breakingAtDash(title)}
+      </Words>
+      {subtitle !== '' && (
+        <Words testID={handle('period-subtitle')} size="caption" {...look}>
+          {subtitle}
+        </Words>
+      )}
+    </View>
+  );
   return (
     <LinearGradient colors={GRADIENT} style={styles.banner}>
+      {isStacked && heading}
       <View style={styles.row}>
-        {controls && (
-          <GlyphButton
-            testID="period-previous"
-            glyph="chevron-back"
-            label={`Previous ${controls.unit}`}
-            color={palette.onDark}
-            onPress={() => controls.onStep(-1)}
-          />
-        )}
-        <View style={styles.words} {...useAnnouncement(`${title}, ${subtitle}`)}>
-          <Words
-            testID={controls && 'period-title'}
-            role="heading"
-            size="figure"
-            weight="bold"
-            color={palette.onDark}
-            maxScale={1.5}
-            fitWidth={room}
-            centered
-          >
-            {breakingAtDash(title)}
-          </Words>
-          <Words
-            testID={controls && 'period-subtitle'}
-            size="caption"
-            color={palette.onDark}
-            maxScale={1.5}
-            fitWidth={room}
-            centered
-          >
-            {subtitle}
-          </Words>
-        </View>
-        {controls && (
-          <>
-            <GlyphButton
-              testID="period-next"
-              glyph="chevron-forward"
-              label={`Next ${controls.unit}`}
-              color={palette.onDark}
-              disabled={!controls.hasNext}
-              onPress={() => controls.onStep(1)}
-            />
-            <GlyphButton
-              testID="open-calendar"
-              glyph="calendar-outline"
-              label="Calendar"
-              color={palette.onDark}
-              onPress={controls.onCalendar}
-              style={styles.calendar}
-            />
-          </>
-        )}
+        {first}
+        <View style={styles.between}>{!isStacked && heading}</View>
+        {rest}
       </View>
-      {children}
+      {children && <View style={styles.under}>{children}</View>}
     </LinearGradient>
   );
 };
 
 const styles = StyleSheet.create({
-  banner: { padding: gaps.sm, gap: gaps.sm, borderRadius: corners.banner },
+  banner: { paddingHorizontal: gaps.xs, paddingVertical: 2, borderRadius: corners.banner },
   row: { flexDirection: 'row', alignItems: 'center' },
-  words: { flex: 1 },
-  calendar: { borderRadius: corners.card, backgroundColor: palette.bannerWell },
+  heading: { justifyContent: 'center' },
+  between: { flex: 1 },
+  under: { paddingHorizontal: gaps.xs, paddingBottom: 6 },
 });

@@ -1,25 +1,25 @@
 import { useMemo } from 'react';
-import { useWindowDimensions } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PixelRatio } from 'react-native';
 import { useTextScale } from '@/components/Words';
-import { gaps, metrics, textSizes } from '@/styles/tokens';
-import type { ChartSize } from './geometry/frame';
-import { clamp } from './geometry/shapes';
+import { clamp } from '@/lib/clamp';
+import { metrics, textSizes } from '@/styles/tokens';
+import { plotColumn, type ChartSize } from './plot/frame';
+import type { TimelineView } from './view.types';
 
-/** The height of everything on the first screenful but the plot. */
-const AROUND_THE_PLOT = 576;
-const CARD_EDGES = 2;
+/** Each drawing is one bitmap, and some phones can hold none wider. */
+const WIDEST_PIXELS = 4096;
+/** Enough for a band of 75 pt, beside the lines of text that a chart needs. On less room, the page scrolls. */
+const SHORTEST = { points: 180, lines: 8 };
+const TALLEST = 720;
 
-/** The width of the page's cards, and the size of the chart inside one. */
-export const useChartSize = () => {
-  const window = useWindowDimensions();
-  const { top, bottom, left, right } = useSafeAreaInsets();
-  const fontSize = textSizes.axis * useTextScale(1.5);
-  const cardWidth = Math.min(window.width - left - right, metrics.pageWidth) - 2 * gaps.md;
-  const plotHeight = clamp(window.height - top - bottom - AROUND_THE_PLOT, 21 * fontSize, 440);
-  const size = useMemo<ChartSize>(
-    () => ({ width: cardWidth - CARD_EDGES, plotHeight, fontSize }),
-    [cardWidth, plotHeight, fontSize],
+/** The chart takes what its card's controls and footer leave of `room`. */
+export const useChartSize = ({ Footer }: TimelineView, width: number, room: number) => {
+  const fontSize = textSizes.axis * useTextScale();
+  const height = Math.floor(
+    clamp(room - (Footer ? 2 : 1) * metrics.touch, SHORTEST.points + SHORTEST.lines * fontSize, TALLEST),
   );
-  return { cardWidth, size };
+  return useMemo((): ChartSize => {
+    const widths = WIDEST_PIXELS / PixelRatio.get() / plotColumn({ width, fontSize }).width;
+    return { width, height, fontSize, overscan: Math.min(1.25, (widths - 1) / 2) };
+  }, [width, height, fontSize]);
 };

@@ -2,9 +2,9 @@ import { useEffect } from 'react';
 import { BackHandler } from 'react-native';
 import { useTimelineStore } from './timeline.store';
 
-/** Android's back button returns from a day to the week or month that it was opened from. */
+/** Android's back button retraces the trail: from a framed event to its list, and from a day to its week or month. */
 export const useSystemBack = (isOnScreen: boolean) => {
-  const canGoBack = useTimelineStore(({ origin }) => origin !== null);
+  const canGoBack = useTimelineStore(({ trail }) => trail.length > 0);
   useEffect(() => {
     if (!isOnScreen || !canGoBack) return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {

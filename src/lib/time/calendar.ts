@@ -5,7 +5,8 @@ import type { Span } from './span';
 export type DateKey = string;
 export type PeriodUnit = 'day' | 'week' | 'month';
 export type LocalDay = Span & { date: DateKey };
-export type Period = Span & { unit: PeriodUnit; days: LocalDay[] };
+/** A run of whole local days. */
+export type Period = Span & { days: LocalDay[] };
 
 const KEY_FORMAT = 'YYYY-MM-DD';
 
@@ -32,21 +33,19 @@ export const shiftDate = (date: DateKey, count: number, unit: PeriodUnit): DateK
 
 export const dayOfMonth = (date: DateKey) => partsOf(date)[2];
 
-/** That day of the date's month, or the month's last if it is shorter. */
-export const withDayOfMonth = (date: DateKey, day: number): DateKey => {
-  const month = onCalendar(date);
-  return month.date(Math.min(day, month.daysInMonth())).format(KEY_FORMAT);
-};
+export const daysBetween = (first: DateKey, last: DateKey) => onCalendar(last).diff(onCalendar(first), 'day');
 
 /** The first date of the day, week or month that holds a date. `firstWeekday` is 0 for Sunday. */
 export const firstDateOf = (unit: PeriodUnit, date: DateKey, firstWeekday: number) => {
   if (unit === 'week') return shiftDate(date, -((onCalendar(date).day() - firstWeekday + 7) % 7), 'day');
-  return unit === 'month' ? withDayOfMonth(date, 1) : date;
+  return unit === 'month' ? `${date.slice(0, -2)}01` : date;
 };
 
-export const periodOf = (unit: PeriodUnit, date: DateKey, firstWeekday: number): Period => {
-  const cursor = onCalendar(firstDateOf(unit, date, firstWeekday));
-  const length = { day: 1, week: 7, month: cursor.daysInMonth() }[unit];
+export const daysFrom = (first: DateKey, length: number): Period => {
+  const cursor = onCalendar(first);
   const days = Array.from({ length }, (_, index) => dayOf(cursor.add(index ? 1 : 0, 'day').format(KEY_FORMAT)));
-  return { unit, days, from: days[0].from, to: days[length - 1].to };
+  return { days, from: days[0].from, to: days[length - 1].to };
 };
+
+export const periodOf = (unit: PeriodUnit, date: DateKey, firstWeekday: number) =>
+  daysFrom(firstDateOf(unit, date, firstWeekday), { day: 1, week: 7, month: onCalendar(date).daysInMonth() }[unit]);

@@ -1,15 +1,50 @@
 import moment from 'moment';
 import type { PhoneLocale } from '@/lib/locale/locale.types';
-import type { Span } from './span';
+import { HOUR, MINUTE, type Span } from './span';
 
-/** `07:11`, or `7:11 AM`. */
-export const clockLabel = (time: number, { hour12 }: PhoneLocale) => moment(time).format(hour12 ? 'h:mm A' : 'HH:mm');
+const zoneFormats = new Map<string, Intl.DateTimeFormat>();
 
-/** `10:00–11:00`. A span that ends at midnight ends at `24:00`. */
-export const clockSpanLabel = ({ from, to }: Span, locale: PhoneLocale) => {
-  const end = clockLabel(to, locale);
-  return `${clockLabel(from, locale)}–${end === '00:00' && to > from ? '24:00' : end}`;
+const zoneNameAt = (time: number, { languageTag, zone }: PhoneLocale) => {
+  // The app is in English, but the region decides between `BST` and `GMT+1`.
+  const tag = `en${/-[A-Z]{2}\b/.exec(languageTag)?.[0] ?? ''}`;
+  const format =
+    zoneFormats.get(tag + zone) ?? new Intl.DateTimeFormat(tag, { year: 'numeric', timeZoneName: 'short' });
+  zoneFormats.set(tag + zone, format);
+  return format.format(time).split(/\s/).pop();
 };
+
+/** `GMT`, or `BST/GMT` across a clock change. */
+export const zoneLabel = ({ from, to }: Span, locale: PhoneLocale) =>
+  [...new Set([zoneNameAt(from, locale), zoneNameAt(to - 1, locale)])].join('/');
+
+const offsetAt = (time: number) => new Date(time).getTimezoneOffset() * MINUTE;
+
+const clocksGoBackWithin = (reach: number, time: number) => offsetAt(time + reach) - offsetAt(time - reach);
+
+/** A time that the clock shows twice names its zone, which tells the two passes apart. */
+const clockAs = (format: string, time: number, locale: PhoneLocale) => {
+  const change = clocksGoBackWithin(2 * HOUR, time);
+  const isRepeated = change > 0 && clocksGoBackWithin(change, time) > 0;
+  return moment(time).format(format) + (isRepeated ? ` ${zoneNameAt(time, locale)}` : '');
+};
+
+/** `07:11`, or `7:11 AM`. In a repeated hour, `01:30 BST`. */
+export const clockLabel = (time: number, locale: PhoneLocale) =>
+  clockAs(locale.hour12 ? 'h:mm A' : 'HH:mm', time, locale);
+
+/** The time at which something ends, where midnight is `24:00` or `midnight`. */
+export const endClockLabel = (time: number, locale: PhoneLocale) =>
+  clockLabel(time, locale)
+    .replace(/^00:00$/, '24:00')
+    .replace(/^12:00 AM$/, 'midnight');
+
+/** `10:00–11:00`. */
+export const clockSpanLabel = ({ from, to }: Span, locale: PhoneLocale) =>
+  `${clockLabel(from, locale)}–${(to > from ? endClockLabel : clockLabel)(to, locale)}`;
+
+/** `22 Jan`, or `Jan 22`. */
+export const dayAndMonthLabel = (time: number, { monthFirst }: PhoneLocale) =>
+  moment(time).format(monthFirst ? 'MMM D' : 'D MMM');
 
 /** `Mon 22 Jan`, or `Mon, Jan 22`. */
 export const shortDateLabel = (time: number, { monthFirst }: PhoneLocale) =>
@@ -34,12 +69,22 @@ export const monthLabel = (time: number) => moment(time).format('MMMM YYYY');
 
 export const weekdayLabel = (time: number) => moment(time).format('ddd');
 
+const tickFormat = (minute: number, { hour12 }: PhoneLocale) => (hour12 ? (minute % 60 ? 'h:mm' : 'h A') : 'HH:mm');
+
 /** An axis tick: `06:00`, or `6 AM` and `6:15`. */
-export const tickLabel = (time: number, { hour12 }: PhoneLocale) => {
-  const at = moment(time);
-  if (!hour12) return at.format('HH:mm');
-  return at.format(at.minute() ? 'h:mm' : 'h A');
+export const tickLabel = (time: number, locale: PhoneLocale) =>
+  clockAs(tickFormat(new Date(time).getMinutes(), locale), time, locale);
+
+const minuteOfDayAs = (format: string, minute: number) => {
+  const label = moment.utc(minute * MINUTE).format(format);
+  return minute ? label.replace(/^00:00$/, '24:00') : label;
 };
+
+/** A time of day on no date, from its minutes since midnight. */
+export const timeOfDayLabel = (minute: number, { hour12 }: PhoneLocale) =>
+  minuteOfDayAs(hour12 ? 'h:mm A' : 'HH:mm', minute);
+
+export const timeOfDayTick = (minute: number, locale: PhoneLocale) => minuteOfDayAs(tickFormat(minute, locale), minute);
 
 /** The dates that a span touches: `Mon 22 Jan 2024`, `22–28 Jan 2024`, `30 Dec 2024 – 5 Jan 2025`. */
 export const dateSpanLabel = ({ from, to }: Span, locale: PhoneLocale) => {
@@ -53,18 +98,3 @@ export const dateSpanLabel = ({ from, to }: Span, locale: PhoneLocale) => {
     ? `${first.format(dayAndMonth)}–${last.format('D, YYYY')}`
     : `${first.format('D')}–${last.format(full)}`;
 };
-
-const zoneFormats = new Map<string, Intl.DateTimeFormat>();
-
-const zoneNameAt = (time: number, { languageTag, zone }: PhoneLocale) => {
-  // The app is in English, but the region decides between `BST` and `GMT+1`.
-  const tag = `en${/-[A-Z]{2}\b/.exec(languageTag)?.[0] ?? ''}`;
-  const format =
-    zoneFormats.get(tag + zone) ?? new Intl.DateTimeFormat(tag, { year: 'numeric', timeZoneName: 'short' });
-  zoneFormats.set(tag + zone, format);
-  return format.format(time).split(/\s/).pop();
-};
-
-/** `GMT`, or `BST/GMT` across a clock change. */
-export const zoneLabel = ({ from, to }: Span, locale: PhoneLocale) =>
-  [...new Set([zoneNameAt(from, locale), zoneNameAt(to - 1, locale)])].join('/');

@@ -18,3 +18,13 @@ export const widenSpan = ({ from, to }: Span, margin: number): Span => ({ from: 
 /** How long `start`–`end` and the span overlap. */
 export const overlapWith = ({ from, to }: Span, start: number, end: number) =>
   Math.max(0, Math.min(to, end) - Math.max(from, start));
+
+/** The shortest span that holds them all. */
+export const unionOf = (...spans: Span[]): Span => ({
+  from: Math.min(...spans.map(({ from }) => from)),
+  to: Math.max(...spans.map(({ to }) => to)),
+});
+
+/** Whether any of `part`, which may be an instant, lies in the span. */
+export const spanMeets = (span: Span, part: Span) =>
+  part.from < span.to && (part.to > span.from || part.from === span.from);

@@ -1,31 +1,42 @@
 import { memo } from 'react';
 import { StyleSheet, Text } from 'react-native';
-import { corners, typefaces } from '@/styles/tokens';
+import { corners, gaps, palette, typefaces } from '@/styles/tokens';
+import { TONE_INKS } from '../inks';
 import type { ChartLabel } from './chart.types';
 
-/** Labels are text over the drawing: SVG text loses the app's font in the browser's shared picture. */
-export const ChartLabels = memo(function ChartLabels({ labels }: { labels: ChartLabel[] }) {
-  return labels.map(({ text, left, top, width, height, fontSize, color, weight, ground }, index) => (
-    <Text
-      key={index}
-      aria-hidden
-      allowFontScaling={false}
-      style={[
-        styles[weight],
-        { left, top, fontSize, lineHeight: height, color },
-        ground !== undefined && [styles.grounded, { minWidth: width, backgroundColor: ground }],
-      ]}
-    >
-      {text}
+export const labelStyle = ({ left, top, height, role, ground }: ChartLabel, fontSize: number) => [
+  styles[role],
+  ground && styles[ground],
+  { left, top, fontSize, lineHeight: height },
+];
+
+/** Labels are text over the drawing: SVG text ignores the phone's text size, and loses its font in a shared picture. */
+export const ChartLabels = memo(function ChartLabels({ labels, fontSize }: { labels: ChartLabel[]; fontSize: number }) {
+  return labels.map((label, index) => (
+    <Text key={index} aria-hidden allowFontScaling={false} style={labelStyle(label, fontSize)}>
+      {label.text}
     </Text>
   ));
 });
 
-const label = { position: 'absolute', pointerEvents: 'none' } as const;
+const label = { position: 'absolute', pointerEvents: 'none', fontFamily: typefaces.medium } as const;
 
 const styles = StyleSheet.create({
-  regular: { ...label, fontFamily: typefaces.regular },
-  medium: { ...label, fontFamily: typefaces.medium },
-  bold: { ...label, fontFamily: typefaces.bold },
-  grounded: { textAlign: 'center', borderRadius: corners.sm, overflow: 'hidden' },
+  below: { ...label, color: TONE_INKS.below },
+  in: { ...label, color: TONE_INKS.in },
+  above: { ...label, color: TONE_INKS.above },
+  plain: { ...label, color: TONE_INKS.plain },
+  quiet: { ...label, color: TONE_INKS.quiet, fontFamily: typefaces.regular },
+  today: {
+    ...label,
+    marginLeft: -gaps.xs,
+    paddingHorizontal: gaps.xs,
+    borderRadius: corners.sm,
+    overflow: 'hidden',
+    color: palette.onDark,
+    backgroundColor: palette.teal,
+  },
+  band: { backgroundColor: palette.tealTint },
+  strip: { backgroundColor: palette.muted },
+  card: { backgroundColor: palette.card },
 });

@@ -1,27 +1,33 @@
-import type { typefaces } from '@/styles/tokens';
+import type { SideInk, Tone, ZoneInk } from '../inks';
 
-export type Box = { left: number; top: number; width: number; height: number };
-
+// Coordinates are points from the chart's top left.
 export type Point = { x: number; y: number };
+export type Column = { left: number; width: number };
+export type Box = Column & { top: number; height: number };
 
 export type ChartLabel = Box & {
   text: string;
-  fontSize: number;
-  color: string;
-  weight: keyof typeof typefaces;
-  /** Draws the label on a rounded ground of this colour. */
-  ground?: string;
+  role: Tone | 'today';
+  /** What lies behind a label that stands on a grid line, which is then hidden there. */
+  ground?: 'band' | 'strip' | 'card';
 };
 
-/** What the three views share. Coordinates are points from the chart's top left. */
+export type Dot = Point & { side: SideInk };
+
+export type ZonePath = { zone: ZoneInk; path: string };
+
 export type PlotFrame = {
   width: number;
+  height: number;
+  fontSize: number;
   left: number;
   right: number;
   top: number;
   bottom: number;
+  /** Where the linear scale begins. Above it lies the Day view's squeezed strip. */
+  linearTop: number;
   bandTop: number;
   bandBottom: number;
-  gridPath: string;
+  gridLines: number[];
   valueLabels: ChartLabel[];
 };

@@ -1,0 +1,42 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GlyphButton } from '@/components/GlyphButton';
+import { Panel } from '@/components/Panel';
+import type { PartProps } from '@/features/timeline/view.types';
+import { gaps, metrics, palette, shadows } from '@/styles/tokens';
+import { FullKey } from './FullKey';
+
+/** A button at the foot of the value axis, `above` the chart's own foot, that opens the key over the plot. */
+export const KeyOnDemand = ({ above, ...part }: PartProps & { above: number }) => {
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <View style={[styles.row, { bottom: above }]}>
+      <GlyphButton
+        testID="chart-key"
+        glyph={isOpen ? 'close-circle-outline' : 'information-circle-outline'}
+        label="Key to the chart"
+        aria-expanded={isOpen}
+        onPress={() => setOpen(!isOpen)}
+        style={styles.button}
+      />
+      {isOpen && (
+        <Panel flush testID="key-panel" style={styles.key}>
+          <FullKey {...part} />
+        </Panel>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    position: 'absolute',
+    left: gaps.sm,
+    right: 0,
+    flexDirection: 'row-reverse',
+    alignItems: 'flex-end',
+    pointerEvents: 'box-none',
+  },
+  button: { width: metrics.touch, paddingLeft: gaps.xs, backgroundColor: palette.touchStop },
+  key: { flex: 1, padding: gaps.md, gap: gaps.sm, boxShadow: shadows.floating },
+});

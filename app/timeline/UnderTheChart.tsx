@@ -1,0 +1,31 @@
+import { memo } from 'react';
+import { useGlucoseIn, useReadAround } from '@/features/timeline/glucose.vm';
+import { useDayOverlays } from '@/features/timeline/reads/overlays.vm';
+import type { PartProps } from '@/features/timeline/view.types';
+import { viewFor } from '@/features/timeline/views';
+import type { Period } from '@/lib/time/calendar';
+import { LeftOutReadings } from './LeftOutReadings';
+
+const PreloadOverlays = ({ day }: { day: Period }) => {
+  useDayOverlays(day);
+  return null;
+};
+
+/** Keeps a neighbouring period loaded. It draws nothing, so the screen is not drawn again when the data arrives. */
+const Preload = ({ period }: { period: Period }) => {
+  useReadAround(period);
+  return period.days.length === 1 && <PreloadOverlays day={period} />;
+};
+
+/** All that can wait until the chart has been drawn. */
+export const UnderTheChart = memo(function UnderTheChart({ shown, width }: PartProps) {
+  const { data, leftOut } = useGlucoseIn(shown.period, shown.span);
+  const { List } = viewFor(shown);
+  return (
+    <>
+      {leftOut && leftOut.length > 0 && <LeftOutReadings samples={leftOut} />}
+      <List shown={shown} width={width} />
+      {data && [shown.previous, shown.next].map((period, index) => period && <Preload key={index} period={period} />)}
+    </>
+  );
+});

@@ -1,0 +1,34 @@
+import { useMemo } from 'react';
+import { figuresOf } from '@/features/glucose/rules/figures';
+import { within } from '@/features/glucose/rules/time-order';
+import { daysFrom, shiftDate, type Period } from '@/lib/time/calendar';
+import { useClock } from '@/lib/time/clock.store';
+import type { Span } from '@/lib/time/span';
+import { usePeriodRead } from './reads/reads.vm';
+
+const isOneDay = ({ days }: Period) => days.length === 1;
+
+/** A day is read with both neighbours, since a zoomed window, a stretch or a meal can cross midnight. */
+export const useReadAround = (period: Period) => {
+  const reach = useMemo(
+    () => (isOneDay(period) ? daysFrom(shiftDate(period.days[0].date, -1, 'day'), 3) : period),
+    [period],
+  );
+  // Stopped at the end of what is read, so that the past is not drawn again each minute.
+  const now = useClock((clock) => Math.min(clock.now, reach.to));
+  return { read: usePeriodRead(reach), reach, now };
+};
+
+/** The glucose of a period, or of a span around a day. A reply is only ever used for the period that asked for it. */
+export const useGlucoseIn = (period: Period, span: Span = period) => {
+  const { read, reach, now } = useReadAround(period);
+  const { data } = read;
+  const inSpan = useMemo(
+    () =>
+      data && isOneDay(period)
+        ? { figures: figuresOf(data.trace, span, now), leftOut: within(data.leftOut, span) }
+        : data,
+    [data, period, span, now],
+  );
+  return { read, reach, now, data, figures: inSpan?.figures ?? null, leftOut: inSpan?.leftOut };
+};

@@ -1,0 +1,108 @@
+import { sideOf } from '@/features/glucose/rules/band';
+import type { GlucoseReading } from '@/features/glucose/rules/reading';
+import type { PeriodStats } from '@/features/glucose/rules/stats';
+import type { Box, ChartLabel } from '@/ui-kit/chart/chart.types';
+import type { Frame } from './frame';
+import { BREATHING_ROOM, keepBetween, labelAt } from './labels';
+import { boxesTouch } from './shapes';
+
+/** From a mark to its printed value: clear of a dot. */
+const GAP = 6;
+
+/** A value to print, by preference on one side of its mark. */
+export type ValueMark = { reading: GlucoseReading; x: number; prefers: 'over' | 'under' };
+
+/** A period's high and low, or one of them where they read the same. */
+export const extremeMarks = (
+  { lowest, highest }: PeriodStats,
+  xOf: (reading: GlucoseReading) => number,
+  { display }: Frame,
+) => {
+  const high: ValueMark = { reading: highest, x: xOf(highest), prefers: 'over' };
+  const low: ValueMark = { reading: lowest, x: xOf(lowest), prefers: 'under' };
+  if (display.reading(lowest) !== display.reading(highest)) return [high, low];
+  return [sideOf(lowest.mgdl) === 'below' ? low : high];
+};
+
+const spansLevel = ({ top, height }: Box, y: number) => y > top - 0.5 && y < top + height + 0.5;
+
+const placesFor = (frame: Frame, { reading, x, prefers }: ValueMark, keepsColumn: boolean) => {
+  const y = frame.y(reading.mgdl);
+  const label = labelAt(frame.display.reading(reading), x, y, frame.fontSize, sideOf(reading.mgdl));
+  const { left, width, height } = label;
+  const towards = (isOver: boolean) => {
+    const top = isOver ? y - GAP - height : y + GAP;
+    const edge = [frame.bandTop, frame.bandBottom].find((level) => spansLevel({ ...label, top }, level));
+    if (edge === undefined) return top;
+    return isOver ? edge - height - 1 : edge + 1;
+  };
+  const [near, level, far] = [towards(prefers === 'over'), y - height / 2, towards(prefers !== 'over')];
+  const aside = width / 2 + GAP + BREATHING_ROOM;
+  const at = (top: number, ...shifts: number[]) =>
+    shifts.map((shift) => keepBetween({ ...label, top, left: left + shift * aside }, frame.left, frame.right));
+  if (keepsColumn) return [0, 0.5, 1].flatMap((lines) => at(near + Math.sign(near - y) * lines * height, 0));
+  return [
+    ...at(near, 0),
+    ...at(level, 1, -1),
+    ...at(near, 1, -1),
+    ...at(far, 0),
+    ...at(level, 1.5, -1.5, 2, -2),
+    ...at(far, 1, -1),
+  ];
+};
+
+type Obstacles = {
+  boxes: Box[];
+  /** Where upright grid lines stand. */
+  uprights?: number[];
+  crossesCurve?: (box: Box) => boolean;
+  /** Whether a value must stand straight over or under its mark, as among a row of days. */
+  keepsColumn?: boolean;
+};
+
+/** Hands out the plot's free room, so that no mark, label, curve or edge of the band crosses a label. */
+export const labelRoom = (frame: Frame, { boxes, uprights = [], crossesCurve, keepsColumn = false }: Obstacles) => {
+  const { top, bottom, linearTop, bandTop, bandBottom, gridLines } = frame;
+  const taken = [...boxes];
+
+  const isFree = (box: Box) =>
+    box.top >= 0 &&
+    box.top + box.height <= bottom &&
+    !spansLevel(box, bandTop) &&
+    !spansLevel(box, bandBottom) &&
+    !taken.some((other) => boxesTouch(box, other, BREATHING_ROOM)) &&
+    !crossesCurve?.(box);
+
+  const groundOf = (box: Box): ChartLabel['ground'] => {
+    const isOnGrid =
+      gridLines.some((y) => spansLevel(box, y)) || uprights.some((x) => x > box.left && x < box.left + box.width);
+    if (!isOnGrid) return undefined;
+    const middle = box.top + box.height / 2;
+    if (middle > bandTop && middle < bandBottom) return 'band';
+    return middle > top && middle < linearTop ? 'strip' : 'card';
+  };
+
+  /** The first of these places that is free, or none. */
+  const take = (places: ChartLabel[]): ChartLabel[] => {
+    const label = places.find(isFree);
+    if (!label) return [];
+    taken.push(label);
+    return [{ ...label, ground: groundOf(label) }];
+  };
+
+  const values = (marks: ValueMark[]) =>
+    marks.flatMap((mark) => take(placesFor(frame, mark, keepsColumn)).map((label) => ({ ...label, mark })));
+
+  return {
+    take,
+    values,
+    /** Labels every mark if all fit, and otherwise only the fewer. */
+    allOr(all: ValueMark[], fewer: ValueMark[]) {
+      const before = taken.length;
+      const labels = values(all);
+      if (labels.length === all.length) return labels;
+      taken.length = before;
+      return values(fewer);
+    },
+  };
+};

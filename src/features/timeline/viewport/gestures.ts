@@ -1,0 +1,103 @@
+import { Gesture } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import type { Point } from '@/ui-kit/chart/chart.types';
+import type { useLens } from './lens';
+import type { usePager } from './pager';
+import type { Touches } from './touches';
+
+/** How far a finger travels before it is a sideways drag, and not a tap or a scroll. */
+const DRAG_SLOP = 12;
+/** Less than that, so that a drag along the axis wins over turning the page. */
+const AXIS_SLOP = 4;
+const HOLD_MS = 250;
+export const DOUBLE_TAP_MS = 250;
+
+type GestureParts = {
+  lens: ReturnType<typeof useLens>;
+  pager: ReturnType<typeof usePager>;
+  zooms: boolean;
+  /** The strip along the foot in which a drag slides, or 0 for none. */
+  axisHeight: number;
+  onTouch: (kind: keyof Touches, point: Point, startX: number) => void;
+};
+
+/** Every touch of every chart. Vertical drags are left to the page. */
+export const useGestures = ({ lens, pager, zooms, axisHeight, onTouch }: GestureParts) => {
+  const { isZoomed, panBy, takeGrip, pinchTo, settle } = lens;
+  const { pullBy, release } = pager;
+  const startX = useSharedValue(0);
+  const isPinching = useSharedValue(false);
+  const fingers = useSharedValue(0);
+
+  const report = (kind: keyof Touches, { x, y }: Point) => {
+    'worklet';
+    scheduleOnRN(onTouch, kind, { x, y }, startX.get());
+  };
+
+  const pinch = Gesture.Pinch()
+    .withTestId('pinch')
+    .enabled(zooms)
+    .onTouchesDown(({ allTouches }) => takeGrip(allTouches))
+    .onStart(() => {
+      isPinching.set(true);
+      release(0, false);
+    })
+    .onTouchesMove(({ allTouches }) => {
+      if (isPinching.get()) pinchTo(allTouches);
+    })
+    .onEnd(() => {
+      isPinching.set(false);
+      settle();
+    });
+
+  const pan = Gesture.Pan()
+    .withTestId('pan')
+    .activeOffsetX([-DRAG_SLOP, DRAG_SLOP])
+    .failOffsetY([-DRAG_SLOP, DRAG_SLOP])
+    .onStart(({ numberOfPointers }) => fingers.set(numberOfPointers))
+    .onChange(({ changeX, numberOfPointers }) => {
+      // The move in which a second finger lifts can leap from between the two to the one that is left.
+      const isOneFinger = numberOfPointers === 1 && fingers.get() === 1;
+      fingers.set(numberOfPointers);
+      if (!isOneFinger) return;
+      if (isZoomed()) panBy(changeX);
+      else pullBy(changeX);
+    })
+    .onEnd(({ velocityX }, completed) => {
+      release(velocityX, completed);
+      settle();
+    });
+
+  const slide = Gesture.Pan()
+    .withTestId('slide')
+    .enabled(axisHeight > 0)
+    .maxPointers(1)
+    .hitSlop({ bottom: 0, height: axisHeight })
+    .activeOffsetX([-AXIS_SLOP, AXIS_SLOP])
+    .failOffsetY([-DRAG_SLOP, DRAG_SLOP])
+    .onBegin(({ x }) => startX.set(x))
+    .onStart((point) => report('slide', point))
+    .onUpdate((point) => report('slide', point));
+
+  const hold = Gesture.Pan()
+    .withTestId('hold')
+    .maxPointers(1)
+    .activateAfterLongPress(HOLD_MS)
+    .onStart((point) => report('hold', point))
+    .onUpdate((point) => report('hold', point));
+
+  const doubleTap = Gesture.Tap()
+    .withTestId('double-tap')
+    .numberOfTaps(2)
+    .maxDelay(DOUBLE_TAP_MS)
+    .maxDistance(2 * DRAG_SLOP)
+    .onStart((point) => report('doubleTap', point));
+
+  const tap = Gesture.Tap()
+    .withTestId('tap')
+    .maxDistance(DRAG_SLOP)
+    .onStart((point) => report('tap', point));
+
+  return Gesture.Race(slide, Gesture.Simultaneous(pinch, pan), hold, zooms ? Gesture.Exclusive(doubleTap, tap) : tap);
+};

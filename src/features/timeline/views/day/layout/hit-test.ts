@@ -1,0 +1,72 @@
+import { least, pairs } from 'd3-array';
+import type { Workout } from '@/features/activity/activity.types';
+import { LONGEST_JOIN } from '@/features/glucose/rules/lines';
+import type { GlucoseReading } from '@/features/glucose/rules/reading';
+import { clippedTo, within } from '@/features/glucose/rules/time-order';
+import type { Trace } from '@/features/glucose/rules/trace';
+import { spanHolds, spanLength } from '@/lib/time/span';
+import { metrics } from '@/styles/tokens';
+import type { Point } from '@/ui-kit/chart/chart.types';
+import { distance, distanceToSegment, nearestBox, REACH } from '../../../plot/hit-test';
+import type { TimeScale } from '../../../plot/time-scale';
+import { windowAround } from '../../../zoom';
+import { workoutsIn, workoutSpan, type DayContent } from '../day-content';
+import { runsAcross } from './curve';
+import type { DayLayout } from './day-layout';
+import type { DayMarker } from './markers';
+
+/** A meter dot catches a finger from this much further than the curve does. */
+const DOT_PULL = 4;
+const DOT_REACH = 12;
+
+/** The reading under a finger that slides along time, or undefined in a gap. Of two sensors', the nearer to the finger. */
+export const readingUnder = (trace: Trace, { frame, scale }: DayLayout, finger: Point) => {
+  const time = scale.timeAt(finger.x);
+  const away = (reading: GlucoseReading) => Math.abs(reading.time - time) / scale.perPoint;
+  const nearestOf = (readings: GlucoseReading[], reach: number) =>
+    least(within(readings, clippedTo(windowAround(time, 2 * reach + 1), scale.span)), away) ?? [];
+  const onLines = trace.runs().flatMap((run) => nearestOf(run, LONGEST_JOIN / 2));
+  const onLine = least(onLines, ({ mgdl }) => Math.abs(frame.y(mgdl) - finger.y)) ?? [];
+  const candidates = [onLine, nearestOf(trace.dots, DOT_REACH * scale.perPoint)].flat();
+  return least(candidates, (reading) => away(reading) - (reading.kind === 'meter' ? DOT_PULL : 0));
+};
+
+/** The reading that a tap on or near the curve or a dot means, and how far off the tap was. */
+const readingNear = (trace: Trace, { frame, scale: { span, x } }: DayLayout, tap: Point) => {
+  const pointOf = ({ time, mgdl }: GlucoseReading) => ({ x: x(time), y: frame.y(mgdl) });
+  const away = (reading: GlucoseReading) => distance(tap, pointOf(reading));
+  const besideTheLine = runsAcross(trace.runs(), span)
+    .flatMap((run) => pairs(run))
+    .filter(([a, b]) => distanceToSegment(tap, pointOf(a), pointOf(b)) <= REACH)
+    .flat()
+    .filter(({ time }) => spanHolds(span, time));
+  const near = within(trace.readings, span).filter((reading) => away(reading) <= REACH);
+  const reading = least([...near, ...besideTheLine], (one) => away(one) - (one.kind === 'meter' ? DOT_PULL : 0));
+  return reading && { reading, isOnDot: reading.kind === 'meter' && away(reading) <= DOT_REACH };
+};
+
+/** The workout whose band, widened to a thumb's size, holds `x` nearest its middle. */
+const workoutAt = (workouts: Workout[], { span, column }: TimeScale, x: number) => {
+  const bands = workoutsIn(workouts, span).map((workout) => ({
+    workout,
+    ...column(workoutSpan(workout), metrics.touch),
+  }));
+  const offMiddle = ({ left, width }: (typeof bands)[number]) => Math.abs(left + width / 2 - x);
+  return least(
+    bands.filter((band) => offMiddle(band) <= band.width / 2),
+    offMiddle,
+  )?.workout;
+};
+
+type TapTarget = { marker?: DayMarker; workout?: Workout; reading?: GlucoseReading };
+
+/** A marker comes first. On the whole day a workout's band comes before the curve; zoomed, after it. */
+export const tapTarget = (layout: DayLayout, { day, trace, workouts }: DayContent, tap: Point): TapTarget => {
+  const marker = nearestBox(layout.markers, tap);
+  if (marker) return { marker };
+  if (tap.y > layout.frame.bottom) return {};
+  const workout = workoutAt(workouts, layout.scale, tap.x);
+  const near = readingNear(trace, layout, tap);
+  const isZoomed = spanLength(layout.span) < spanLength(day);
+  return near && (!workout || isZoomed || near.isOnDot) ? { reading: near.reading } : { workout };
+};

@@ -1,0 +1,36 @@
+import { useId } from 'react';
+import { LinearGradient, Stop } from 'react-native-svg';
+import { SIDE_INKS, type SideInk } from '../inks';
+import type { PlotFrame } from './chart.types';
+
+const STOPS = [
+  [0, 'above'],
+  [0.001, 'in'],
+  [0.999, 'in'],
+  [1, 'below'],
+] as const;
+
+type PaintOptions = {
+  inks?: Record<SideInk, string>;
+  opacity?: Record<SideInk, number>;
+  /** How far the band's colour reaches past its edges, so that a line along one is wholly the band's. */
+  reach?: number;
+};
+
+/** A fill or stroke that changes colour at the band's edges. Its `gradient` goes in the drawing's `Defs`. */
+export const useSidePaint = (
+  { bandTop, bandBottom }: PlotFrame,
+  { inks = SIDE_INKS, opacity, reach = 0 }: PaintOptions = {},
+) => {
+  const id = useId();
+  return {
+    url: `url(#${id})`,
+    gradient: (
+      <LinearGradient id={id} gradientUnits="userSpaceOnUse" x1={0} x2={0} y1={bandTop - reach} y2={bandBottom + reach}>
+        {STOPS.map(([offset, side]) => (
+          <Stop key={offset} offset={offset} stopColor={inks[side]} stopOpacity={opacity?.[side] ?? 1} />
+        ))}
+      </LinearGradient>
+    ),
+  };
+};
