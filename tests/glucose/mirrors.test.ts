@@ -49,10 +49,10 @@ describe('a sensor and its copy', () => {
 
   test.each([
     ['two sources with holes', [without(3, 4, 5, 6), without(0, 9)]],
-    ['three sources', [VALUES, VALUES, VALUES]],
+    ['seven sources', repeated(7, VALUES)],
     ['three sources with holes', [without(3, 4, 5), without(4, 5, 9), without(0, 1)]],
   ])('%s make one whole line', (_, copies) => {
-    const trace = traceOf(...copies.map((values, index) => from('ABC'[index], 20 * index, values)));
+    const trace = traceOf(...copies.map((values, index) => from('ABCDEFG'[index], 20 * index, values)));
     expect([linesOf(trace), valuesOf(trace.readings)]).toEqual([[VALUES], VALUES]);
   });
 

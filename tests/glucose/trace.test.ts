@@ -45,6 +45,11 @@ describe('repeats within a source', () => {
     expect(traceOf(flat(TEN), flat(TEN + 30 * SECOND)).readings).toEqual(traceOf(flat(TEN)).readings);
   });
 
+  test('of two equal samples, the flagged one counts, whichever is stored first', () => {
+    const both = [sample(TEN, 120), sample(TEN, 120, 'Sensor', 'cgm')];
+    expect([both, both.toReversed()].map((samples) => kindsOf(traceOf(samples)))).toEqual([['cgm'], ['cgm']]);
+  });
+
   test('repeats make no run', () => {
     const pricks = series(TEN, [55, 68, 95], { minutes: 15 });
     expect(kindsOf(traceOf(pricks, pricks, pricks))).toEqual(repeated(3, 'meter'));

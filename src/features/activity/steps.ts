@@ -1,5 +1,5 @@
-import { rollups, max, sum } from 'd3-array';
-import { touching, within } from '@/features/glucose/rules/time-order';
+import { group, max, rollups, sum } from 'd3-array';
+import { putInOrder, touching, within } from '@/features/glucose/rules/time-order';
 import { HOUR, MINUTE, overlapWith, type Span } from '@/lib/time/span';
 import type { StepSample } from './activity.types';
 import { createStepLedger } from './step-ledger';
@@ -47,8 +47,15 @@ const createPaceSum = (times: Float64Array) => {
   };
 };
 
-const shortestFirst = (a: StepSample, b: StepSample) =>
-  a.end - a.start - (b.end - b.start) || a.start - b.start || b.count - a.count;
+const ascendingNumbers = (numbers: Iterable<number>) => new Float64Array([...numbers]).sort();
+
+// Grouped by length, so that only plain numbers need sorting, which a typed array does natively.
+const shortestFirst = (samples: StepSample[]) => {
+  const byLength = group(samples, ({ start, end }) => end - start);
+  return [...ascendingNumbers(byLength.keys())].flatMap((length) =>
+    putInOrder(byLength.get(length) ?? [], (a, b) => a.start - b.start || b.count - a.count),
+  );
+};
 
 const instantsOf = (samples: StepSample[]) =>
   rollups(
@@ -66,7 +73,7 @@ const instantsOf = (samples: StepSample[]) =>
 export const resolveSteps = (samples: StepSample[], now: number): StepRecord => {
   const begun = samples.filter(({ start, end, count }) => start <= now && start <= end && count >= 0);
   const isInstant = ({ start, end }: StepSample) => start === Math.min(end, now);
-  const times = new Float64Array([...new Set(begun.flatMap(({ start, end }) => [start, Math.min(end, now)]))]).sort();
+  const times = ascendingNumbers(new Set(begun.flatMap(({ start, end }) => [start, Math.min(end, now)])));
   const indices = new Map<number, number>();
   times.forEach((time, index) => indices.set(time, index));
   const indexAt = (time: number) => indices.get(Math.min(time, now)) ?? 0;
@@ -76,7 +83,7 @@ export const resolveSteps = (samples: StepSample[], now: number): StepRecord => 
   for (const { time, count } of instants) ledger.bookInstant(indexAt(time), count);
 
   const [timed, estimated] = [createPaceSum(times), createPaceSum(times)];
-  for (const { start, end, count } of begun.filter((sample) => !isInstant(sample)).sort(shortestFirst)) {
+  for (const { start, end, count } of shortestFirst(begun.filter((sample) => !isInstant(sample)))) {
     const [first, last] = [indexAt(start), indexAt(end)];
     const steps = count - ledger.stepsBetween(first, last);
     const free = ledger.claim(first, last).map((index) => ({ first: index, last: index + 1 }));

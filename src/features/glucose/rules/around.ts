@@ -26,11 +26,8 @@ const nearest = (readings: GlucoseReading[], time: number, reach = NEAR) =>
 const unbrokenReadings = ({ readings, cover }: Trace, { from, to }: Span, now: number) => {
   const span = including(from, to);
   const lines = linesIn(cover, span);
-  const ends = lines.map((line) => line.readings[line.readings.length - 1].time);
-  const end = now < to ? Math.min(to, Math.max(from, ...ends)) : to;
-  return lines.some((line, index) => line.from <= from + NEAR && ends[index] >= end - NEAR)
-    ? within(readings, span)
-    : [];
+  const end = now < to ? Math.min(to, Math.max(from, ...lines.map(({ lastTime }) => lastTime))) : to;
+  return lines.some((line) => line.from <= from + NEAR && line.lastTime >= end - NEAR) ? within(readings, span) : [];
 };
 
 /** `soFar` until the three hours in which the highest is sought have passed. */

@@ -1,5 +1,6 @@
+import { remembered } from '@/lib/remembered';
 import { zoneOf, type Zone } from './band';
-import { keptWithDay } from './day-summary';
+import type { DaySummary } from './day-summary';
 import { linesIn } from './lines';
 import { clockMinuteAt, clockPartsOf } from './local-clock';
 import type { GlucoseReading } from './reading';
@@ -14,21 +15,26 @@ export type ClockDot = { minute: number; zone: Zone; reading: GlucoseReading };
  */
 export type DayStrip = { spans: { fromMinute: number; toMinute: number; zone: Zone }[]; ticks: ClockDot[] };
 
-export const stripOf = keptWithDay((day): DayStrip => {
-  const { trace, asOf } = day;
-  const strip: DayStrip = { spans: [], ticks: [] };
+export const clockDotsOf = (day: DaySummary): ClockDot[] =>
+  clockPartsOf(day).flatMap((part) =>
+    within(day.trace.dots, part).map((reading) => ({
+      minute: clockMinuteAt(part, reading.time),
+      zone: zoneOf(reading.mgdl),
+      reading,
+    })),
+  );
+
+export const stripOf = remembered((day: DaySummary): DayStrip => {
+  const spans: DayStrip['spans'] = [];
   for (const part of clockPartsOf(day)) {
-    const passed = soFar(part, asOf);
-    for (const { spells } of linesIn(trace.cover, passed)) {
+    const passed = soFar(part, day.asOf);
+    for (const { spells } of linesIn(day.trace.cover, passed)) {
       for (const { from, to, zone } of touching(spells, passed)) {
         const fromMinute = clockMinuteAt(part, Math.max(from, passed.from));
         const toMinute = clockMinuteAt(part, Math.min(to, passed.to));
-        if (toMinute > fromMinute) strip.spans.push({ fromMinute, toMinute, zone });
+        if (toMinute > fromMinute) spans.push({ fromMinute, toMinute, zone });
       }
     }
-    for (const reading of within(trace.dots, part)) {
-      strip.ticks.push({ minute: clockMinuteAt(part, reading.time), zone: zoneOf(reading.mgdl), reading });
-    }
   }
-  return strip;
+  return { spans, ticks: clockDotsOf(day) };
 });

@@ -1,8 +1,9 @@
 import type { LocalDay } from '@/lib/time/calendar';
 import { zoneOf, type Zone } from './band';
 import { figuresFrom, tallyOf, type Figures } from './figures';
-import type { GlucoseReading } from './reading';
+import type { Measured } from './reading';
 import type { PeriodStats } from './stats';
+import { indexAtTime } from './time-order';
 import type { Trace } from './trace';
 
 /** Sensor data for less of a day or a period than this does not stand for all of it. */
@@ -25,19 +26,24 @@ export type DaySummary = LocalDay &
 
 const LOW_MARKS: Partial<Record<Zone, 1 | 2>> = { below: 1, farBelow: 2 };
 
+const indexAtRank = (counts: Uint32Array, rank: number) => {
+  let index = 0;
+  for (let seen = counts[0]; seen < rank; seen += counts[index]) index++;
+  return index;
+};
+
 // Counting whole values finds the quartiles without a sort, which would cost more than all the other rules together.
-const middleHalfOf = (readings: GlucoseReading[], { min, max, count }: PeriodStats): [number, number] => {
+const middleHalfOf = (lists: Measured[][], { from, to, min, max, count }: PeriodStats): [number, number] => {
   const floor = Math.round(min);
   const counts = new Uint32Array(Math.round(max) - floor + 1);
-  for (let index = 0; index < count; index++) counts[(readings[index].mgdl - floor + 0.5) | 0]++;
+  for (const list of lists) {
+    const edge = floor - 0.5;
+    const end = indexAtTime(list, to);
+    for (let index = indexAtTime(list, from); index < end; index++) counts[(list[index].mgdl - edge) | 0]++;
+  }
 
-  const valueAtRank = (rank: number) => {
-    let offset = 0;
-    for (let seen = counts[0]; seen < rank; seen += counts[offset]) offset++;
-    return floor + offset;
-  };
   const outerRank = Math.ceil(count / 4);
-  return [valueAtRank(outerRank), valueAtRank(count + 1 - outerRank)];
+  return [floor + indexAtRank(counts, outerRank), floor + indexAtRank(counts, count + 1 - outerRank)];
 };
 
 /** Null for a day without readings. */
@@ -57,21 +63,11 @@ export const summariseDay = (
     to: day.to,
     stats,
     shares,
-    middleHalf: middleHalfOf(tally.readings, stats),
+    middleHalf: middleHalfOf([trace.sensor, trace.dots], stats),
     lowMarks: LOW_MARKS[zoneOf(stats.min)] ?? 0,
     isSensorDay,
     partial: isSensorDay && shares.coverage < ENOUGH_COVERAGE,
     trace,
     asOf: now,
-  };
-};
-
-/** Computes a part of a day on first use, and keeps it for as long as the day's summary is kept. */
-export const keptWithDay = <Part extends object>(compute: (summary: DaySummary) => Part) => {
-  const kept = new WeakMap<DaySummary, Part>();
-  return (summary: DaySummary) => {
-    const part = kept.get(summary) ?? compute(summary);
-    kept.set(summary, part);
-    return part;
   };
 };

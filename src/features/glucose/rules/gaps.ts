@@ -5,9 +5,9 @@ import type { Trace } from './trace';
 const LONG_GAP = HOUR;
 
 /** The spans of over an hour without sensor readings, up to now. None where no sensor was worn at all. */
-export const longGaps = ({ readings }: Trace, span: Span, now: number): Span[] => {
+export const longGaps = (trace: Trace, span: Span, now: number): Span[] => {
   const passed = soFar(span, now);
-  const sensor = within(readings, passed).filter(({ kind }) => kind === 'cgm');
+  const sensor = within(trace.sensor, passed);
   if (!sensor.length) return [];
 
   const gaps: Span[] = [];

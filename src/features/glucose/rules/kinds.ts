@@ -1,5 +1,5 @@
 import { HOUR, MINUTE } from '@/lib/time/span';
-import type { GlucoseReading } from './reading';
+import type { GlucoseSample } from './reading';
 import { indexAtTime } from './time-order';
 
 /** 15 minutes, plus the minute by which real sensors run over. */
@@ -19,42 +19,43 @@ const LONGEST_RUN = Math.max(...RUNS.map(({ count, longest }) => (count - 1) * l
 export const KIND_REACH = NEAR_A_RUN + LONGEST_RUN;
 
 /** When the longest run that starts at an index ends. */
-const endOfRunAt = (readings: GlucoseReading[], first: number) => {
+const endOfRunAt = (samples: GlucoseSample[], first: number) => {
+  const firstGap = (samples[first + 1]?.time ?? Infinity) - samples[first].time;
   let end = -Infinity;
-  for (let shape = 0; shape < RUNS.length; shape++) {
+  for (let shape = 0; firstGap <= SENSOR_INTERVAL && shape < RUNS.length; shape++) {
     const { count, shortest, longest, drift } = RUNS[shape];
     const last = first + count - 1;
-    if (last >= readings.length) break;
-    const firstGap = readings[first + 1].time - readings[first].time;
+    if (last >= samples.length) break;
     let index = first;
     for (; index < last; index++) {
-      const gap = readings[index + 1].time - readings[index].time;
+      const gap = samples[index + 1].time - samples[index].time;
       if (gap < shortest || gap > longest || gap > firstGap + drift || gap < firstGap - drift) break;
     }
-    if (index === last) end = readings[last].time;
+    if (index === last) end = samples[last].time;
   }
   return end;
 };
 
-/** The end of a run near a time, or null. It looks from the far side, so that one run vouches for the most readings. */
-const endOfRunNear = (readings: GlucoseReading[], time: number) => {
-  let first = indexAtTime(readings, time + NEAR_A_RUN + 1) - 1;
-  for (; first >= 0 && readings[first].time >= time - KIND_REACH; first--) {
-    const end = endOfRunAt(readings, first);
-    if (end >= time - NEAR_A_RUN) return end;
+/** Parts one source's samples into a sensor's, which are flagged so or lie near a run, and single ones. */
+export const splitByKind = (samples: GlucoseSample[]) => {
+  const singles: GlucoseSample[] = [];
+  let searched = 0;
+  for (let index = 0; index < samples.length;) {
+    const sample = samples[index];
+    // The search starts at the far side, so that the first run found vouches for the most samples.
+    const beyond = indexAtTime(samples, sample.time + NEAR_A_RUN + 1);
+    let runEnd = -Infinity;
+    for (let first = beyond - 1; first >= searched && runEnd < sample.time - NEAR_A_RUN; first--) {
+      if (samples[first].time < sample.time - KIND_REACH) break;
+      runEnd = endOfRunAt(samples, first);
+    }
+    if (runEnd >= sample.time - NEAR_A_RUN) index = indexAtTime(samples, runEnd + NEAR_A_RUN + 1);
+    else {
+      if (!sample.kindHint) singles.push(sample);
+      searched = beyond;
+      index++;
+    }
   }
-  return null;
-};
-
-/** Parts one source's readings into a sensor's, which are flagged so or lie near a run, and single ones. */
-export const splitByKind = (readings: GlucoseReading[]) => {
-  const singles: GlucoseReading[] = [];
-  for (let index = 0; index < readings.length;) {
-    const reading = readings[index];
-    const runEnd = endOfRunNear(readings, reading.time);
-    if (runEnd === null && !reading.flagged) singles.push(reading);
-    index = runEnd === null ? index + 1 : indexAtTime(readings, runEnd + NEAR_A_RUN + 1);
-  }
-  for (const reading of singles) reading.kind = 'meter';
-  return { sensor: singles.length ? readings.filter(({ kind }) => kind === 'cgm') : readings, singles };
+  const apart = new Set(singles);
+  return { sensor: apart.size ? samples.filter((sample) => !apart.has(sample)) : samples, singles };
 };

@@ -1,8 +1,9 @@
+import { once } from '@/lib/remembered';
 import { MINUTE, type Span } from '@/lib/time/span';
-import { ZONE_EDGES, zoneIndexOf, ZONES, type Zone } from './band';
+import { ZONE_EDGES, zoneIndexOf, zoneOf, ZONES, type Zone } from './band';
 import type { SensorOf } from './mirrors';
-import type { GlucoseReading } from './reading';
-import { indexAtTime, touching } from './time-order';
+import type { GlucoseSample } from './reading';
+import { concatAll, touching } from './time-order';
 
 /** Sensor readings further apart than this are not joined. */
 export const LONGEST_JOIN = 20 * MINUTE;
@@ -11,69 +12,76 @@ const LONE_READING_LASTS = 5 * MINUTE;
 /** The time for which a line stays in one zone. */
 export type Spell = Span & { zone: Zone };
 
-/** One sensor's unbroken readings. Each lasts until the next, and the last until `to`. */
-export type Line = Span & { readings: GlucoseReading[]; spells: Spell[] };
+/** One sensor's unbroken readings. Each lasts until the next, and the last from `lastTime` until `to`. */
+export type Line = Span & { lastTime: number; samples: () => GlucoseSample[]; spells: Spell[] };
 
 /** A span through which the same lines last: one, unless sensors are worn together. */
 export type Cover = Span & { lines: Line[] };
 
-/** Where the source next changes, or a gap is too long to join. */
-const endOfPiece = (readings: GlucoseReading[], first: number) => {
-  const count = readings.length;
-  let { source, time } = readings[first];
-  let end = first + 1;
-  for (; end < count; end++) {
-    const next = readings[end];
-    if (next.source !== source || next.time - time > LONGEST_JOIN) break;
-    time = next.time;
+/** A line while it is being joined. `pieces` are ranges of indices into all the sensor samples. */
+type Draft = { last: GlucoseSample; gapBefore: number; pieces: { first: number; end: number }[]; spells: Spell[] };
+
+/** Adds samples from `first` on, until the source changes or a gap is too long to join. Gives the index after them. */
+const extend = (draft: Draft, sensor: GlucoseSample[], first: number) => {
+  const { spells } = draft;
+  const { source } = sensor[first];
+  const longestJoin = LONGEST_JOIN;
+  let { gapBefore } = draft;
+  let lastTime = draft.last.time;
+  let floor = Infinity;
+  let ceiling = Infinity;
+  let end = first;
+  for (const count = sensor.length; end < count; end++) {
+    const sample = sensor[end];
+    const { time, mgdl } = sample;
+    const gap = time - lastTime;
+    if (gap > longestJoin || sample.source !== source) break;
+    if (gap) gapBefore = gap;
+    lastTime = time;
+    if (mgdl >= floor && mgdl < ceiling) continue;
+
+    const zone = zoneIndexOf(mgdl);
+    floor = ZONE_EDGES[zone];
+    ceiling = ZONE_EDGES[zone + 1];
+    const open = spells[spells.length - 1];
+    if (open.zone === ZONES[zone]) continue;
+    open.to = time;
+    spells.push({ from: time, to: time, zone: ZONES[zone] });
   }
+  draft.last = sensor[end - 1];
+  draft.gapBefore = gapBefore;
+  draft.pieces.push({ first, end });
   return end;
 };
 
-const joinReadings = (readings: GlucoseReading[], sensorOf: SensorOf) => {
-  const runs: GlucoseReading[][] = [];
-  const lastOf = (run: GlucoseReading[]) => run[run.length - 1];
-  const isOneSensor = (a: GlucoseReading, b: GlucoseReading) =>
+const finish = ({ last, gapBefore, pieces, spells }: Draft, sensor: GlucoseSample[]): Line => {
+  const to = (spells[spells.length - 1].to = last.time + gapBefore);
+  const samples = once(() => concatAll(pieces.map(({ first, end }) => sensor.slice(first, end))));
+  return { from: spells[0].from, to, lastTime: last.time, samples, spells };
+};
+
+/** The unbroken lines of sensor samples, in the order of their starts. */
+export const joinLines = (sensor: GlucoseSample[], sensorOf: SensorOf): Line[] => {
+  const isOneSensor = (a: GlucoseSample, b: GlucoseSample) =>
     [a, b].some(({ time }) => sensorOf(a.source, time) === sensorOf(b.source, time));
-  let open: GlucoseReading[][] = [];
+  const drafts: Draft[] = [];
+  let open: Draft[] = [];
 
-  for (let first = 0, end = 0; first < readings.length; first = end) {
-    end = endOfPiece(readings, first);
-    const reading = readings[first];
-    open = open.filter((run) => reading.time - lastOf(run).time <= LONGEST_JOIN);
-    const run =
-      open.find((run) => lastOf(run).source === reading.source) ??
-      open.find((run) => isOneSensor(lastOf(run), reading));
-    if (run) for (let index = first; index < end; index++) run.push(readings[index]);
-    else open.push(runs[runs.push(readings.slice(first, end)) - 1]);
-  }
-  return runs;
-};
-
-const spellsOf = (readings: GlucoseReading[], to: number) => {
-  const spells: Spell[] = [];
-  for (let index = 0, count = readings.length; index < count;) {
-    const first = readings[index];
-    const zone = zoneIndexOf(first.mgdl);
-    const floor = ZONE_EDGES[zone];
-    const ceiling = ZONE_EDGES[zone + 1];
-    while (++index < count) {
-      const { mgdl } = readings[index];
-      if (mgdl < floor || mgdl >= ceiling) break;
+  for (let index = 0; index < sensor.length;) {
+    const sample = sensor[index];
+    const { time, mgdl, source } = sample;
+    open = open.filter(({ last }) => time - last.time <= LONGEST_JOIN);
+    let draft = open.find(({ last }) => last.source === source) ?? open.find(({ last }) => isOneSensor(last, sample));
+    if (!draft) {
+      const spells = [{ from: time, to: time, zone: zoneOf(mgdl) }];
+      draft = { last: sample, gapBefore: LONE_READING_LASTS, pieces: [], spells };
+      drafts.push(draft);
+      open.push(draft);
     }
-    spells.push({ from: first.time, to: index < count ? readings[index].time : to, zone: ZONES[zone] });
+    index = extend(draft, sensor, index);
   }
-  return spells;
+  return drafts.map((draft) => finish(draft, sensor));
 };
-
-/** The unbroken lines of sensor readings, in the order of their starts. */
-export const joinLines = (sensorReadings: GlucoseReading[], sensorOf: SensorOf): Line[] =>
-  joinReadings(sensorReadings, sensorOf).map((readings) => {
-    const { time } = readings[readings.length - 1];
-    const gapBefore = time - (readings[indexAtTime(readings, time) - 1]?.time ?? time);
-    const to = time + (gapBefore || LONE_READING_LASTS);
-    return { from: readings[0].time, to, readings, spells: spellsOf(readings, to) };
-  });
 
 /** All the time that lines last, in order, cut wherever one starts or ends. */
 export const coverOf = (lines: Line[]): Cover[] => {

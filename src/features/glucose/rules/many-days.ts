@@ -1,8 +1,9 @@
 import { sum } from 'd3-array';
+import { remembered } from '@/lib/remembered';
 import type { LocalDay } from '@/lib/time/calendar';
 import { HOUR, MINUTE, spanHolds, widenSpan, type Span } from '@/lib/time/span';
 import { marksOf } from './day-marks';
-import { ENOUGH_COVERAGE, keptWithDay, type DaySummary } from './day-summary';
+import { ENOUGH_COVERAGE, type DaySummary } from './day-summary';
 import { stretchesOnSide } from './stretches';
 import { clippedTo } from './time-order';
 
@@ -11,7 +12,7 @@ export const LONG_STRETCH = 15 * MINUTE;
 /** A stretch is followed this far over midnight, which is well inside what a day's trace holds. */
 const OVER_MIDNIGHT = 12 * HOUR;
 
-const momentsOf = keptWithDay((day) => {
+const momentsOf = remembered((day: DaySummary) => {
   const marks = marksOf(day);
   let count = 0;
   let total = 0;

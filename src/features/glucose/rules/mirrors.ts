@@ -1,57 +1,75 @@
 import { spanHolds, type Span } from '@/lib/time/span';
 import { localDayAround } from './local-clock';
 import { findPartners, NO_PARTNER } from './partners';
-import type { GlucoseReading } from './reading';
+import type { GlucoseSample } from './reading';
 import { indexAtTime, interleave } from './time-order';
 
 /** One source's readings set against those already counted. */
-type Match = { counted: GlucoseReading[]; incoming: GlucoseReading[]; partners: Int32Array };
+type Match = { counted: GlucoseSample[]; incoming: GlucoseSample[]; partners: Int32Array };
 
 /** The incoming readings from index `first` up to `end`. */
 type Batch = { first: number; end: number };
 
-/** A copy is made later than its original, or else has been through mmol/L and is no longer whole. */
-const comparePartners = ({ counted, incoming, partners }: Match, { first, end }: Batch) => {
-  let pairs = 0;
+/** How many more of the incoming partners are whole mg/dL than of the counted ones. */
+const leadInWholeValues = ({ counted, incoming, partners }: Match, { first, end }: Batch) => {
   let lead = 0;
-  let wholeness = 0;
+  for (let index = first; index < end; index++) {
+    if (partners[index] === NO_PARTNER) continue;
+    const own = incoming[index].mgdl;
+    const theirs = counted[partners[index]].mgdl;
+    if (own === (own | 0)) lead++;
+    if (theirs === (theirs | 0)) lead--;
+  }
+  return lead;
+};
+
+/** `originality` is over 0 where the counted partners look like the copies: later, or else put through mmol/L. */
+const comparePartners = (matched: Match, batch: Batch) => {
+  const { counted, incoming, partners } = matched;
+  const { first, end } = batch;
+  let pairs = end - first;
+  let lead = 0;
   for (let index = first; index < end; index++) {
     const partner = partners[index];
-    if (partner === NO_PARTNER) continue;
-    const theirs = counted[partner];
-    const { time, mgdl } = incoming[index];
-    pairs++;
-    lead += theirs.time - time;
-    if (mgdl !== theirs.mgdl) wholeness += (mgdl === (mgdl | 0) ? 1 : 0) - (theirs.mgdl === (theirs.mgdl | 0) ? 1 : 0);
+    if (partner === NO_PARTNER) pairs--;
+    else lead += counted[partner].time - incoming[index].time;
   }
-  return { first, end, pairs, originality: lead || wholeness };
+  return { first, end, pairs, originality: lead || leadInWholeValues(matched, batch) };
+};
+
+/** Like `filter`, at a quarter of its cost on Hermes, where growing an array is slow and copying one is not. */
+const onlyKept = (samples: GlucoseSample[], isKept: Uint8Array) => {
+  let count = isKept.indexOf(0);
+  if (count < 0) return samples;
+  const kept = samples.concat();
+  for (let index = count, end = samples.length; index < end; index++) if (isKept[index]) kept[count++] = samples[index];
+  kept.length = count;
+  return kept;
 };
 
 /** Adds batches to what is counted. Of each pair, the original stays. */
 const absorb = ({ counted, incoming, partners }: Match, batches: (Batch & { originality: number })[]) => {
-  const added: GlucoseReading[] = [];
-  let replaced: Uint8Array | undefined;
+  const stays = new Uint8Array(counted.length).fill(1);
+  const joins = new Uint8Array(incoming.length);
   for (const { first, end, originality } of batches) {
-    for (let index = first; index < end; index++) {
-      const partner = partners[index];
-      if (partner !== NO_PARTNER) {
-        if (originality <= 0) continue;
-        (replaced ??= new Uint8Array(counted.length))[partner] = 1;
-      }
-      added.push(incoming[index]);
+    if (originality > 0) {
+      joins.fill(1, first, end);
+      for (let index = first; index < end; index++) if (partners[index] !== NO_PARTNER) stays[partners[index]] = 0;
+    } else {
+      for (let index = first; index < end; index++) if (partners[index] === NO_PARTNER) joins[index] = 1;
     }
   }
-  return interleave(replaced ? counted.filter((_, index) => !replaced[index]) : counted, added);
+  return interleave(onlyKept(counted, stays), onlyKept(incoming, joins));
 };
 
-const match = (counted: GlucoseReading[], incoming: GlucoseReading[]): Match => ({
+const match = (counted: GlucoseSample[], incoming: GlucoseSample[]): Match => ({
   counted,
   incoming,
   partners: findPartners(counted, incoming),
 });
 
 /** Every source's meter readings as one list, in which partners count once. */
-export const mergeMeters = (sources: GlucoseReading[][]) =>
+export const mergeMeters = (sources: GlucoseSample[][]) =>
   sources.reduce((counted, incoming) => {
     if (!counted.length) return incoming;
     const matched = match(counted, incoming);
@@ -86,20 +104,20 @@ const judgeDays = (matched: Match) => {
 export type SensorOf = (source: string, time: number) => string;
 
 /** Every source's sensor readings as one list, in which the partners of sources that mirror each other count once. */
-export const mergeSensors = (sources: GlucoseReading[][]) => {
-  const sensors = sources.filter(({ length }) => length).map((readings) => ({ name: readings[0].source, readings }));
+export const mergeSensors = (sources: GlucoseSample[][]) => {
+  const sensors = sources.filter(({ length }) => length).map((samples) => ({ name: samples[0].source, samples }));
   const handovers: { from: string; to: string; day: Span }[] = [];
 
   // Each source takes over the days of later ones that mirror it, along with whatever those have taken over themselves.
   for (let index = sensors.length - 2; index >= 0; index--) {
     const sensor = sensors[index];
     for (const other of sensors.slice(index + 1)) {
-      const matched = match(sensor.readings, other.readings);
+      const matched = match(sensor.samples, other.samples);
       const days = judgeDays(matched);
       const mirrored = days.filter(({ mirrors }) => mirrors);
       if (!mirrored.length) continue;
-      sensor.readings = absorb(matched, mirrored);
-      other.readings = days.flatMap(({ first, end, mirrors }) => (mirrors ? [] : matched.incoming.slice(first, end)));
+      sensor.samples = absorb(matched, mirrored);
+      other.samples = days.flatMap(({ first, end, mirrors }) => (mirrors ? [] : matched.incoming.slice(first, end)));
       for (const { day } of mirrored) handovers.push({ from: other.name, to: sensor.name, day });
     }
   }
@@ -108,5 +126,5 @@ export const mergeSensors = (sources: GlucoseReading[][]) => {
     const handover = handovers.find(({ from, day }) => from === source && spanHolds(day, time));
     return handover ? sensorOf(handover.to, time) : source;
   };
-  return { readings: sensors.map(({ readings }) => readings).reduce(interleave, []), sensorOf };
+  return { sensor: sensors.map(({ samples }) => samples).reduce(interleave, []), sensorOf };
 };

@@ -1,5 +1,5 @@
 import { SECOND } from '@/lib/time/span';
-import { POSSIBLE_MGDL, type GlucoseReading } from './reading';
+import { POSSIBLE_MGDL, type GlucoseSample } from './reading';
 
 const PARTNER_TIME = 150 * SECOND;
 /** Rounding to 0.1 mmol/L moves a value by up to 0.9 mg/dL. */
@@ -8,24 +8,24 @@ const PARTNER_MGDL = 1;
 export const NO_PARTNER = -1;
 
 /** Chains readings by whole mg/dL, so that a search among many in one minute meets only those of a like value. */
-const searchByValue = (readings: GlucoseReading[], taken: Uint8Array) => {
-  const end = readings.length;
+const searchByValue = (samples: GlucoseSample[], taken: Uint8Array) => {
+  const end = samples.length;
   const heads = new Int32Array(POSSIBLE_MGDL.most + PARTNER_MGDL + 1).fill(end);
   const next = new Int32Array(end);
   for (let index = end - 1; index >= 0; index--) {
-    const whole = readings[index].mgdl | 0;
+    const whole = samples[index].mgdl | 0;
     next[index] = heads[whole];
     heads[whole] = index;
   }
 
-  return ({ time, mgdl }: GlucoseReading, oldest: number) => {
+  return ({ time, mgdl }: GlucoseSample, oldest: number) => {
     let found = end;
     for (let whole = (mgdl | 0) - PARTNER_MGDL; whole <= mgdl + PARTNER_MGDL; whole++) {
       let index = heads[whole];
       while (index < end && (index < oldest || taken[index])) index = next[index];
       heads[whole] = index;
-      for (; index < found && readings[index].time <= time + PARTNER_TIME; index = next[index]) {
-        if (!taken[index] && Math.abs(readings[index].mgdl - mgdl) <= PARTNER_MGDL) found = index;
+      for (; index < found && samples[index].time <= time + PARTNER_TIME; index = next[index]) {
+        if (!taken[index] && Math.abs(samples[index].mgdl - mgdl) <= PARTNER_MGDL) found = index;
       }
     }
     return found < end ? found : NO_PARTNER;
@@ -36,8 +36,8 @@ const searchByValue = (readings: GlucoseReading[], taken: Uint8Array) => {
  * For each of `others`, the index of its partner in `readings`: the earliest within 150 s and 1 mg/dL that has none yet.
  * Both lists are in time order.
  */
-export const findPartners = (readings: GlucoseReading[], others: GlucoseReading[]) => {
-  const end = readings.length;
+export const findPartners = (samples: GlucoseSample[], others: GlucoseSample[]) => {
+  const end = samples.length;
   const partners = new Int32Array(others.length).fill(NO_PARTNER);
   const taken = new Uint8Array(end);
   let search: ReturnType<typeof searchByValue> | undefined;
@@ -46,15 +46,15 @@ export const findPartners = (readings: GlucoseReading[], others: GlucoseReading[
   for (let index = 0, count = others.length; index < count; index++) {
     const other = others[index];
     const { time } = other;
-    while (oldest < end && (taken[oldest] || readings[oldest].time < time - PARTNER_TIME)) oldest++;
+    while (oldest < end && (taken[oldest] || samples[oldest].time < time - PARTNER_TIME)) oldest++;
     if (oldest === end) break;
-    const candidate = readings[oldest];
+    const candidate = samples[oldest];
     if (candidate.time > time + PARTNER_TIME) continue;
 
     const difference = candidate.mgdl - other.mgdl;
     if (difference <= PARTNER_MGDL && difference >= -PARTNER_MGDL) partners[index] = oldest++;
     else {
-      search ??= searchByValue(readings, taken);
+      search ??= searchByValue(samples, taken);
       const partner = (partners[index] = search(other, oldest));
       if (partner !== NO_PARTNER) taken[partner] = 1;
     }

@@ -10,11 +10,23 @@ export type GlucoseSample = {
   kindHint: ReadingKind | null;
 };
 
-export type GlucoseReading = Omit<GlucoseSample, 'kindHint'> & {
+export type Measured = Omit<GlucoseSample, 'kindHint'>;
+
+/** A sample that counts, with its kind decided. */
+export type GlucoseReading = Measured & {
   kind: ReadingKind;
   /** Whether the store gave the kind. A dot that it did not flag is only a "single reading". */
   flagged: boolean;
 };
+
+export const asReading = ({ id, time, mgdl, source, kindHint }: GlucoseSample, kind: ReadingKind): GlucoseReading => ({
+  id,
+  time,
+  mgdl,
+  source,
+  kind,
+  flagged: kindHint === kind,
+});
 
 /** No device measures outside this, in mg/dL. Both ends are possible. */
 export const POSSIBLE_MGDL = { least: 10, most: 700 } as const;

@@ -2,7 +2,7 @@ import { range, sum } from 'd3-array';
 import type { Span } from '@/lib/time/span';
 import { SIDE_OF_ZONE, SIDES, zoneOf, ZONES, type Side, type Zone } from './band';
 import type { Cover } from './lines';
-import type { GlucoseReading } from './reading';
+import type { Measured } from './reading';
 import { touching } from './time-order';
 
 export type ZoneAmounts = Record<Zone, number>;
@@ -36,7 +36,7 @@ export const timeByZone = (cover: Cover[], span: Span) => {
   return { zones, total };
 };
 
-export const countByZone = (readings: GlucoseReading[]) => {
+export const countByZone = (readings: Measured[]) => {
   const zones = noAmounts();
   for (const { mgdl } of readings) zones[zoneOf(mgdl)]++;
   return { zones, total: readings.length };

@@ -1,62 +1,76 @@
-import { ascending } from 'd3-array';
+import { ascending, group } from 'd3-array';
 import { MINUTE, SECOND } from '@/lib/time/span';
-import { POSSIBLE_MGDL, type GlucoseReading, type GlucoseSample, type ReadingKind } from './reading';
-import { byTime } from './time-order';
+import { POSSIBLE_MGDL, type GlucoseSample } from './reading';
+import { byTime, putInOrder } from './time-order';
 
 /** A device's clock may run this far ahead of the phone's. */
 export const CLOCK_SLACK = 5 * MINUTE;
 const REPEAT_WITHIN = 30 * SECOND;
+/** On Hermes, a pass for each of this many sources costs less than one look-up for each sample. */
+const FEW_SOURCES = 4;
 
-/** `isCrowded` once a reading has come out of order, or soon enough to be a repeat. */
-type Pile = { readings: GlucoseReading[]; lastTime: number; isCrowded: boolean };
+const flaggedCopyFirst = (a: GlucoseSample, b: GlucoseSample) =>
+  a.time - b.time || a.mgdl - b.mgdl || Number(!a.kindHint) - Number(!b.kindHint) || byTime(a, b);
 
-const withoutRepeats = (readings: GlucoseReading[]) => {
-  if (readings.some((reading, index) => index > 0 && byTime(readings[index - 1], reading) > 0)) readings.sort(byTime);
+const withoutRepeats = (samples: GlucoseSample[]) => {
   const countedAt = new Map<number, number>();
-  return readings.filter(({ time, mgdl }) => {
+  return putInOrder(samples, flaggedCopyFirst).filter(({ time, mgdl }) => {
     const isNew = time - (countedAt.get(mgdl) ?? -Infinity) > REPEAT_WITHIN;
     if (isNew) countedAt.set(mgdl, time);
     return isNew;
   });
 };
 
-const listsOf = (piles: Map<string, Pile>) =>
-  [...piles]
-    .sort(([a], [b]) => ascending(a, b))
-    .map(([, { readings, isCrowded }]) => (isCrowded ? withoutRepeats(readings) : readings));
+/** Takes out the samples that share the first one's source, and its meter flag or lack of one. */
+const takeOneSource = (samples: GlucoseSample[], latest: number) => {
+  const { least, most } = POSSIBLE_MGDL;
+  const { source } = samples[0];
+  const isMeter = samples[0].kindHint === 'meter';
+  // Copies are overwritten and cut short, because growing an array is slow on Hermes.
+  const own = samples.concat();
+  const rest = samples.concat();
+  const leftOut: GlucoseSample[] = [];
+  let ownCount = 0;
+  let restCount = 0;
+  let clearAfter = -Infinity;
+  let isTidy = true;
+
+  for (let index = 0, end = samples.length; index < end; index++) {
+    const sample = samples[index];
+    if (sample.source !== source || (sample.kindHint === 'meter') !== isMeter) {
+      rest[restCount++] = sample;
+      continue;
+    }
+    const { time, mgdl } = sample;
+    if (mgdl >= least && mgdl <= most && time <= latest) {
+      if (time <= clearAfter) isTidy = false;
+      clearAfter = time + REPEAT_WITHIN;
+      own[ownCount++] = sample;
+    } else leftOut.push(sample);
+  }
+  own.length = ownCount;
+  rest.length = restCount;
+  return { source, isMeter, own: isTidy ? own : withoutRepeats(own), leftOut, rest };
+};
 
 /**
  * Sets impossible samples aside, and gives the rest as one list for each source, in time order and without repeats.
- * Those that the store flags as a meter's are listed apart. All `others` start out as a sensor's.
+ * Those that the store flags as a meter's are listed apart.
  */
 export const sortBySource = (samples: GlucoseSample[], now: number) => {
-  const { least, most } = POSSIBLE_MGDL;
-  const latest = now + CLOCK_SLACK;
-  const piles: Record<ReadingKind, Map<string, Pile>> = { cgm: new Map(), meter: new Map() };
-  const leftOut: GlucoseSample[] = [];
-
-  for (let index = 0, count = samples.length; index < count;) {
-    // Neighbours mostly share a source and a flag, so their pile is looked up once for all of them.
-    const { source, kindHint } = samples[index];
-    const kind = kindHint ?? 'cgm';
-    const flagged = Boolean(kindHint);
-    let { readings, lastTime, isCrowded } = piles[kind].get(source) ?? {
-      readings: [],
-      lastTime: NaN,
-      isCrowded: false,
-    };
-    for (; index < count; index++) {
-      const sample = samples[index];
-      if (sample.source !== source || sample.kindHint !== kindHint) break;
-      const { id, time, mgdl } = sample;
-      if (mgdl >= least && mgdl <= most && time <= latest) {
-        if (time - lastTime <= REPEAT_WITHIN) isCrowded = true;
-        lastTime = time;
-        readings.push({ id, time, mgdl, source, kind, flagged });
-      } else leftOut.push(sample);
-    }
-    piles[kind].set(source, { readings, lastTime, isCrowded });
+  const sources: ReturnType<typeof takeOneSource>[] = [];
+  const waiting = [samples];
+  for (let next = waiting.pop(); next; next = waiting.pop()) {
+    if (!next.length) continue;
+    const taken = takeOneSource(next, now + CLOCK_SLACK);
+    if (sources.push(taken) !== FEW_SOURCES) waiting.push(taken.rest);
+    else group(taken.rest, ({ source }) => source).forEach((list) => waiting.push(list));
   }
-  leftOut.sort((a, b) => a.time - b.time || ascending(a.id, b.id));
-  return { flaggedMeters: listsOf(piles.meter), others: listsOf(piles.cgm), leftOut };
+  sources.sort((a, b) => ascending(a.source, b.source));
+  const listsOf = (isMeter: boolean) => sources.filter((source) => source.isMeter === isMeter).map(({ own }) => own);
+  return {
+    flaggedMeters: listsOf(true),
+    others: listsOf(false),
+    leftOut: sources.flatMap(({ leftOut }) => leftOut).sort((a, b) => a.time - b.time || ascending(a.id, b.id)),
+  };
 };

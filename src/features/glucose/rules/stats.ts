@@ -1,6 +1,5 @@
-import { greatest, least, sum } from 'd3-array';
 import type { Span } from '@/lib/time/span';
-import type { GlucoseReading } from './reading';
+import type { GlucoseReading, Measured } from './reading';
 import { indexAtTime } from './time-order';
 
 /** Values are unrounded until they are shown, so that mmol/L is not rounded twice. */
@@ -16,33 +15,53 @@ export type PeriodStats = Span & {
   highest: GlucoseReading;
 };
 
-/** Null when the span has no readings. */
-export const statsOf = (readings: GlucoseReading[], { from, to }: Span): PeriodStats | null => {
-  const first = indexAtTime(readings, from);
-  const end = indexAtTime(readings, to);
-  if (first === end) return null;
+/** Null when the span has no samples. */
+export const statsOfSamples = <Sample extends Measured>(
+  samples: Sample[],
+  { from, to }: Span,
+  readingOf: (sample: Sample) => GlucoseReading,
+): PeriodStats | null => {
+  const first = indexAtTime(samples, from);
+  const end = indexAtTime(samples, to);
+  if (first >= end) return null;
 
-  let lowest = readings[first];
+  let lowest = samples[first];
   let highest = lowest;
   let min = lowest.mgdl;
   let max = min;
   let total = 0;
   for (let index = first; index < end; index++) {
-    const { mgdl } = readings[index];
+    const { mgdl } = samples[index];
     total += mgdl;
-    if (mgdl < min) min = (lowest = readings[index]).mgdl;
-    else if (mgdl > max) max = (highest = readings[index]).mgdl;
+    if (mgdl < min) min = (lowest = samples[index]).mgdl;
+    else if (mgdl > max) max = (highest = samples[index]).mgdl;
   }
   const count = end - first;
-  return { from, to, avg: total / count, min, max, count, total, lowest, highest };
+  return {
+    from,
+    to,
+    avg: total / count,
+    min,
+    max,
+    count,
+    total,
+    lowest: readingOf(lowest),
+    highest: readingOf(highest),
+  };
 };
 
-/** The stats of a span, from those of its parts in time order. */
-export const joinStats = (parts: PeriodStats[], { from, to }: Span): PeriodStats | null => {
-  const lowest = least(parts, ({ min }) => min)?.lowest;
-  const highest = greatest(parts, ({ max }) => max)?.highest;
-  if (!lowest || !highest) return null;
-  const count = sum(parts, (part) => part.count);
-  const total = sum(parts, (part) => part.total);
+export const statsOf = (readings: GlucoseReading[], span: Span) => statsOfSamples(readings, span, (reading) => reading);
+
+/** The stats of two sets of readings together, over a span. */
+export const joinStats = (a: PeriodStats | null, b: PeriodStats | null, { from, to }: Span): PeriodStats | null => {
+  const first = a ?? b;
+  if (!first) return null;
+  let { lowest, highest, count, total } = first;
+  if (a && b) {
+    if ((b.min - a.min || b.lowest.time - lowest.time) < 0) lowest = b.lowest;
+    if ((a.max - b.max || b.highest.time - highest.time) < 0) highest = b.highest;
+    count += b.count;
+    total += b.total;
+  }
   return { from, to, avg: total / count, min: lowest.mgdl, max: highest.mgdl, count, total, lowest, highest };
 };

@@ -2,7 +2,7 @@ import { ascending, greatest, sum } from 'd3-array';
 import { MINUTE, overlapWith, spanLength, widenSpan, type Span } from '@/lib/time/span';
 import { SIDE_OF_ZONE, sideOf, type Side } from './band';
 import { linesIn, type Line, type Spell } from './lines';
-import type { GlucoseReading } from './reading';
+import type { GlucoseReading, GlucoseSample } from './reading';
 import { clippedTo, indexAtTime, soFar, touching, within } from './time-order';
 import type { Trace } from './trace';
 
@@ -35,12 +35,12 @@ const groupSpells = ({ spells }: Line, side: OuterSide, span: Span) => {
 };
 
 // The reading that lasts into a span stands in only if none inside is on that side, so a row never outdoes the stats.
-const extremeOf = ({ readings }: Line, side: OuterSide, span: Span) => {
-  const furthest = greatest(within(readings, span), ({ mgdl }) => (side === 'above' ? mgdl : -mgdl));
-  return furthest && sideOf(furthest.mgdl) === side ? furthest : readings[indexAtTime(readings, span.from) - 1];
+const extremeOf = (samples: GlucoseSample[], side: OuterSide, span: Span) => {
+  const furthest = greatest(within(samples, span), ({ mgdl }) => (side === 'above' ? mgdl : -mgdl));
+  return furthest && sideOf(furthest.mgdl) === side ? furthest : samples[indexAtTime(samples, span.from) - 1];
 };
 
-const stretchesOn = (line: Line, side: OuterSide, span: Span): Stretch[] =>
+const stretchesOn = ({ readingOf }: Trace, line: Line, side: OuterSide, span: Span): Stretch[] =>
   groupSpells(line, side, span).flatMap((spells) => {
     const inside = touching(spells, span).map((spell) => clippedTo(spell, span));
     if (!inside.length) return [];
@@ -51,7 +51,7 @@ const stretchesOn = (line: Line, side: OuterSide, span: Span): Stretch[] =>
       to,
       side,
       duration: sum(inside, spanLength),
-      extreme: extremeOf(line, side, { from, to }),
+      extreme: readingOf(extremeOf(line.samples(), side, { from, to })),
       beganEarlier: spells[0].from < from,
       goesOn: spells[spells.length - 1].to > to,
     };
@@ -60,9 +60,9 @@ const stretchesOn = (line: Line, side: OuterSide, span: Span): Stretch[] =>
 const byStart = (a: Stretch, b: Stretch) => a.from - b.from || ascending(a.extreme.source, b.extreme.source);
 
 /** The stretches on one side, longest first. Of two sensors' that overlap, only the longer. */
-export const stretchesOnSide = ({ cover }: Trace, side: OuterSide, span: Span, now: number) => {
+export const stretchesOnSide = (trace: Trace, side: OuterSide, span: Span, now: number) => {
   const passed = soFar(span, now);
-  const all = linesIn(cover, passed).flatMap((line) => stretchesOn(line, side, passed));
+  const all = linesIn(trace.cover, passed).flatMap((line) => stretchesOn(trace, line, side, passed));
   const listed: Stretch[] = [];
   for (const stretch of all.sort((a, b) => b.duration - a.duration || byStart(a, b))) {
     if (!listed.some(({ from, to }) => overlapWith(stretch, from, to))) listed.push(stretch);

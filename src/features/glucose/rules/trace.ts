@@ -1,9 +1,10 @@
+import { once, remembered } from '@/lib/remembered';
 import { HOUR } from '@/lib/time/span';
 import { KIND_REACH, splitByKind } from './kinds';
 import { coverOf, joinLines, type Cover } from './lines';
 import { LONGEST_DAY } from './local-clock';
 import { mergeMeters, mergeSensors } from './mirrors';
-import type { GlucoseReading, GlucoseSample } from './reading';
+import { asReading, type GlucoseReading, type GlucoseSample } from './reading';
 import { sortBySource } from './sources';
 import { interleave } from './time-order';
 
@@ -16,12 +17,15 @@ export { indexAtTime, within } from './time-order';
 export const TRACE_MARGIN = Math.ceil((LONGEST_DAY + KIND_REACH) / HOUR) * HOUR;
 
 export type Trace = {
-  /** Every reading that counts, in time order. */
-  readings: GlucoseReading[];
+  /** Every reading that counts, in time order. Made on first use: figures and summaries do without. */
+  readonly readings: GlucoseReading[];
   /** Those of kind `meter`. */
   dots: GlucoseReading[];
   /** The rest, as unbroken lines. */
   runs: () => GlucoseReading[][];
+  /** The samples behind those lines, in time order, and the reading that each stands for. */
+  sensor: GlucoseSample[];
+  readingOf: (sensorSample: GlucoseSample) => GlucoseReading;
   cover: Cover[];
   /** Samples with an impossible value or time, in time order. */
   leftOut: GlucoseSample[];
@@ -31,9 +35,22 @@ export type Trace = {
 export const buildTrace = (samples: GlucoseSample[], now: number): Trace => {
   const { flaggedMeters, others, leftOut } = sortBySource(samples, now);
   const kinds = others.map(splitByKind);
-  const dots = mergeMeters([...flaggedMeters, ...kinds.map(({ singles }) => singles)]);
-  const sensors = mergeSensors(kinds.map(({ sensor }) => sensor));
-  const lines = joinLines(sensors.readings, sensors.sensorOf);
-  const runs = lines.map(({ readings }) => readings);
-  return { readings: interleave(sensors.readings, dots), dots, runs: () => runs, cover: coverOf(lines), leftOut };
+  const meters = mergeMeters([...flaggedMeters, ...kinds.map(({ singles }) => singles)]);
+  const { sensor, sensorOf } = mergeSensors(kinds.map((kind) => kind.sensor));
+  const lines = joinLines(sensor, sensorOf);
+
+  const dots = meters.map((sample) => asReading(sample, 'meter'));
+  const readingOf = remembered((sample: GlucoseSample) => asReading(sample, 'cgm'), new Map());
+  const readings = once(() => interleave(sensor.map(readingOf), dots));
+  return {
+    get readings() {
+      return readings();
+    },
+    dots,
+    runs: once(() => lines.map((line) => line.samples().map(readingOf))),
+    sensor,
+    readingOf,
+    cover: coverOf(lines),
+    leftOut,
+  };
 };

@@ -1,13 +1,12 @@
 import { sum } from 'd3-array';
 import type { Figures } from '@/features/glucose/rules/figures';
 import { longStretchesBelow } from '@/features/glucose/rules/many-days';
-import type { GlucoseSample } from '@/features/glucose/rules/reading';
 import { coveragePercent, percentages } from '@/features/glucose/rules/shares';
 import { CLOCK_SLACK } from '@/features/glucose/rules/sources';
-import { touching } from '@/features/glucose/rules/time-order';
+import { concatAll, touching } from '@/features/glucose/rules/time-order';
 import { buildTrace, indexAtTime, TRACE_MARGIN, type Trace } from '@/features/glucose/rules/trace';
 import type { HealthReader } from '@/features/health/health.types';
-import type { LocalDay } from '@/lib/time/calendar';
+import { once } from '@/lib/remembered';
 import { HOUR, widenSpan, type Span } from '@/lib/time/span';
 import { consecutive } from './consecutive';
 import { joinDays, prepareDay, type DayRun, type PeriodData, type PreparedDay } from './period-data';
@@ -31,8 +30,7 @@ const stampOf = (blocks: Block[], span: Span, now: number) => {
 
 const traceOnDemand = (blocks: Block[], span: Span, now: number) => {
   const lists = blocksBehind(blocks, span).map(({ samples }) => samples);
-  let trace: Trace | undefined;
-  return () => (trace ??= buildTrace(([] as GlucoseSample[]).concat(...lists), now));
+  return once(() => buildTrace(concatAll(lists), now));
 };
 
 const printed = (figures: Figures | null) =>
@@ -52,7 +50,7 @@ export const createPeriodReader = (reader: HealthReader) => {
   const origins = new WeakMap<PeriodData, { stamp: string; at: number; trace: () => Trace }>();
 
   const prepareDays = (blocks: Block[], { days }: DayRun, now: number, wholeTrace: () => Trace) => {
-    const stamped = days.map((day: LocalDay) => ({ day, stamp: isOver(day, now) ? stampOf(blocks, day, now) : null }));
+    const stamped = days.map((day) => ({ day, stamp: isOver(day, now) ? stampOf(blocks, day, now) : null }));
     for (const run of consecutive(stamped, ({ day, stamp }) => keptDays.get(day.from)?.stamp !== stamp || !stamp)) {
       const span = { from: run[0].day.from, to: run[run.length - 1].day.to };
       const trace = run.length === days.length ? wholeTrace : traceOnDemand(blocks, span, now);

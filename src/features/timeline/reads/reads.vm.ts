@@ -1,19 +1,13 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
-import type { HealthReader } from '@/features/health/health.types';
 import { useShownHealth, type ShownHealth } from '@/features/health/reader.vm';
+import { remembered } from '@/lib/remembered';
 import { refreshClock } from '@/lib/time/clock.store';
 import { followLateData, isStillArriving } from './lateness';
 import type { DayRun, PeriodData } from './period-data';
 import { createPeriodReader } from './period-reader';
 import type { Round } from './sample-shelf';
 
-const periodReaders = new WeakMap<HealthReader, ReturnType<typeof createPeriodReader>>();
-
-const periodReaderFor = (reader: HealthReader) => {
-  const read = periodReaders.get(reader) ?? createPeriodReader(reader);
-  periodReaders.set(reader, read);
-  return read;
-};
+const periodReaderFor = remembered(createPeriodReader);
 
 export const periodQuery = ({ reader, queryKey: health }: ShownHealth, period: DayRun) =>
   queryOptions({
@@ -24,6 +18,7 @@ export const periodQuery = ({ reader, queryKey: health }: ShownHealth, period: D
       const round = await client.fetchQuery({
         queryKey: [...health, 'round'],
         queryFn: (): Round => ({}),
+        staleTime: Infinity,
         gcTime: Infinity,
       });
       const shown = client.getQueryData<PeriodData>(queryKey);

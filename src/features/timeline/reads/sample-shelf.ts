@@ -2,7 +2,7 @@ import { range } from 'd3-array';
 import type { GlucoseSample } from '@/features/glucose/rules/reading';
 import { within } from '@/features/glucose/rules/trace';
 import type { HealthReader } from '@/features/health/health.types';
-import { DAY, HOUR, SECOND, type Span } from '@/lib/time/span';
+import { DAY, HOUR, MINUTE, SECOND, type Span } from '@/lib/time/span';
 import { consecutive } from './consecutive';
 import { isStillArriving } from './lateness';
 import { recentlyUsed } from './recently-used';
@@ -11,8 +11,8 @@ import { recentlyUsed } from './recently-used';
 export const KEPT_DAYS = 280;
 /** Samples are kept by fixed blocks of time, which no change of time zone moves. */
 const BLOCK = 12 * HOUR;
-/** Periods that ask for a recent block within this long of each other share one read. */
-const SHARED_FOR = 10 * SECOND;
+/** A recent block is fresh just long enough for neighbouring periods to share a read. Older ones spare the quota. */
+const FRESH_FOR = { recent: 10 * SECOND, older: 15 * MINUTE };
 
 /** `edition` changes only when the samples do. */
 export type Block = Span & { samples: GlucoseSample[]; edition: number };
@@ -32,7 +32,7 @@ const areSame = (known: GlucoseSample[], found: GlucoseSample[]) =>
 const isCurrent = (slot: Slot | undefined, round: Round, now: number) =>
   slot?.call.round === round &&
   !slot.call.failed &&
-  (!isStillArriving(slot, slot.call.at) || Math.abs(now - slot.call.at) < SHARED_FOR);
+  Math.abs(now - slot.call.at) < FRESH_FOR[isStillArriving(slot, slot.call.at) ? 'recent' : 'older'];
 
 /** Gives the blocks of samples that cover a span. Those that it lacks take one store call for each unbroken run. */
 export const createSampleShelf = (reader: HealthReader) => {
