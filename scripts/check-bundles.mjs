@@ -14,7 +14,12 @@ const worklets = checkWorklets();
 const faults = [
   ...['ios', 'android'].flatMap((platform) => checkBundle(platform, sourcesOf(platform))),
   ...worklets.faults,
+  // Without this, a change in the library's types would pass unseen.
+  ...(worklets.callbacks ? [] : ['No gesture callback was found']),
 ];
 
-console.log(faults.join('\n') || `Both phone bundles and ${worklets.count} worklets are sound.`);
+console.log(
+  faults.join('\n') ||
+    `Both phone bundles, ${worklets.count} worklets and ${worklets.callbacks} gesture callbacks are sound.`,
+);
 process.exitCode = faults.length ? 1 : 0;

@@ -1,10 +1,13 @@
-// Finds code that would crash a phone's UI thread, which a browser runs without complaint.
+// Finds code that would crash a phone's UI thread or take a gesture off it, which a browser runs without complaint.
 // The worklets Babel plugin says which functions become worklets; TypeScript says what each of them calls.
 const path = require('node:path');
 const babel = require('@babel/core');
 const ts = require('typescript');
 
 const UI_THREAD_PACKAGES = /node_modules\/(typescript\/lib|react-native-(reanimated|worklets|gesture-handler))\//;
+const GESTURE_PACKAGE = /node_modules\/react-native-gesture-handler\//;
+/** Worklets gives the UI thread these too. */
+const TIMERS = /^(set|clear)Timeout$/;
 const HANDS_TO_JS = /\b(runOnJS|scheduleOnRN)$/;
 const MAY_HOLD_WORKLETS = /worklet|react-native-reanimated|react-native-gesture-handler/;
 
@@ -45,23 +48,21 @@ const workletsIn = (file) => {
   return workletPositions(file).map((position) => functions.findLast(({ body }) => holds(body, position)));
 };
 
-const isInJsGesture = (argument) => {
-  let chain = argument;
-  while (ts.isCallExpression(chain.parent) || ts.isPropertyAccessExpression(chain.parent)) chain = chain.parent;
-  for (; ts.isCallExpression(chain); chain = chain.expression.expression ?? chain.expression) {
-    if (chain.expression.name?.text === 'runOnJS') return chain.arguments[0]?.kind === ts.SyntaxKind.TrueKeyword;
-  }
-  return false;
-};
-
-/** The callbacks of a gesture marked `.runOnJS(true)`, inline or named, are compiled as worklets but never run as such. */
-const staysOnJsThread = (worklet) => {
-  const name = (worklet.name ?? worklet.parent.name)?.text;
-  const handedOver = descendants(worklet.getSourceFile()).filter(
+/** The calls that set up a gesture, whether or not they stand in one chain. */
+const gestureCallsIn = (file, checker) =>
+  descendants(file).filter(
     (node) =>
-      (node === worklet || (ts.isIdentifier(node) && node.text === name)) && node.parent.arguments?.includes(node),
+      ts.isCallExpression(node) &&
+      /^(on[A-Z]|runOnJS$)/.test(node.expression.name?.text) &&
+      GESTURE_PACKAGE.test(checker.getResolvedSignature(node)?.declaration?.getSourceFile().fileName),
   );
-  return handedOver.length > 0 && handedOver.every(isInJsGesture);
+
+/** One plain callback moves its whole gesture to the JS thread. */
+const gestureFaultsOf = ({ expression: { name }, arguments: [argument] }, worklets, checker) => {
+  if (name.text === 'runOnJS') return [[name, 'moves its gesture to the JS thread']];
+  const signatures = checker.getTypeAtLocation(argument).getCallSignatures();
+  const isSound = signatures.length > 0 && signatures.every(({ declaration }) => worklets.has(declaration));
+  return isSound ? [] : [[name, 'has a callback that is not a worklet']];
 };
 
 const faultsOf = (worklet, worklets, checker) => {
@@ -87,13 +88,16 @@ const faultsOf = (worklet, worklets, checker) => {
   return descendants(worklet.body).flatMap((node) => {
     if (ts.isIdentifier(node)) return isDefinedLater(node) ? [[node, 'is defined after the worklet that uses it']] : [];
     if (!ts.isCallExpression(node) && !ts.isNewExpression(node)) return [];
-    if (!isSafe(checker.getResolvedSignature(node))) return [[node.expression, 'is not a worklet']];
-    if (HANDS_TO_JS.test(node.expression.getText())) return [];
+    const callee = node.expression.getText();
+    if (!TIMERS.test(callee) && !isSafe(checker.getResolvedSignature(node))) {
+      return [[node.expression, 'is not a worklet']];
+    }
+    if (HANDS_TO_JS.test(callee)) return [];
     return (node.arguments ?? []).filter(isPlainFunction).map((callback) => [callback, 'is not a worklet']);
   });
 };
 
-/** Checks the given files, or all of the app. Gives the number of worklets and a line for each fault. */
+/** Checks the given files, or all of the app. Counts worklets and gesture callbacks, and gives a line for each fault. */
 exports.checkWorklets = (fileNames) => {
   const config = ts.parseJsonConfigFileContent(
     ts.readConfigFile('tsconfig.json', ts.sys.readFile).config,
@@ -103,13 +107,15 @@ exports.checkWorklets = (fileNames) => {
   const program = ts.createProgram(fileNames ?? config.fileNames, config.options);
   const checker = program.getTypeChecker();
   const ours = program.getSourceFiles().filter(({ fileName }) => !/node_modules|\.(d\.ts|json)$/.test(fileName));
-  const worklets = new Set(ours.flatMap(workletsIn).filter((worklet) => !staysOnJsThread(worklet)));
-  const faults = [...worklets]
-    .flatMap((worklet) => faultsOf(worklet, worklets, checker))
-    .map(([node, fault]) => {
-      const file = node.getSourceFile();
-      const { line } = file.getLineAndCharacterOfPosition(node.getStart());
-      return `${path.relative('.', file.fileName)}:${line + 1}: ${node.getText()} ${fault}`;
-    });
-  return { count: worklets.size, faults: [...new Set(faults)] };
+  const worklets = new Set(ours.flatMap(workletsIn));
+  const gestureCalls = ours.flatMap((file) => gestureCallsIn(file, checker));
+  const faults = [
+    ...[...worklets].flatMap((worklet) => faultsOf(worklet, worklets, checker)),
+    ...gestureCalls.flatMap((call) => gestureFaultsOf(call, worklets, checker)),
+  ].map(([node, fault]) => {
+    const file = node.getSourceFile();
+    const { line } = file.getLineAndCharacterOfPosition(node.getStart());
+    return `${path.relative('.', file.fileName)}:${line + 1}: ${node.getText()} ${fault}`;
+  });
+  return { count: worklets.size, callbacks: gestureCalls.length, faults: [...new Set(faults)] };
 };

@@ -7,18 +7,33 @@ const checkSample = (name) => {
   return JSON.parse(execFileSync(process.execPath, ['--print', `JSON.stringify(${call})`], { encoding: 'utf8' }));
 };
 
+const faultsIn = (name) =>
+  checkSample(name)
+    .faults.map((line) => line.split(': ')[1])
+    .sort();
+
 test('the worklet check passes worklets that call worklets or hand over to the JS thread', () => {
-  expect(checkSample('sound-worklets')).toEqual({ count: 4, faults: [] });
+  expect(checkSample('sound-worklets')).toEqual({ count: 5, callbacks: 2, faults: [] });
 });
 
 test('the worklet check names each thing that would crash a phone', () => {
-  const faults = checkSample('crashing-worklets').faults.map((line) => line.split(': ')[1]);
-  expect(faults.sort()).toEqual([
+  expect(faultsIn('crashing-worklets')).toEqual([
     'LIMIT is defined after the worklet that uses it',
     'double is not a worklet',
     'onDone is not a worklet',
+    'refreshClock is not a worklet',
     'scale.invert is not a worklet',
     'spanMiddle is not a worklet',
+  ]);
+});
+
+test('the worklet check names each thing that would take a gesture off the UI thread', () => {
+  expect(faultsIn('slow-gestures')).toEqual([
+    'onBegin has a callback that is not a worklet',
+    'onEnd has a callback that is not a worklet',
+    'onStart has a callback that is not a worklet',
+    'onUpdate has a callback that is not a worklet',
+    'runOnJS moves its gesture to the JS thread',
   ]);
 });
 

@@ -1,6 +1,7 @@
 import { scaleLinear } from 'd3-scale';
 import { Gesture } from 'react-native-gesture-handler';
 import { useAnimatedStyle } from 'react-native-reanimated';
+import { refreshClock } from '@/lib/time/clock.store';
 import { spanMiddle } from '@/lib/time/span';
 import { half } from './sound-worklets';
 
@@ -19,8 +20,8 @@ export const useCrashingGestures = (onDone: () => void) => {
   return [
     useAnimatedStyle(() => ({ left: spanMiddle({ from: 0, to: 1 }), top: [1].map(double)[0] })),
     Gesture.Pan()
+      .onStart(() => setTimeout(refreshClock))
       .onUpdate(({ x }) => scale.invert(x))
       .onEnd(finish),
-    Gesture.Pinch().runOnJS(true).onEnd(finish),
   ];
 };

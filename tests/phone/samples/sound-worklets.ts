@@ -9,13 +9,14 @@ export const half = (value: number) => {
 
 export const useSoundGestures = (onDone: (x: number) => void) => {
   const shift = useSharedValue(0);
-  const finish = () => onDone(0);
+  const finish = () => {
+    'worklet';
+    scheduleOnRN(onDone, 0);
+  };
+  const pinch = Gesture.Pinch();
   return [
     useAnimatedStyle(() => ({ left: Math.max(...[shift.get()].map(half)) })),
     Gesture.Pan().onEnd(({ x }) => shift.set(withTiming(0, {}, () => scheduleOnRN(onDone, x)))),
-    Gesture.Tap()
-      .onEnd(({ x }) => onDone(x))
-      .runOnJS(true),
-    Gesture.Pinch().runOnJS(true).onEnd(finish),
+    pinch.onEnd(finish),
   ];
 };
