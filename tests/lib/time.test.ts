@@ -1,4 +1,4 @@
-import { dateKeyAt, dayOf, isDateKey, periodOf } from '@/lib/time/calendar';
+import { dateKeyAt, dayOf, daysFrom, isDateKey, periodOf } from '@/lib/time/calendar';
 import { clockLabel, clockSpanLabel, dateLabel, dateSpanLabel, zoneLabel } from '@/lib/time/labels';
 import { HOUR, spanHolds, spanLength } from '@/lib/time/span';
 import { AMERICAN, at, between, BRITISH, WHOLE_DAY } from '../glucose/support';
@@ -63,6 +63,29 @@ test('the zone is named, twice across a clock change', () => {
   setTimeZone('Europe/London');
   const label = (date) => zoneLabel(dayOf(date), { ...BRITISH, zone: 'Europe/London' });
   expect(['2026-10-24', '2026-10-25', '2026-10-26'].map(label)).toEqual(['BST', 'BST/GMT', 'GMT']);
+});
+
+test.each([
+  ['2026-10-24T23:59Z', '00:59'],
+  ['2026-10-25T00:00Z', '01:00 BST'],
+  ['2026-10-25T00:30Z', '01:30 BST'],
+  ['2026-10-25T01:30Z', '01:30 GMT'],
+  ['2026-10-25T01:59Z', '01:59 GMT'],
+  ['2026-10-25T02:00Z', '02:00'],
+  ['2026-03-29T01:00Z', '02:00'],
+])('only a time inside a repeated hour says which pass it is: in London %s reads %s', (time, label) => {
+  setTimeZone('Europe/London');
+  expect(clockLabel(Date.parse(time), { ...BRITISH, zone: 'Europe/London' })).toBe(label);
+});
+
+test('in New York, the 7 days to 2 Nov 2026 last 169 hours', () => {
+  setTimeZone('America/New_York');
+  const period = daysFrom('2026-10-27', 7);
+  expect([dateSpanLabel(period, AMERICAN), spanLength(period)]).toEqual(['Oct 27 – Nov 2, 2026', 169 * HOUR]);
+});
+
+test('on a 12-hour clock, a span that ends a day does not end at 12:00 AM', () => {
+  expect(clockSpanLabel(between('21:00', '24:00'), AMERICAN)).toBe('9:00 PM–midnight');
 });
 
 test('only real dates are date keys', () => {

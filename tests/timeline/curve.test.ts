@@ -1,21 +1,14 @@
 import { group } from 'd3-array';
 import * as fc from 'fast-check';
-import { curvePath, thinnedPoints } from '@/features/timeline/geometry/curve';
-import { scaleFor } from '@/features/timeline/geometry/frame';
-import { timeScale } from '@/features/timeline/geometry/time-scale';
+import { timeScale } from '@/features/timeline/plot/time-scale';
+import { curvePaths, thinnedPoints } from '@/features/timeline/views/day/layout/curve';
 import { MINUTE, SECOND } from '@/lib/time/span';
 import { at, between, sample, series, traceOf, WHOLE_DAY } from '../glucose/support';
-import { dayChart, frameFor } from './support';
+import { dayChart, textsOf } from './support/charts';
+import { commandsOf } from './support/paths';
 
 /** Paths are written to a tenth of a point. */
 const ROUNDING = 0.051;
-
-/** Each command of a path as its points. The last is where it ends. */
-const commandsOf = (path) =>
-  path.match(/[MLC][^MLCh]+/g).map((command) => {
-    const numbers = command.slice(1).split(' ').map(Number);
-    return numbers.flatMap((x, index) => (index % 2 ? [] : [{ x, y: numbers[index + 1] }]));
-  });
 
 const anyMgdl = fc.double({ min: 10, max: 700, noNaN: true });
 const anyRun = fc
@@ -32,14 +25,14 @@ const anySpan = fc.integer({ min: 15, max: 1440 }).map((minutes) => ({
   from: WHOLE_DAY.from,
   to: WHOLE_DAY.from + minutes * MINUTE,
 }));
-const frame = frameFor({ min: 10, max: 700 });
+const { frame } = dayChart(traceOf(sample(at('10:00'), 700)));
 
 test.each([
   [[110, 71, 71, 110], 71],
   [[100, 90, 62, 90, 100], 62],
 ])('the curve of %j reaches %s and goes no lower', (values, low) => {
   const chart = dayChart(traceOf(series(at('10:00'), values)), { span: between('10:00', '10:30') });
-  const commands = commandsOf(chart.runs[0]);
+  const commands = commandsOf(chart.runs[0].path);
   const lowestOf = (points) => Math.max(...points.map(({ y }) => y));
   expect(Math.abs(lowestOf(commands.map((points) => points.at(-1))) - chart.frame.y(low))).toBeLessThan(ROUNDING);
   expect(lowestOf(commands.flat())).toBeLessThan(chart.frame.y(low) + ROUNDING);
@@ -52,7 +45,7 @@ test('the path passes through every point and never leaves the range of its two 
       const points = thinnedPoints(run, timeScale(frame, span).x, frame.y).filter(
         (point, index, all) => point.x !== all[index - 1]?.x || point.y !== all[index - 1].y,
       );
-      const commands = commandsOf(curvePath(thinnedPoints(run, timeScale(frame, span).x, frame.y)));
+      const commands = commandsOf(curvePaths(thinnedPoints(run, timeScale(frame, span).x, frame.y), frame).line);
       const isBetween = (point, a, b) =>
         ['x', 'y'].every(
           (axis) =>
@@ -88,21 +81,23 @@ test("thinning keeps each column's lowest and highest, and invents no point", ()
   );
 });
 
-describe('the value scale', () => {
-  test('stays at 40–300 until a value needs more, then grows in steps', () => {
-    expect([null, { min: 40, max: 300 }, { min: 99, max: 101 }].map(scaleFor)).toEqual(
-      Array(3).fill({ low: 40, high: 300 }),
-    );
-    expect(scaleFor({ min: 39, max: 301 })).toEqual({ low: 20, high: 400 });
-    expect(scaleFor({ min: 10, max: 700 })).toEqual({ low: 0, high: 700 });
+describe("the day's scale", () => {
+  const frameFor = (...values) => dayChart(traceOf(series(at('10:00'), values))).frame;
+
+  test('is linear from 0 to 300, under a strip of 30 pt that is labelled at both ends', () => {
+    const { y, top, bottom, valueLabels } = frameFor(100);
+    expect([y(0), y(150), y(300), y(400)]).toEqual([bottom, (bottom + top + 30) / 2, top + 30, top]);
+    expect(textsOf(valueLabels)).toEqual(expect.arrayContaining(['400', '300', '180', '70']));
+    expect(textsOf(frameFor(490).valueLabels)).toEqual(expect.arrayContaining(['500', '300']));
   });
 
-  test('never clips a value or the band', () => {
+  test('never clips a value, and never moves the band', () => {
+    const calm = frameFor(100);
     fc.assert(
       fc.property(anyMgdl, anyMgdl, (a, b) => {
-        const { top, bottom, y, bandTop, bandBottom } = frameFor({ min: Math.min(a, b), max: Math.max(a, b) });
-        expect([y(a), y(b), bandTop, bandBottom].filter((height) => !(height > top && height < bottom))).toEqual([]);
-        expect([bandTop, bandBottom]).toEqual([y(180), y(70)]);
+        const { top, bottom, y, bandTop, bandBottom } = frameFor(a, b);
+        expect([y(a), y(b)].filter((height) => !(height >= top && height < bottom))).toEqual([]);
+        expect([bandTop, bandBottom]).toEqual([calm.y(180), calm.y(70)]);
       }),
       { examples: [[10, 700]] },
     );

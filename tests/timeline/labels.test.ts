@@ -1,121 +1,109 @@
 import { cross } from 'd3-array';
 import * as fc from 'fast-check';
 import { resolveSteps } from '@/features/activity/steps';
+import { distinctWorkouts } from '@/features/activity/workouts';
+import { stretchesIn } from '@/features/glucose/rules/stretches';
 import { buildTrace, within } from '@/features/glucose/rules/trace';
-import { layoutFocus } from '@/features/timeline/geometry/focus-layout';
-import { mealMarkers, workoutMarkers } from '@/features/timeline/geometry/markers';
+import { layoutFocus } from '@/features/timeline/views/day/layout/focus-layout';
 import { dateKeyAt, firstDateOf, shiftDate } from '@/lib/time/calendar';
 import { MINUTE } from '@/lib/time/span';
-import { gaps, metrics } from '@/styles/tokens';
-import { MARKER_SIZE } from '@/ui-kit/day/MarkerLane';
-import { AMERICAN, at, BRITISH, series, untidySamples, WHOLE_DAY } from '../glucose/support';
-import { dayChart, daysChart, readPeriod, textsOf, workout } from './support';
+import { AMERICAN, at, series, traceOf, untidySamples, WHOLE_DAY } from '../glucose/support';
+import { dayChart, daysChart, meal, PHONE, profileChart, readPeriod, SMALL_PHONE, workout } from './support/charts';
+import { dayLabelFaults, daysLabelFaults, inView, isInside, unlabelledExtremes } from './support/label-faults';
 import { loadTrace, testWithTraces, TRACES } from './traces';
 
-// A small phone, a usual one and a tablet, with usual and largest text.
-const LOOKS = cross([294, 364, 694], [12, 18], ['mg/dL', 'mmol/L'], [BRITISH, AMERICAN]).map(
-  ([width, fontSize, unit, locale]) => ({ width, fontSize, unit, locale }),
-);
-const SLACK = 0.01;
+const TABLET = { ...PHONE, width: 694, height: 720 };
+const withLargestText = (look) => ({ ...look, fontSize: 24, height: Math.max(372, look.height) });
+const inBothForms = (look) => [look, { ...look, unit: 'mmol/L', locale: AMERICAN }];
+
+const LOOKS = [SMALL_PHONE, PHONE, TABLET].flatMap((look) => [look, withLargestText(look)]).flatMap(inBothForms);
 // Each run lays out every look, so shrinking a failure would take minutes.
 const QUICK = { numRuns: 100, endOnFailure: true };
 
-const overlap = (a, b) =>
-  Math.min(a.left + a.width, b.left + b.width) - Math.max(a.left, b.left) > SLACK &&
-  Math.min(a.top + a.height, b.top + b.height) - Math.max(a.top, b.top) > SLACK;
-
-const square = (text, x, top, side) => ({ text, left: x - side / 2, top, width: side, height: side });
-
-/** In words, each box that leaves the chart, covers another or covers a dot. */
-const faultsOf = ({ frame, height, labels }, look, extras = [], dots = []) => {
-  const boxes = [...frame.valueLabels, ...labels, ...extras];
-  const isInside = (box) =>
-    box.left > -SLACK &&
-    box.top > -SLACK &&
-    box.left + box.width < look.width + SLACK &&
-    box.top + box.height <= height;
-  const edges = [70, 180].map(frame.display.figure);
-  return [
-    ...edges.filter((edge) => !textsOf(frame.valueLabels).includes(edge)).map((edge) => `${edge} is missing`),
-    ...boxes.filter((box) => !isInside(box)).map(({ text }) => `${text} leaves the chart`),
-    ...boxes.flatMap((box, index) =>
-      [...boxes.slice(index + 1), ...dots]
-        .filter((other) => overlap(box, other))
-        .map(({ text }) => `${box.text} covers ${text}`),
-    ),
-  ].map((fault) => `${fault} at width ${look.width}, size ${look.fontSize}, ${look.locale.languageTag}`);
-};
-
-const dayFaults = (trace, { meals = [], focus, ...options }) =>
-  LOOKS.flatMap((look) => {
-    const chart = dayChart(trace, { ...options, look });
-    const { frame, scale } = chart;
-    const mealsTop = frame.bottom - gaps.xs + (metrics.touch - MARKER_SIZE) / 2;
-    const steps = resolveSteps([{ start: WHOLE_DAY.from, end: WHOLE_DAY.to, count: 99_999, source: 'Ring' }], Infinity);
-    const topLane = focus
-      ? [layoutFocus(frame, scale, focus, steps, look.locale).readout]
-      : workoutMarkers(options.workouts, scale, look.locale).map(({ x }) => square('a workout', x, 0, MARKER_SIZE));
-    const mealLane = mealMarkers(meals, scale, look.locale).map(({ x }) => square('a meal', x, mealsTop, MARKER_SIZE));
-    const dots = chart.meterDots.map(({ x, y }) => square('a dot', x, y - 5, 10));
-    return faultsOf(chart, look, [...topLane, ...mealLane], dots);
-  });
-
-const daysFaults = (read, today) => LOOKS.flatMap((look) => faultsOf(daysChart(read, { look, today }), look));
-
-test('no label is covered or cut on an untidy day, at any zoom', () => {
-  const anyTime = fc.nat(1439).map((minute) => WHOLE_DAY.from + minute * MINUTE);
-  const anySpan = fc.oneof(
-    fc.constant(WHOLE_DAY),
-    fc.tuple(anyTime, fc.integer({ min: 15, max: 720 })).map(([from, minutes]) => ({
-      from,
-      to: Math.min(WHOLE_DAY.to + 15 * MINUTE, from + minutes * MINUTE),
-    })),
+const inEveryLook = (faultsIn) =>
+  LOOKS.flatMap((look) =>
+    faultsIn(look).map((fault) => `${fault} at width ${look.width}, size ${look.fontSize}, in ${look.unit}`),
   );
-  const anyFocus = fc.constantFrom(null, null, 'reading', 'steps', 'workout');
+
+const anyTime = fc.nat(1439).map((minute) => WHOLE_DAY.from + minute * MINUTE);
+const anySpan = fc.oneof(
+  fc.constant(WHOLE_DAY),
+  fc
+    .tuple(anyTime, fc.integer({ min: 15, max: 720 }))
+    .map(([from, minutes]) => ({ from, to: from + minutes * MINUTE })),
+);
+
+test('no label is covered, crossed or cut on an untidy day, at any zoom, and every readout fits', () => {
+  const steps = resolveSteps([{ start: WHOLE_DAY.from, end: WHOLE_DAY.to, count: 99_999, source: 'Ring' }], Infinity);
   fc.assert(
-    fc.property(
-      untidySamples(at('00:00'), 150),
-      anySpan,
-      anyTime,
-      fc.array(anyTime),
-      anyFocus,
-      (samples, span, now, times, kind) => {
-        const trace = buildTrace(within(samples, WHOLE_DAY), Infinity);
-        const meals = times.toSorted().map((time) => ({ id: time, time, carbsG: null }));
-        const workouts = times.map((time) => workout(time, time + 30 * MINUTE));
-        const reading = trace.readings.at(-1);
-        const focus = kind && { kind, span, reading, workout: workout(span.from, span.from + 95 * MINUTE) };
-        expect(dayFaults(trace, { span, now, meals, workouts, focus })).toEqual([]);
-      },
-    ),
+    fc.property(untidySamples(at('00:00'), 150), anySpan, anyTime, fc.array(anyTime), (samples, span, now, times) => {
+      const trace = buildTrace(within(samples, WHOLE_DAY), Infinity);
+      const meals = times.toSorted().map((time) => meal(time, '', 125));
+      const workouts = times.map((time) => workout(time, time + 30 * MINUTE));
+      const stretches = stretchesIn(trace, span, Infinity);
+      const focuses = [
+        { kind: 'steps', span },
+        { kind: 'workouts', workouts: [workout(span.from, span.from + 95 * MINUTE)] },
+        ...stretches.slice(0, 1).flatMap((stretch) => [
+          { kind: 'stretch', stretch },
+          { kind: 'reading', reading: stretch.extreme },
+        ]),
+      ];
+      const faults = inEveryLook((look) => {
+        const chart = dayChart(trace, { span, now, meals, workouts, look });
+        const readoutOf = (focus) => layoutFocus(chart, { ...chart.content, steps, stretches }, focus).readout;
+        const cut = focuses.map(readoutOf).filter((readout) => !isInside(readout, chart.frame));
+        return [...dayLabelFaults(chart), ...cut.map(({ lines }) => `${lines} leaves the chart`)];
+      });
+      expect(faults).toEqual([]);
+    }),
     QUICK,
   );
 });
 
-test.each(['week', 'month'])('no label is covered or cut in a %s of extremes', (unit) => {
+test('the time axis has three labels or more, at any zoom and by time of day', () => {
+  const tooFew = (labels) => (labels.length < 3 ? [`${labels.length} times`] : []);
+  fc.assert(
+    fc.property(anySpan, (span) => {
+      expect(inEveryLook((look) => tooFew(inView({ span }, dayChart(traceOf(), { span, look }).timeLabels)))).toEqual(
+        [],
+      );
+    }),
+    QUICK,
+  );
+  const byTime = (look) => profileChart({ summaries: [] }, look);
+  expect(inEveryLook((look) => [...tooFew(byTime(look).labels), ...daysLabelFaults(byTime(look))])).toEqual([]);
+});
+
+test.each(['week', 14, 'month', 90])('no label is covered, crossed or cut in a period of extremes: %s', (unit) => {
   const anyMgdl = fc.oneof(fc.constantFrom(10, 69, 75, 170, 181, 200, 444, 700), fc.integer({ min: 10, max: 700 }));
   const anyDays = fc.array(fc.array(anyMgdl, { maxLength: 3 }), { minLength: 7, maxLength: 7 });
   fc.assert(
     fc.property(anyDays, fc.nat(30), (days, today) => {
       const dateOf = (index) => shiftDate('2024-01-01', index, 'day');
       const samples = days.flatMap((values, index) => series(Date.parse(dateOf(index)), values));
-      expect(daysFaults(readPeriod(samples, unit, dateOf(0)), dateOf(today))).toEqual([]);
+      const read = readPeriod(samples, unit, dateOf(0));
+      expect(inEveryLook((look) => daysLabelFaults(daysChart(read, { look, today: dateOf(today) })))).toEqual([]);
     }),
-    QUICK,
+    { ...QUICK, numRuns: 50 },
   );
 });
 
 testWithTraces.each(cross(['day', 'week', 'month'], Object.values(TRACES)))(
-  'no label is covered or cut in any %s of %s',
+  'in every %s of %s, the low and high are labelled, and no label is covered, crossed or cut',
   (unit, name) => {
-    const { samples, workouts } = loadTrace(name);
+    const { samples, workouts: stored } = loadTrace(name);
+    const workouts = distinctWorkouts(stored);
     const dates = new Set(
       [...new Set(samples.map(({ time }) => dateKeyAt(time)))].map((date) => firstDateOf(unit, date, 1)),
     );
     const faults = [...dates].flatMap((date) => {
       const read = readPeriod(samples, unit, date);
-      const found = unit === 'day' ? dayFaults(read.trace, { day: read.period, workouts }) : daysFaults(read, date);
-      return found.map((fault) => `${date}: ${fault}`);
+      return inEveryLook((look) => {
+        const isDay = unit === 'day';
+        const chart = isDay ? dayChart(read.trace, { day: read.period, workouts, look }) : daysChart(read, { look });
+        return [...(isDay ? dayLabelFaults : daysLabelFaults)(chart), ...unlabelledExtremes(chart)];
+      }).map((fault) => `${date}: ${fault}`);
     });
     expect(dates.size).toBeGreaterThan(0);
     expect(faults).toEqual([]);
