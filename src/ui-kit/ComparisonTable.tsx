@@ -70,7 +70,7 @@ export const ComparisonTable = ({ width, columns, rows }: ComparisonTableProps) 
               </Words>
             </View>
             {values.map((value, index) => (
-              <Words key={index} {...lookOf(index)} style={cell}>
+              <Words key={index} {...lookOf(index)} style={(index > 0 || isStacked) && cell}>
                 {value}
               </Words>
             ))}

@@ -38,9 +38,14 @@ export const endClockLabel = (time: number, locale: PhoneLocale) =>
     .replace(/^00:00$/, '24:00')
     .replace(/^12:00 AM$/, 'midnight');
 
-/** `10:00–11:00`. */
-export const clockSpanLabel = ({ from, to }: Span, locale: PhoneLocale) =>
-  `${clockLabel(from, locale)}–${(to > from ? endClockLabel : clockLabel)(to, locale)}`;
+/** `10:00–11:00`. Across a clock change both ends name their zone, or the span would seem an hour out. */
+export const clockSpanLabel = ({ from, to }: Span, locale: PhoneLocale) => {
+  const end = (time: number, label: string) => {
+    const zone = offsetAt(from) === offsetAt(to) ? '' : ` ${zoneNameAt(time, locale)}`;
+    return label.endsWith(zone) ? label : label + zone;
+  };
+  return `${end(from, clockLabel(from, locale))}–${end(to, (to > from ? endClockLabel : clockLabel)(to, locale))}`;
+};
 
 /** `22 Jan`, or `Jan 22`. */
 export const dayAndMonthLabel = (time: number, { monthFirst }: PhoneLocale) =>

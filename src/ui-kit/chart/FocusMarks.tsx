@@ -13,7 +13,9 @@ export type FocusLayout = {
   /** The parts of an upright line, which leaves room for any label in its way. */
   cursor?: Box[];
   point?: Dot;
+  /** A chosen column is shaded. A chosen span is underlined, since shading along time means walking. */
   selection?: Box;
+  underline?: Box;
 };
 
 /** Plain views over the chart, so that following a finger never redraws it. */
@@ -22,6 +24,7 @@ export const FocusMarks = ({
   cursor,
   point,
   selection,
+  underline,
   name = 'chart-readout',
 }: FocusLayout & { name?: string }) => {
   const handle = useHandle();
@@ -29,6 +32,7 @@ export const FocusMarks = ({
   return (
     <View {...useAnnouncement(lines?.join('. ') ?? '')} style={styles.layer}>
       {selection && <View testID={handle('chart-selection')} style={[styles.selection, selection]} />}
+      {underline && <View testID={handle('chart-selection')} style={[styles.cursor, underline]} />}
       {cursor?.map((part, index) => (
         <View key={index} style={[styles.cursor, part]} />
       ))}
@@ -56,7 +60,7 @@ const overlay = { position: 'absolute', pointerEvents: 'none' } as const;
 const styles = StyleSheet.create({
   layer: { ...overlay, inset: 0 },
   selection: { ...overlay, borderRadius: gaps.xs, backgroundColor: palette.ink, opacity: 0.09 },
-  cursor: { ...overlay, backgroundColor: palette.fieldEdge },
+  cursor: { ...overlay, backgroundColor: palette.quiet },
   ring: {
     ...overlay,
     width: RING,

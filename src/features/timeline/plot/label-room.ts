@@ -26,28 +26,36 @@ export const extremeMarks = (
 
 const spansLevel = ({ top, height }: Box, y: number) => y > top - 0.5 && y < top + height + 0.5;
 
+/** The best place first. Beyond an edge of the band a value could be misread, so that comes late. */
 const placesFor = (frame: Frame, { reading, x, prefers }: ValueMark, keepsColumn: boolean) => {
   const y = frame.y(reading.mgdl);
   const label = labelAt(frame.display.reading(reading), x, y, frame.fontSize, sideOf(reading.mgdl));
   const { left, width, height } = label;
-  const towards = (isOver: boolean) => {
-    const top = isOver ? y - GAP - height : y + GAP;
-    const edge = [frame.bandTop, frame.bandBottom].find((level) => spansLevel({ ...label, top }, level));
-    if (edge === undefined) return top;
-    return isOver ? edge - height - 1 : edge + 1;
-  };
-  const [near, level, far] = [towards(prefers === 'over'), y - height / 2, towards(prefers !== 'over')];
+  const direction = prefers === 'over' ? -1 : 1;
   const aside = width / 2 + GAP + BREATHING_ROOM;
-  const at = (top: number, ...shifts: number[]) =>
-    shifts.map((shift) => keepBetween({ ...label, top, left: left + shift * aside }, frame.left, frame.right));
-  if (keepsColumn) return [0, 0.5, 1].flatMap((lines) => at(near + Math.sign(near - y) * lines * height, 0));
+  const at = (distance: number, ...shifts: number[]) =>
+    shifts.map((shift) =>
+      keepBetween(
+        { ...label, top: y + direction * distance - height / 2, left: left + shift * aside },
+        frame.left,
+        frame.right,
+      ),
+    );
+
+  const usual = GAP + height / 2;
+  const edge = [frame.bandTop, frame.bandBottom].find((level) => spansLevel(at(usual, 0)[0], level));
+  const [near, beyond] = [-1, 1].map((side) =>
+    edge === undefined ? usual : Math.abs(edge - y) + side * (height / 2 + 1),
+  );
+  if (keepsColumn) return [near, beyond, beyond + height / 2, beyond + height].flatMap((distance) => at(distance, 0));
   return [
     ...at(near, 0),
-    ...at(level, 1, -1),
+    ...at(0, 1, -1),
     ...at(near, 1, -1),
-    ...at(far, 0),
-    ...at(level, 1.5, -1.5, 2, -2),
-    ...at(far, 1, -1),
+    ...at(-usual, 0),
+    ...at(beyond, 0, 1, -1),
+    ...at(0, 1.5, -1.5, 2, -2),
+    ...at(-usual, 1, -1),
   ];
 };
 

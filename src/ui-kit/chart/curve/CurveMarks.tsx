@@ -33,7 +33,7 @@ export const CurveMarks = ({ frame, layout }: { frame: PlotFrame; layout: CurveL
         {fill.gradient}
       </Defs>
       <Shape d={layout.hoursPath} stroke={palette.grid} strokeOpacity={0.55} />
-      <Shape d={layout.midnightPath} stroke={palette.fieldEdge} />
+      <Shape d={layout.midnightPath} stroke={palette.fieldEdge} strokeOpacity={0.6} />
       {layout.walking.map(({ path, strength }) => (
         <Shape key={strength} d={path} fill={palette.steps} fillOpacity={strength * SHADE_OPACITY.walking} />
       ))}

@@ -14,6 +14,8 @@ import { workoutSpan, type DayContent } from '../day-content';
 import { describeReading, describeStretch, describeWorkout, stepsLabel } from '../day-wording';
 import type { DayLayout } from './day-layout';
 
+const UNDERLINE = 4;
+
 /** An upright line, broken around each label and marker in its way. */
 const cursorAt = ({ frame, labels, markers }: DayLayout, x: number): Box[] => {
   const inTheWay = [...labels, ...markers]
@@ -38,8 +40,12 @@ export const layoutFocus = (layout: DayLayout, content: FocusContent, focus: Foc
   };
   const readout = (x: number, ...lines: string[]) => readoutAt(frame, x, lines, hidesReading);
   const selecting = (span: Span, ...lines: string[]) => {
-    const selection = { ...scale.column(span, 2), top: frame.top, height: frame.bottom - frame.top };
-    return { selection, readout: readout(selection.left + selection.width / 2, ...lines) };
+    const { left, width } = scale.column(span, 1);
+    return {
+      underline: { left, width, top: frame.bottom - UNDERLINE / 2, height: UNDERLINE },
+      cursor: [left, left + width].flatMap((x) => cursorAt(layout, x)),
+      readout: readout(left + width / 2, ...lines),
+    };
   };
 
   switch (focus?.kind) {
