@@ -92,5 +92,5 @@ const styles = StyleSheet.create({
   window: { flex: 1, overflow: 'hidden' },
   ground: { flex: 1, backgroundColor: palette.paper },
   pinned: { alignSelf: 'center', gap: gaps.xs },
-  head: { paddingTop: gaps.sm, gap: gaps.sm },
+  head: { paddingTop: gaps.xs, gap: gaps.sm },
 });

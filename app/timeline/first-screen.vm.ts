@@ -6,7 +6,7 @@ import { useBarClearance } from '@/ui-kit/FloatingBar';
 
 export const CARD_EDGES = 2;
 /** The banner and the figures card at the normal text size, so that the chart is usually drawn once. */
-const USUAL_HEAD = 229;
+const USUAL_HEAD = 222;
 
 const useHeight = (estimate: number) => {
   const [height, setHeight] = useState<number>();

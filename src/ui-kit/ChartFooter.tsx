@@ -10,12 +10,14 @@ type ChartFooterProps = { name: string; title: string; detail: string; children:
 /** What is selected on the chart, in a line. Its children are buttons, which a picture leaves out. */
 export const ChartFooter = ({ name, title, detail, children }: ChartFooterProps) => (
   <View testID={useHandle()(name)} style={styles.footer}>
-    <Words size="caption" color={palette.quiet} style={styles.words} {...useAnnouncement(`${title}, ${detail}`)}>
+    <View accessible style={styles.words} {...useAnnouncement(`${title}, ${detail}`)}>
       <Words size="caption" weight="medium">
-        {title}
+        {detail ? `${title} · ` : title}
       </Words>
-      {detail && ` · ${detail}`}
-    </Words>
+      <Words size="caption" color={palette.quiet} style={styles.detail}>
+        {detail}
+      </Words>
+    </View>
     {use(OnScreenContext) && children}
   </View>
 );
@@ -34,5 +36,6 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderColor: palette.edge,
   },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  detail: { flexShrink: 1 },
+  words: { flexDirection: 'row', flexWrap: 'wrap', flexGrow: 1, flexShrink: 1, flexBasis: 140 },
 });

@@ -51,7 +51,7 @@ export const FiguresCard = ({ width, lead, asides, zones, note, stats, unit }: F
           onPress={unit.onPress}
           style={styles.shrinks}
         >
-          <View testID={handle(lead.name)} style={styles.lead}>
+          <View testID={handle(lead.name)} style={[styles.lead, isStacked && styles.wraps]}>
             <Words
               testID={lead.handle && handle(lead.handle)}
               size="heading"
@@ -62,9 +62,9 @@ export const FiguresCard = ({ width, lead, asides, zones, note, stats, unit }: F
               {lead.figure}
             </Words>
             <Words size="heading" weight="bold" color={TONE_INKS[lead.tone]}>
-              {lead.words}&nbsp;
+              {`${lead.words} `}
             </Words>
-            <Words size="caption" color={palette.quiet} style={styles.shrinks}>
+            <Words size="caption" color={palette.quiet} style={isStacked ? styles.whole : styles.shrinks}>
               {lead.caption}
             </Words>
           </View>
@@ -120,6 +120,8 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', columnGap: gaps.sm },
   lead: { flexDirection: 'row', alignItems: 'center' },
   shrinks: { flexShrink: 1 },
+  wraps: { flexWrap: 'wrap' },
+  whole: { width: '100%' },
   asides: { justifyContent: 'center' },
   atEnd: { marginLeft: 'auto', alignItems: 'flex-end' },
   bar: {

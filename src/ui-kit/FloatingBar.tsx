@@ -6,7 +6,7 @@ import { Tappable } from '@/components/Tappable';
 import { Words } from '@/components/Words';
 import { corners, gaps, metrics, palette, shadows } from '@/styles/tokens';
 
-const BAR_HEIGHT = 60;
+const BAR_HEIGHT = 56;
 const WIDEST = 480;
 const FADE = [palette.paperClear, palette.paper] as const;
 /** The width that the labels need at their normal size. */
@@ -14,7 +14,7 @@ const LABELS_WIDTH = 266;
 
 export type BarItem = { label: string; glyph: GlyphName; testID: string; onPress: () => void; disabled?: boolean };
 
-const useBarBottom = () => Math.max(useSafeAreaInsets().bottom, gaps.md);
+const useBarBottom = () => Math.max(useSafeAreaInsets().bottom, gaps.sm);
 
 /** The room that a scrolling page leaves at its foot for the bar. */
 export const useBarClearance = () => useBarBottom() + BAR_HEIGHT + gaps.sm;

@@ -69,5 +69,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   heading: { justifyContent: 'center' },
   between: { flex: 1 },
-  under: { paddingHorizontal: gaps.xs, paddingBottom: 6 },
+  under: { paddingHorizontal: 2, paddingBottom: gaps.xs },
 });

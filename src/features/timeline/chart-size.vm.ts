@@ -8,16 +8,14 @@ import type { TimelineView } from './view.types';
 
 /** Each drawing is one bitmap, and some phones can hold none wider. */
 const WIDEST_PIXELS = 4096;
-/** Enough for a band of 75 pt, beside the lines of text that a chart needs. On less room, the page scrolls. */
-const SHORTEST = { points: 180, lines: 8 };
+/** In multiples of the text's size. On less room, the page scrolls. */
+const SHORTEST = 18;
 const TALLEST = 720;
 
 /** The chart takes what its card's controls and footer leave of `room`. */
 export const useChartSize = ({ Footer }: TimelineView, width: number, room: number) => {
   const fontSize = textSizes.axis * useTextScale();
-  const height = Math.floor(
-    clamp(room - (Footer ? 2 : 1) * metrics.touch, SHORTEST.points + SHORTEST.lines * fontSize, TALLEST),
-  );
+  const height = Math.floor(clamp(room - (Footer ? 2 : 1) * metrics.touch, SHORTEST * fontSize, TALLEST));
   return useMemo((): ChartSize => {
     const widths = WIDEST_PIXELS / PixelRatio.get() / plotColumn({ width, fontSize }).width;
     return { width, height, fontSize, overscan: Math.min(1.25, (widths - 1) / 2) };

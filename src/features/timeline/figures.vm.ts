@@ -49,7 +49,7 @@ export const useFigures = (
       tone: 'plain',
       ...(latest
         ? { ...latest, name: 'last-reading' }
-        : { ...inBand, name: 'in-band', caption: `${ofBand.replace(' ', '\u00a0')} ${display.unit}` }),
+        : { ...inBand, name: 'in-band', caption: `${ofBand} ${display.unit}` }),
     },
     asides: [
       ...(latest && inBand ? [{ ...inBand, words: `${inBand.words} ${ofBand}` }] : []),

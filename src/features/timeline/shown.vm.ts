@@ -17,11 +17,19 @@ export const useShown = () => {
         [state.unit, state.days, periodDate(state, locale.firstWeekday), state.chart, state.zoom, state.scene] as const,
     ),
   );
+  // A rolling period that today has cut short steps back to where it came from, and not by its whole length.
+  const route = useTimeline((state) => (state.days ? state.route : null));
   const periods = useMemo(() => {
-    const place = { unit, days, ...onDate(date, today) };
+    const place = { unit, days, ...onDate(date, today), ...(route && { route }) };
     const at = (offset: number) => periodAt(stepped(place, offset, today), locale.firstWeekday);
-    return { previous: at(-1), period: at(0), next: isLastPeriod(place, today, locale.firstWeekday) ? null : at(1) };
-  }, [unit, days, date, locale, today]);
+    const before = periodAt(stepped({ ...place, ...onDate(date, today) }, -1, today), locale.firstWeekday);
+    return {
+      before,
+      previous: at(-1),
+      period: at(0),
+      next: isLastPeriod(place, today, locale.firstWeekday) ? null : at(1),
+    };
+  }, [unit, days, date, route, locale, today]);
   const span: Span = zoom ?? periods.period;
   return useMemo(
     () => ({ ...periods, unit, days, chart, zoom, span, scene }),

@@ -4,7 +4,7 @@ import { shallow } from 'zustand/shallow';
 import { usePhoneLocale } from '@/lib/locale/locale.store';
 import { dateKeyAt, dayOf, daysBetween, shiftDate, type DateKey, type PeriodUnit } from '@/lib/time/calendar';
 import { useClock } from '@/lib/time/clock.store';
-import { spanLength, spanMiddle, type Span } from '@/lib/time/span';
+import { spanLength, spanMeets, spanMiddle, type Span } from '@/lib/time/span';
 import type { Focus } from './focus.types';
 import { isLastPeriod, onDate, stepped, type Place } from './place';
 import { CLOSE_UP, endingBy, windowAround, windowBeside } from './zoom';
@@ -66,8 +66,10 @@ export const chosenDate = ({ date, daysBack }: Position) => (daysBack ? shiftDat
 
 const today = () => useClock.getState().today;
 
-const zoomedTo = (span: Span) => {
-  const place = onDate(dateKeyAt(spanMiddle(span)), today());
+/** A window belongs to the day that holds its middle, or to the day that it `keeps` while any of that is in view. */
+const zoomedTo = (wanted: Span, keeps?: DateKey) => {
+  const span = endingBy(wanted, dayOf(today()).to);
+  const place = onDate(keeps && spanMeets(dayOf(keeps), span) ? keeps : dateKeyAt(spanMiddle(span)), today());
   return { ...place, zoom: spanLength(span) < spanLength(dayOf(place.date)) ? span : null };
 };
 
@@ -122,17 +124,13 @@ export const useTimelineStore = create<TimelineState>((set, get) => {
       if (last) move({ ...last.position, trail: trail.slice(0, -1), scroll: { to: last.scrolled } });
     },
     step(direction) {
-      const { zoom, date, zoomTo } = get();
-      if (zoom) return zoomTo(windowBeside(zoom, date, direction));
+      const { zoom, date } = get();
+      if (zoom) return move(zoomedTo(windowBeside(zoom, date, direction)));
       if (direction > 0 && isLastPeriod(get(), today(), usePhoneLocale.getState().firstWeekday)) return;
       move({ ...stepped(get(), direction, today()), trail: trailToOverview() });
     },
     zoomTo(span, focus) {
-      const fits = span && spanLength(span) < spanLength(dayOf(get().date));
-      move({
-        ...(fits ? zoomedTo(endingBy(span, dayOf(today()).to)) : { trail: trailToOverview() }),
-        focus: focus ?? null,
-      });
+      move({ ...(span ? zoomedTo(span, get().date) : { trail: trailToOverview() }), focus: focus ?? null });
     },
     frame(span, focus) {
       const trail = trailFromHere();

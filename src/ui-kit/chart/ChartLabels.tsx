@@ -4,19 +4,16 @@ import { corners, gaps, palette, typefaces } from '@/styles/tokens';
 import { TONE_INKS } from '../inks';
 import type { ChartLabel } from './chart.types';
 
-export const labelStyle = ({ left, top, height, role, ground }: ChartLabel, fontSize: number) => [
-  styles[role],
-  ground && styles[ground],
-  { left, top, fontSize, lineHeight: height },
-];
+export const labelProps = ({ text, left, top, height, role, ground }: ChartLabel, fontSize: number, origin = 0) => ({
+  'aria-hidden': true,
+  allowFontScaling: false,
+  style: [styles[role], ground && styles[ground], { left: left - origin, top, fontSize, lineHeight: height }],
+  children: text,
+});
 
 /** Labels are text over the drawing: SVG text ignores the phone's text size, and loses its font in a shared picture. */
 export const ChartLabels = memo(function ChartLabels({ labels, fontSize }: { labels: ChartLabel[]; fontSize: number }) {
-  return labels.map((label, index) => (
-    <Text key={index} aria-hidden allowFontScaling={false} style={labelStyle(label, fontSize)}>
-      {label.text}
-    </Text>
-  ));
+  return labels.map((label, index) => <Text key={index} {...labelProps(label, fontSize)} />);
 });
 
 const label = { position: 'absolute', pointerEvents: 'none', fontFamily: typefaces.medium } as const;

@@ -2,11 +2,16 @@ import { createContext, useState } from 'react';
 import { PixelRatio } from 'react-native';
 import { useAnimatedStyle, useDerivedValue, type DerivedValue, type SharedValue } from 'react-native-reanimated';
 import { spanLength, spanMiddle, type Span } from '@/lib/time/span';
+import type { PlotFrame } from './chart.types';
 
 /** The time under the fingers. It holds for one scene: until something other than a gesture moves the chart. */
 export type Lens = { scene: number; from: number; length: number };
 
-export const LensContext = createContext<{ scene: number; lens: SharedValue<Lens> } | null>(null);
+/** `isPinched` from the moment that two fingers first touch the scene. */
+export type LiveLens = { scene: number; lens?: SharedValue<Lens>; isPinched?: boolean };
+
+/** Null where a chart follows no fingers. */
+export const LensContext = createContext<LiveLens | null>(null);
 
 /** Where gestures have left the lens, unless that was in an earlier scene. */
 export const latestLens = (resting: Lens, moved?: Lens) => {
@@ -14,8 +19,8 @@ export const latestLens = (resting: Lens, moved?: Lens) => {
   return moved?.scene === resting.scene ? moved : resting;
 };
 
-/** The time at the ruler's zero, and how many points a millisecond takes at present. */
-export type PinScale = { origin: number; density: DerivedValue<number> };
+/** Pins ride on a rail. Its zero is at `time`, which the layout put at `x`. `density` is in points to a millisecond. */
+export type Rail = { time: number; x: number; density: DerivedValue<number>; isPinched: boolean };
 
 const PIXELS_PER_POINT = PixelRatio.get();
 
@@ -26,35 +31,41 @@ const shiftBy = (points: number) => {
 };
 
 /**
- * Lets a drawing of `span`, `width` points wide, follow the lens. A render and a shared value may reach the screen on
+ * Lets a drawing of `span` follow the lens. A render and a shared value may reach the screen on
  * different frames, so no transform is ever reset: `onScreen` maps a fixed ruler to the screen, and `onRuler`, which
  * is rendered with the drawing, places it on that ruler. The ruler is the span at mount; mount afresh for each scene.
  */
-export const useRuler = (span: Span, width: number, scene = 0, lens?: SharedValue<Lens>) => {
+export const useRuler = (span: Span, { left, right }: PlotFrame, { scene, lens, isPinched = false }: LiveLens) => {
+  const width = right - left;
   const [ruler] = useState({ scene, from: span.from, length: spanLength(span) });
   const middle = ruler.from + ruler.length / 2;
-  const from = useDerivedValue(() => latestLens(ruler, lens?.get()).from);
   const density = useDerivedValue(() => width / latestLens(ruler, lens?.get()).length);
 
   return {
-    onScreen: useAnimatedStyle(() => ({
-      transform: [
-        { translateX: (middle - from.get()) * density.get() - width / 2 },
-        { scaleX: (ruler.length * density.get()) / width },
-      ],
-    })),
+    onScreen: useAnimatedStyle(() => {
+      const { from, length } = latestLens(ruler, lens?.get());
+      return {
+        transform: [{ translateX: ((middle - from) / length - 0.5) * width }, { scaleX: ruler.length / length }],
+      };
+    }),
     onRuler: {
       transform: [
         { translateX: ((spanMiddle(span) - middle) * width) / ruler.length },
         { scaleX: spanLength(span) / ruler.length },
       ],
     },
-    /** Carries pins along a pan, so that each moves by itself only in a pinch. */
-    pinRail: useAnimatedStyle(() => shiftBy((ruler.from - from.get()) * density.get())),
-    pinScale: { origin: ruler.from, density },
+    pinRail: useAnimatedStyle(() => {
+      const { from, length } = latestLens(ruler, lens?.get());
+      // A pinch can outrun the render that lets the pins follow it. They hide, rather than stand at the wrong time.
+      return {
+        ...shiftBy(left + ((ruler.from - from) * width) / length),
+        opacity: isPinched || length === ruler.length ? 1 : 0,
+      };
+    }),
+    rail: { time: ruler.from, x: left + ((ruler.from - span.from) * width) / spanLength(span), density, isPinched },
   };
 };
 
 /** Keeps something at a time on the rail, without stretching it. */
-export const usePin = (time: number, { origin, density }: PinScale) =>
-  useAnimatedStyle(() => shiftBy((time - origin) * density.get()));
+export const usePin = (time: number, { time: zero, density }: Rail) =>
+  useAnimatedStyle(() => shiftBy((time - zero) * density.get()));

@@ -1,3 +1,4 @@
+import { cross, range, sort } from 'd3-array';
 import { sideOf } from '@/features/glucose/rules/band';
 import type { GlucoseReading } from '@/features/glucose/rules/reading';
 import type { PeriodStats } from '@/features/glucose/rules/stats';
@@ -8,6 +9,8 @@ import { boxesTouch } from './shapes';
 
 /** From a mark to its printed value: clear of a dot. */
 const GAP = 6;
+/** Places around a mark, in lines and half widths, the nearest first. */
+const OUTWARD = sort(cross(range(2.5, -2.6, -0.25), range(3, -3.1, -0.5)), (place) => Math.hypot(...place));
 
 /** A value to print, by preference on one side of its mark. */
 export type ValueMark = { reading: GlucoseReading; x: number; prefers: 'over' | 'under' };
@@ -26,8 +29,11 @@ export const extremeMarks = (
 
 const spansLevel = ({ top, height }: Box, y: number) => y > top - 0.5 && y < top + height + 0.5;
 
+/** How far from its mark a value may stand: straight over or under it, beside it too, or wherever there is room. */
+type Reach = 'column' | 'near' | 'far';
+
 /** The best place first. Beyond an edge of the band a value could be misread, so that comes late. */
-const placesFor = (frame: Frame, { reading, x, prefers }: ValueMark, keepsColumn: boolean) => {
+function* placesFor(frame: Frame, { reading, x, prefers }: ValueMark, reach: Reach) {
   const y = frame.y(reading.mgdl);
   const label = labelAt(frame.display.reading(reading), x, y, frame.fontSize, sideOf(reading.mgdl));
   const { left, width, height } = label;
@@ -47,29 +53,21 @@ const placesFor = (frame: Frame, { reading, x, prefers }: ValueMark, keepsColumn
   const [near, beyond] = [-1, 1].map((side) =>
     edge === undefined ? usual : Math.abs(edge - y) + side * (height / 2 + 1),
   );
-  if (keepsColumn) return [near, beyond, beyond + height / 2, beyond + height].flatMap((distance) => at(distance, 0));
-  return [
-    ...at(near, 0),
-    ...at(0, 1, -1),
-    ...at(near, 1, -1),
-    ...at(-usual, 0),
-    ...at(beyond, 0, 1, -1),
-    ...at(0, 1.5, -1.5, 2, -2),
-    ...at(-usual, 1, -1),
-  ];
-};
+  if (reach === 'column')
+    yield* [near, beyond, beyond + height / 2, beyond + height].flatMap((distance) => at(distance, 0));
+  else yield* [...at(near, 0), ...at(0, 1, -1), ...at(near, 1, -1), ...at(-usual, 0), ...at(beyond, 0, 1, -1)];
+  if (reach === 'far') for (const [lines, shift] of OUTWARD) yield* at(lines * height, shift);
+}
 
 type Obstacles = {
   boxes: Box[];
   /** Where upright grid lines stand. */
   uprights?: number[];
   crossesCurve?: (box: Box) => boolean;
-  /** Whether a value must stand straight over or under its mark, as among a row of days. */
-  keepsColumn?: boolean;
 };
 
 /** Hands out the plot's free room, so that no mark, label, curve or edge of the band crosses a label. */
-export const labelRoom = (frame: Frame, { boxes, uprights = [], crossesCurve, keepsColumn = false }: Obstacles) => {
+export const labelRoom = (frame: Frame, { boxes, uprights = [], crossesCurve }: Obstacles) => {
   const { top, bottom, linearTop, bandTop, bandBottom, gridLines } = frame;
   const taken = [...boxes];
 
@@ -91,23 +89,25 @@ export const labelRoom = (frame: Frame, { boxes, uprights = [], crossesCurve, ke
   };
 
   /** The first of these places that is free, or none. */
-  const take = (places: ChartLabel[]): ChartLabel[] => {
-    const label = places.find(isFree);
-    if (!label) return [];
-    taken.push(label);
-    return [{ ...label, ground: groundOf(label) }];
+  const take = (places: Iterable<ChartLabel>): ChartLabel[] => {
+    for (const label of places) {
+      if (!isFree(label)) continue;
+      taken.push(label);
+      return [{ ...label, ground: groundOf(label) }];
+    }
+    return [];
   };
 
-  const values = (marks: ValueMark[]) =>
-    marks.flatMap((mark) => take(placesFor(frame, mark, keepsColumn)).map((label) => ({ ...label, mark })));
+  const values = (marks: ValueMark[], reach: Reach = 'far') =>
+    marks.flatMap((mark) => take(placesFor(frame, mark, reach)).map((label) => ({ ...label, mark })));
 
   return {
     take,
     values,
     /** Labels every mark if all fit, and otherwise only the fewer. */
-    allOr(all: ValueMark[], fewer: ValueMark[]) {
+    allOr(all: ValueMark[], reach: Reach, fewer: ValueMark[]) {
       const before = taken.length;
-      const labels = values(all);
+      const labels = values(all, reach);
       if (labels.length === all.length) return labels;
       taken.length = before;
       return values(fewer);

@@ -5,7 +5,7 @@ import { plotColumn, type ChartSize, type Frame } from './frame';
 import { keepBetween, labelAt, lineHeightOf, withoutOverlaps } from './labels';
 
 const STEP_MINUTES = [5, 10, 15, 30, 60, 120, 180, 360];
-const AXIS_PADDING = 7;
+const AXIS_PADDING = 5;
 
 type AxisSize = Pick<ChartSize, 'width' | 'fontSize'>;
 
@@ -46,7 +46,10 @@ export const timeLabels = <Tick extends { text: string; x: number; minute: numbe
   const { width, left, right, fontSize } = frame;
   const labels = ticks.flatMap((tick) => {
     const row = (tick.minute / step) % rowsOf(frame);
-    const label = { ...tick, ...labelAt(tick.text, tick.x, AXIS_PADDING + row * lineHeightOf(fontSize), fontSize) };
+    const label = {
+      ...tick,
+      ...labelAt(tick.text, tick.x, frame.bottom + AXIS_PADDING + row * lineHeightOf(fontSize), fontSize),
+    };
     if (tick.x > left - 0.5 && tick.x < right + 0.5) return [keepBetween(label, gaps.xs, width - gaps.xs)];
     return label.left > width || label.left + label.width < 0 ? [label] : [];
   });

@@ -39,6 +39,7 @@ export const Viewport = ({ view, shown, size, reach, children }: ViewportProps) 
   const today = useClock((clock) => clock.today);
   const touches = useRef<Touches>(null);
   const [restedOn, setRestedOn] = useState<Span>();
+  const [pinchedScene, setPinchedScene] = useState<number>();
   const [draft, setDraft] = useState<{ of: Span; span: Span }>();
 
   useEffect(() => {
@@ -50,7 +51,8 @@ export const Viewport = ({ view, shown, size, reach, children }: ViewportProps) 
     if (moved.scene !== timeline().scene) return;
     const from = Math.round(moved.from);
     const visible = { from, to: from + Math.round(moved.length) };
-    if (event === 'moving') timeline().setFocus(null);
+    if (event === 'gripped') setPinchedScene(moved.scene);
+    else if (event === 'moving') timeline().setFocus(null);
     else if (event === 'outgrown') setDraft({ of: span, span: visible });
     else timeline().followGesture(visible);
   };
@@ -71,7 +73,8 @@ export const Viewport = ({ view, shown, size, reach, children }: ViewportProps) 
     onTouch: (kind, point, startX) => touches.current?.[kind]?.(point, startX),
   });
 
-  const live = useMemo(() => ({ scene, lens: lens.lens }), [scene, lens.lens]);
+  const isPinched = pinchedScene === scene;
+  const live = useMemo(() => ({ scene, lens: lens.lens, isPinched }), [scene, lens.lens, isPinched]);
   const pages = restedOn === period && !zoom ? [previous, period, next] : [null, period];
   const placeOf = (offset: number) => [styles.page, { width, height, left: (pager.page + offset) * width }];
 

@@ -53,5 +53,5 @@ export const latestLead = (
   const age = ageLabel(now - reading.time, locale);
   return now - reading.time > FRESH_FOR
     ? { figure: age, caption: `· ${display.reading(reading)} ${display.unit}` }
-    : { figure: display.reading(reading), caption: `${display.unit} · ${age.replaceAll(' ', '\u00a0')}` };
+    : { figure: display.reading(reading), caption: `${display.unit} · ${age}` };
 };

@@ -11,6 +11,7 @@ import { useOwnPart } from '../../own-part.vm';
 import { linearCeiling, linearFrame, type Frame } from '../../plot/frame';
 import { columnIndexAt } from '../../plot/hit-test';
 import { readoutAt } from '../../plot/readout';
+import { boxesTouch } from '../../plot/shapes';
 import { timeAxisHeight } from '../../plot/time-axis';
 import { timeline } from '../../timeline.store';
 import type { ChartProps } from '../../view.types';
@@ -34,7 +35,11 @@ const ProfileFocus = ({ frame, profile }: { frame: Frame; profile: Profile }) =>
     top: frame.top,
     height: frame.bottom - frame.top,
   });
-  const hidesIt = ({ top, height }: Box) => frame.y(held?.percentiles?.p95 ?? 0) < top + height;
+  const hidesIt = (bubble: Box) =>
+    profile.halfHours.some(
+      ({ minute, percentiles }) =>
+        percentiles && boxesTouch(bubble, { ...upright(minute, 1), top: frame.y(percentiles.p95) }),
+    );
   return (
     <FocusMarks
       selection={chosen && upright(chosen.minute, xAtMinute(frame, HALF_HOUR_MINUTES) - frame.left)}

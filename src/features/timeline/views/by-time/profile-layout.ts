@@ -53,6 +53,6 @@ export const layoutProfile = (frame: Frame, profile: Profile, locale: PhoneLocal
       y: frame.y(mgdl),
       side: sideOf(mgdl),
     })),
-    labels: timeLabels(frame, ticks, step).map((label) => ({ ...label, top: frame.bottom + label.top })),
+    labels: timeLabels(frame, ticks, step),
   };
 };

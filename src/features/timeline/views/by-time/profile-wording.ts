@@ -31,7 +31,7 @@ export const halfHourLines = (halfHour: HalfHour, { dots }: Profile, display: Gl
 
 export const describeDaysOutside = ({ dates }: HalfHour, { figure }: GlucoseDisplay, locale: PhoneLocale) =>
   dates.any.length
-    ? `below ${figure(BAND.low)} on ${dates.below.length} of ${countOf(dates.any.length, 'day', locale)}, above\u00a0${figure(BAND.high)}\u00a0on\u00a0${dates.above.length}`
+    ? `below ${figure(BAND.low)} on ${dates.below.length} of ${countOf(dates.any.length, 'day', locale)}, above ${figure(BAND.high)} on ${dates.above.length}`
     : 'no readings';
 
 /** What a screen reader hears of the pattern. */

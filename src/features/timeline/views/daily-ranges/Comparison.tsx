@@ -12,12 +12,12 @@ import { columnNotes, comparisonRows } from './comparison-rows';
 /** The period beside the one just before it. Mount it once the period is read, so that the chart never waits for it. */
 export const Comparison = memo(function Comparison({ shown, width }: PartProps) {
   const { read, now } = useReadAround(shown.period);
-  const before = usePeriodRead(shown.previous);
+  const before = usePeriodRead(shown.before);
   const display = useGlucoseDisplay();
   const locale = usePhoneLocale();
   const compared = [
     { period: shown.period, data: read.data },
-    { period: shown.previous, data: before.data },
+    { period: shown.before, data: before.data },
   ];
   const columns = compared.map((column) => ({
     title: datesLabel(shown, column.period, locale).replace(/,? \d{4}/g, ''),

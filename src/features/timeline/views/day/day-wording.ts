@@ -34,8 +34,8 @@ export const describeWorkout = (workout: Workout, locale: PhoneLocale) =>
 export const stepsLabel = ({ count, approximate }: { count: number; approximate: boolean }, locale: PhoneLocale) =>
   `${approximate ? 'about ' : ''}${countOf(count, 'step', locale)}`;
 
-export const gramsLabel = (grams: number, locale: PhoneLocale) =>
-  `${decimalLabel(Math.round(grams * 100) / 100, locale)} g`;
+export const gramsLabel = (grams: number, locale: PhoneLocale, orMore = false) =>
+  `${decimalLabel(Math.round(grams * 100) / 100, locale)}${orMore ? '+' : ''} g`;
 
 export const describeMeal = ({ time, carbsG }: MealEntry, locale: PhoneLocale) =>
   listed(`Meal at ${clockLabel(time, locale)}`, carbsG !== null && `${gramsLabel(carbsG, locale)} carbs`);

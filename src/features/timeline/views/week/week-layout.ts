@@ -91,9 +91,9 @@ export const layoutWeek = (days: SlottedDays): WhiskersLayout => {
   const values = labelRoom(frame, {
     boxes: [...ranges, ...caps, ...averages.map((point) => squareAround(point, 2 * POINT_RADIUS + 2))],
     crossesCurve: (box) => lineTouches(averages, box),
-    keepsColumn: true,
   }).allOr(
     filled.flatMap(({ summary }) => extremesOver(frame, slots, summary.stats)),
+    'column',
     extremesOver(frame, slots, stats),
   );
 

@@ -33,7 +33,8 @@ export const valueLabels = (frame: Frame, scale: TimeScale, trace: Trace, { stat
     x: scale.x(reading.time),
     prefers: sideOf(reading.mgdl) === 'below' ? 'under' : 'over',
   }));
-  const labels = shares.basis === 'readings' && dots.length ? room.allOr(dots, extremes) : room.values(extremes);
+  const labels =
+    shares.basis === 'readings' && dots.length ? room.allOr(dots, 'near', extremes) : room.values(extremes);
   return labels.map(({ mark, ...label }) => pinned(label, mark.reading.time, scale));
 };
 

@@ -5,9 +5,9 @@ import type { GlucoseReading } from '@/features/glucose/rules/reading';
 import { clippedTo, within } from '@/features/glucose/rules/time-order';
 import type { Trace } from '@/features/glucose/rules/trace';
 import { spanHolds, spanLength } from '@/lib/time/span';
-import { metrics } from '@/styles/tokens';
 import type { Point } from '@/ui-kit/chart/chart.types';
 import { distance, distanceToSegment, nearestBox, REACH } from '../../../plot/hit-test';
+import { boxesTouch, squareAround } from '../../../plot/shapes';
 import type { TimeScale } from '../../../plot/time-scale';
 import { windowAround } from '../../../zoom';
 import { workoutsIn, workoutSpan, type DayContent } from '../day-content';
@@ -18,6 +18,7 @@ import type { DayMarker } from './markers';
 /** A meter dot catches a finger from this much further than the curve does. */
 const DOT_PULL = 4;
 const DOT_REACH = 12;
+const RIGHT_ON = 7;
 
 /** The reading under a finger that slides along time, or undefined in a gap. Of two sensors', the nearer to the finger. */
 export const readingUnder = (trace: Trace, { frame, scale }: DayLayout, finger: Point) => {
@@ -42,31 +43,33 @@ const readingNear = (trace: Trace, { frame, scale: { span, x } }: DayLayout, tap
     .filter(({ time }) => spanHolds(span, time));
   const near = within(trace.readings, span).filter((reading) => away(reading) <= REACH);
   const reading = least([...near, ...besideTheLine], (one) => away(one) - (one.kind === 'meter' ? DOT_PULL : 0));
-  return reading && { reading, isOnDot: reading.kind === 'meter' && away(reading) <= DOT_REACH };
+  return reading && { reading, away: away(reading) };
 };
 
-/** The workout whose band, widened to a thumb's size, holds `x` nearest its middle. */
+/** The shortest workout whose band holds `x`, or else the nearest that would if it were a thumb wide. */
 const workoutAt = (workouts: Workout[], { span, column }: TimeScale, x: number) => {
-  const bands = workoutsIn(workouts, span).map((workout) => ({
-    workout,
-    ...column(workoutSpan(workout), metrics.touch),
-  }));
-  const offMiddle = ({ left, width }: (typeof bands)[number]) => Math.abs(left + width / 2 - x);
-  return least(
-    bands.filter((band) => offMiddle(band) <= band.width / 2),
-    offMiddle,
-  )?.workout;
+  const bands = workoutsIn(workouts, span).map((workout) => {
+    const { left, width } = column(workoutSpan(workout));
+    return { workout, width, offMiddle: Math.abs(left + width / 2 - x) };
+  });
+  const under = bands.filter(({ width, offMiddle }) => offMiddle <= width / 2);
+  const beside = bands.filter(({ offMiddle }) => offMiddle <= REACH);
+  return (least(under, ({ width }) => width) ?? least(beside, ({ offMiddle }) => offMiddle))?.workout;
 };
 
 type TapTarget = { marker?: DayMarker; workout?: Workout; reading?: GlucoseReading };
 
-/** A marker comes first. On the whole day a workout's band comes before the curve; zoomed, after it. */
+/**
+ * A marker comes first, unless the tap is right on a reading beside it. On the whole day a workout's band comes before
+ * the curve; zoomed, after it.
+ */
 export const tapTarget = (layout: DayLayout, { day, trace, workouts }: DayContent, tap: Point): TapTarget => {
+  const near = readingNear(trace, layout, tap);
   const marker = nearestBox(layout.markers, tap);
-  if (marker) return { marker };
+  if (marker && (!near || near.away > RIGHT_ON || boxesTouch(marker, squareAround(tap, 1)))) return { marker };
   if (tap.y > layout.frame.bottom) return {};
   const workout = workoutAt(workouts, layout.scale, tap.x);
-  const near = readingNear(trace, layout, tap);
   const isZoomed = spanLength(layout.span) < spanLength(day);
-  return near && (!workout || isZoomed || near.isOnDot) ? { reading: near.reading } : { workout };
+  const isOnDot = near?.reading.kind === 'meter' && near.away <= DOT_REACH;
+  return near && (!workout || isZoomed || isOnDot) ? { reading: near.reading } : { workout };
 };

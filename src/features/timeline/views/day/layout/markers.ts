@@ -73,7 +73,7 @@ export const mealMarkers = (
       kind: 'meal',
       glyph: 'restaurant',
       top: hasCaptions ? raisedTop : bareTop,
-      caption: hasCaptions && carbs.length ? gramsLabel(sum(carbs), locale) : undefined,
+      caption: hasCaptions && carbs.length ? gramsLabel(sum(carbs), locale, carbs.length < place.count) : undefined,
       description: place.members.map((meal) => describeMeal(meal, locale)).join('; '),
     };
   });
