@@ -39,7 +39,7 @@ export const ExportCard = ({ model, disabled }: ExportCardProps) => {
       )}
       {job?.state === 'done' && <ExportSummary result={job} disabled={disabled} onShare={model.shareAgain} />}
       {job?.state === 'writing' ? (
-        <JobProgress label="Writing the file" share={job.progress} onCancel={model.cancel} cancelID="export-cancel" />
+        <JobProgress label="Writing the file" job={job} onCancel={model.cancel} cancelID="export-cancel" />
       ) : (
         <ActionButton testID="export-run" label="Export CSV" disabled={disabled || !model.canRun} onPress={model.run} />
       )}

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
+import { AlertWords } from '@/components/AlertWords';
 import { CheckRow } from '@/components/CheckRow';
 import { DateTimeField } from '@/components/DateTimeField';
 import { SegmentedChoice } from '@/components/SegmentedChoice';
-import { Words } from '@/components/Words';
 import { TYPE_LABELS } from '@/features/exchange/access';
 import { RECORD_TYPES } from '@/features/exchange/entry';
 import type { ExportChoices, ExportErrors } from '@/features/exchange/export.validation';
@@ -58,11 +58,7 @@ export const ExportForm = ({ choices, errors, onChange }: ExportFormProps) => {
             onChange={(checked) => onChange({ types: { ...choices.types, [type]: checked } })}
           />
         ))}
-        {errors.types && (
-          <Words role="alert" color={palette.danger}>
-            {errors.types}
-          </Words>
-        )}
+        {errors.types && <AlertWords color={palette.danger}>{errors.types}</AlertWords>}
       </View>
     </>
   );

@@ -6,47 +6,50 @@ import { usePhoneLocale } from '@/lib/locale/locale.store';
 import { countLabel, countOf } from '@/lib/locale/numbers';
 import { palette } from '@/styles/tokens';
 import { CardHeading } from './CardHeading';
+import { DateOrderQuestion } from './DateOrderQuestion';
 import { ImportCounts } from './ImportCounts';
 import { ImportPreview } from './ImportPreview';
+import { ImportSummary } from './ImportSummary';
 import { JobFailure } from './JobFailure';
 import { JobProgress } from './JobProgress';
-import { UnfinishedImportNotice } from './UnfinishedImportNotice';
+import { UnfinishedImports } from './UnfinishedImportNotice';
 
 type ImportCardProps = { model: ImportModel; disabled: boolean; onDone: () => void };
 
-export const ImportCard = ({ model: { job, pick, retry, confirm, cancel }, disabled, onDone }: ImportCardProps) => {
+export const ImportCard = ({ model, disabled, onDone }: ImportCardProps) => {
+  const { job, pick, retry, cancel } = model;
   const locale = usePhoneLocale();
   const running = job?.state === 'parsing' || job?.state === 'writing';
   return (
     <Panel>
       <CardHeading>Import</CardHeading>
-      {!job && <UnfinishedImportNotice />}
+      <UnfinishedImports except={job?.fingerprint ?? undefined} />
       {!job && (
         <Words color={palette.quiet}>
-          Add glucose, steps and workouts from a CSV file of up to 50 MB. You see the counts before anything is saved.
+          Add records from a CSV file of up to 50 MB, exported by this app, Dexcom Clarity or LibreView. You see the
+          counts before anything is saved.
         </Words>
       )}
       {job?.fileName ? <Words weight="medium">{job.fileName}</Words> : null}
       {running && (
         <JobProgress
           label={job.state === 'parsing' ? 'Checking the file' : 'Writing to the health store'}
-          share={job.progress}
+          job={job}
           onCancel={cancel}
           cancelID="import-cancel"
         />
       )}
       {job?.state === 'preview' && (
-        <ImportPreview job={job} disabled={disabled} onConfirm={confirm} onCancel={cancel} />
-      )}
-      {job?.state === 'done' && (
         <>
-          <Words role="alert" testID="import-result">
-            Import finished: {countOf(job.rowsWritten, 'row', locale)} added.
-          </Words>
-          <ImportCounts job={job} />
-          <ActionButton testID="import-done" label="Done" onPress={onDone} />
+          {job.dateReadings ? (
+            <DateOrderQuestion readings={job.dateReadings} disabled={disabled} onChoose={model.chooseDateOrder} />
+          ) : (
+            <ImportPreview job={job} disabled={disabled} onConfirm={model.confirm} onEmpty={model.setEmpty} />
+          )}
+          <ActionButton testID="import-cancel" kind="outline" label="Cancel" onPress={cancel} />
         </>
       )}
+      {job?.state === 'done' && <ImportSummary job={job} onDone={onDone} />}
       {job?.state === 'failed' && (
         <JobFailure
           testID="import-error"
@@ -60,6 +63,7 @@ export const ImportCard = ({ model: { job, pick, retry, confirm, cancel }, disab
           onRetry={retry}
         />
       )}
+      {job?.state === 'failed' && !job.remedy && job.rowsTotal > 0 && <ImportCounts job={job} />}
       {!running && (
         <ActionButton
           testID="import-pick"

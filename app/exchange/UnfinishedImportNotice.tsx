@@ -1,21 +1,29 @@
 import { AmberNotice } from '@/components/AmberNotice';
-import { useUnfinishedImport } from '@/features/exchange/unfinished-import';
+import { useUnfinishedImports } from '@/features/exchange/unfinished-import';
 import { usePhoneLocale } from '@/lib/locale/locale.store';
 import { countLabel, countOf } from '@/lib/locale/numbers';
+import { dateSpanLabel } from '@/lib/time/labels';
 
-export const UnfinishedImportNotice = () => {
-  const { unfinished, dismiss } = useUnfinishedImport();
+/** `except` is the fingerprint of the file in hand, whose job speaks for it. */
+export const UnfinishedImports = ({ except }: { except?: string }) => {
+  const { notes, dismiss } = useUnfinishedImports();
   const locale = usePhoneLocale();
-  if (!unfinished) return null;
-  const { fileName, rowsWritten, rowsNew } = unfinished;
-  const reached = rowsWritten
-    ? `after at least ${countLabel(rowsWritten, locale)} of ${countOf(rowsNew, 'row', locale)}`
-    : 'near its start';
-  return (
-    <AmberNotice
-      testID="import-unfinished"
-      message={`The import of ${fileName} stopped ${reached}. Import it again to finish.`}
-      action={{ label: 'Dismiss', onPress: dismiss }}
-    />
-  );
+  const others = notes.filter(({ fingerprint }) => fingerprint !== except);
+  return others.map((note) => {
+    const { fingerprint, title, dates, rowsWritten, rowsNew } = note;
+    const reached = rowsWritten
+      ? `after at least ${countLabel(rowsWritten, locale)} of ${countOf(rowsNew, 'row', locale)}`
+      : 'near its start';
+    const covers = dates ? ` It covers ${dateSpanLabel(dates, locale)}.` : '';
+    return (
+      <AmberNotice
+        key={fingerprint ?? title}
+        testID="import-unfinished"
+        message={`The import of ${title} stopped ${reached}.${covers} Import it again to finish.`}
+        action={{ label: 'Dismiss', onPress: () => dismiss(note) }}
+      />
+    );
+  });
 };
+
+export const UnfinishedImportNotice = () => <UnfinishedImports />;

@@ -50,7 +50,11 @@ test('100 at 10:00, 10:01 and 10:02 is 3 new, then 0', async () => {
 
 test('a repeat within the file and a row of zero steps are skipped', async () => {
   const rows = [glucose(0, 100), glucose(0, 120), steps(0, 100), workout(0, ''), glucose(300, 90)];
-  expect(await preview(csv(...rows, steps(900, 0), ...rows))).toMatchObject({ rowsNew: 5, rowsSkipped: 6 });
+  expect(await preview(csv(...rows, steps(900, 0), ...rows))).toMatchObject({
+    rowsNew: 5,
+    rowsSkipped: 6,
+    skips: { existing: 0, repeats: 5, zeroSteps: 1 },
+  });
 });
 
 test('rows are written oldest first in batches of 500, whatever their order in the file', async () => {

@@ -48,6 +48,7 @@ workout,2024-01-23T11:00:00+01:00,2024-01-23T11:30:00+01:00,,kcal,walking,Watch
       { type: 'steps', count: 1, first: TEN },
       { type: 'workout', count: 2, first: TEN },
     ],
+    rowsRefused: 0,
     first: TEN,
     last: TEN + DAY_SECONDS * 1000,
   });
@@ -131,6 +132,21 @@ test('an export past the limit is numbered files that each import, in any order,
     expect(await importInto(second, text)).toMatchObject({ rowsSkipped: 0, rowsInvalid: 0 });
   }
   expect(await entriesIn(second)).toEqual(await entriesIn(store));
+});
+
+test('files part no two rows within 60 s, even in runs of a thousand', async () => {
+  const seconds = Array.from({ length: 9000 }, (_, index) => index * 60 + Math.floor(index / 1000));
+  const store = await storeHolding(...seconds.map((second, index) => glucose(second, 70 + (index % 120))));
+  const { files } = await exportFrom(store, { maxBytes: 200_000 });
+  expect(files.map(({ text }) => text.split('\n').length - 2)).toEqual([2000, 2000, 2000, 2000, 1000]);
+});
+
+test('a sensor that reads every minute without a gap is still split, with nothing lost', async () => {
+  const rows = Array.from({ length: 25_000 }, (_, index) => glucose(index * 60, 70 + (Math.floor(index / 7) % 120)));
+  const { files } = await exportFrom(await storeHolding(...rows), { maxBytes: 1_000_000 });
+  const second = createMemoryHealthStore();
+  for (const { text } of files) await importInto(second, text);
+  expect([files.length, second.records.glucose.length]).toEqual([3, 25_000]);
 });
 
 test.each([

@@ -1,7 +1,9 @@
 import * as fc from 'fast-check';
-import { UnusableFile } from '@/features/exchange/failure';
+import { DateOrderUnknown } from '@/features/exchange/csv/formats/date-order';
+import { ExplainedError } from '@/lib/errors';
 import { createMemoryHealthStore } from '../support/memory-health-store';
 import { csv, entriesIn, exportFrom, importInto, preview, sensorRows, steps, TEN, workout } from './support';
+import { CLARITY_DAY, historic, libre, LIBRE_DAY } from './vendor-files';
 
 afterEach(() => setTimeZone('UTC'));
 
@@ -10,7 +12,7 @@ const start = fc.oneof(
   fc.integer({ min: 0, max: 20 }).map((at) => TEN + at * 20_000),
   fc.integer({ min: TEN - 2e11, max: TEN }),
 );
-const length = fc.integer({ min: 0, max: 25 * 3_600_000 });
+const length = fc.integer({ min: 0, max: 7 * 86_400_000 });
 const awkward = fc.constantFrom(...',;"\'=+-@ \t\né😀a');
 const source = fc.oneof(fc.string({ unit: awkward }), fc.string({ unit: 'grapheme' })).map((text) => text.trim());
 const between = (min, max) => fc.double({ min, max, noNaN: true });
@@ -55,6 +57,29 @@ test('export then import reproduces any store, and a second import adds nothing'
     { numRuns: 150 },
   ));
 
+test('an export counts just the rows that an import refuses', () => {
+  const flaw = fc.constantFrom(
+    {},
+    { mgdl: 900 },
+    { mgdl: NaN },
+    { count: 2.5 },
+    { energyKcal: 6e4 },
+    { end: 4e12 },
+    { time: 4e12 },
+  );
+  return fc.assert(
+    fc.asyncProperty(fc.array(fc.tuple(record, flaw), { minLength: 1 }), async (pairs) => {
+      const store = createMemoryHealthStore();
+      // A flaw changes only a field that the record has.
+      await store.writeBatch(
+        pairs.map(([sound, change]) => (Object.keys(change)[0] in sound ? { ...sound, ...change } : sound)),
+      );
+      const { files, rowsRefused } = await exportFrom(store);
+      expect(rowsRefused).toBe((await preview(files[0].text)).rowsInvalid);
+    }),
+  );
+});
+
 describe('a mutated file', () => {
   const ROWS = [...sensorRows(8), steps(0, 120), workout(0, 150), steps(900, 80).replace('Watch', '"Watch, left"')];
   const insertion = fc.oneof(
@@ -85,15 +110,27 @@ describe('a mutated file', () => {
       { numRuns: 3000 },
     ));
 
-  test('with any bytes anywhere is read, or refused with a known cause', () =>
-    fc.assert(
-      fc.asyncProperty(fc.array(fc.tuple(fc.nat(), fc.nat(255)), { maxLength: 6 }), fc.nat(), async (flips, cut) => {
-        const bytes = Buffer.from(csv(...ROWS));
-        for (const [place, byte] of flips) bytes[place % bytes.length] = byte;
-        const outcome = await preview(bytes.subarray(0, cut % (2 * bytes.length))).catch((error) => error);
-        if (outcome instanceof UnusableFile) expect(outcome.message).toMatch(/^The (file|header row) /);
-        else expect(outcome.groups.flat().length + outcome.rowsSkipped + outcome.rowsInvalid).toBe(outcome.rowsTotal);
+  const flips = fc.array(fc.tuple(fc.nat(), fc.oneof(fc.nat(255), fc.integer({ min: 48, max: 57 }))), { maxLength: 3 });
+
+  test.each([
+    ["this app's", csv(...ROWS)],
+    ["Clarity's", CLARITY_DAY.replaceAll('01-22T10', '10-27T01')],
+    ["LibreView's", LIBRE_DAY],
+    ['an undated LibreView', libre([historic('03-04-2024 23:50', 90), historic('04-04-2024 00:05', 95)])],
+  ])('in %s format, with any bytes anywhere, is read or gets a message', (_, file) => {
+    setTimeZone('Europe/London');
+    return fc.assert(
+      fc.asyncProperty(edits, flips, fc.nat(), async (changes, flipped, cut) => {
+        const bytes = Buffer.from(changes.reduce(edit, file));
+        for (const [place, byte] of flipped) bytes[place % bytes.length] = byte;
+        const outcome = await preview(bytes.subarray(0, cut % (4 * bytes.length))).catch((error) => error);
+        if (outcome instanceof DateOrderUnknown) return void expect(outcome.readings.dayFirst.from).not.toBeNaN();
+        if (outcome instanceof ExplainedError) return void expect(outcome.message).toMatch(/^The (file|header row) /);
+        const { groups, rowsNew, rowsSkipped, rowsInvalid, rowsNotGlucose, rowsTotal } = outcome;
+        expect(rowsNew + rowsSkipped + rowsInvalid + rowsNotGlucose).toBe(rowsTotal);
+        expect(groups.flat().filter(({ start, end, value }) => !Number.isFinite(start + end + value))).toEqual([]);
       }),
       { numRuns: 1000 },
-    ));
+    );
+  });
 });

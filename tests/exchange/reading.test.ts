@@ -1,6 +1,5 @@
-import { createCsvReader } from '@/features/exchange/csv/reader';
-import { planImport } from '@/features/exchange/import-plan.service';
-import { createMemoryHealthStore } from '../support/memory-health-store';
+import { readCsv } from '@/features/exchange/csv/reader';
+import { PIECE_BYTES } from '@/lib/files/read-text';
 import { csv, glucose, HEADER, preview, sensorRows, stamp, steps, TEN, workout } from './support';
 
 const entriesOf = async (content) => (await preview(content)).groups.flat();
@@ -52,6 +51,7 @@ describe('a file as people save it', () => {
     ['extra columns', eachRow((cells) => ['id', ...cells, 'note', ''])],
     ['a note of several lines', CLEAN.replace('source', 'source,note').replace('Zoë', 'Zoë,"Before\n\n""lunch"""')],
     ['its header sorted in among the rows', CLEAN.split('\n').sort().join('\n')],
+    ['Arabic digits', CLEAN.replace(/\d/g, (digit) => '٠١٢٣٤٥٦٧٨٩'[digit]).replaceAll('.', '٫')],
     ['a space for T', CLEAN.replaceAll('T', ' ')],
     ['Z', inUtc('Z')],
     ['+0100', CLEAN.replaceAll('+01:00', '+0100')],
@@ -83,7 +83,7 @@ describe('a row', () => {
     [at(''), 'Start is empty'],
     [`steps,${stamp(0)},,5,count,,`, 'End is empty'],
     [`steps,${stamp(1)},${stamp(0)},5,count,,`, 'End is before start'],
-    [`steps,${stamp(0)},${stamp(25 * 3600 + 1)},5,count,,`, 'more than 25 hours'],
+    [`steps,${stamp(0)},${stamp(7 * 86_400 + 1)},5,count,,`, 'more than seven days'],
     [glucose(0, ''), 'Value is empty'],
     [glucose(0, 'High'), 'Value “High” is not a plain number'],
     [glucose(0, '0x64'), 'is not a plain number'],
@@ -120,11 +120,16 @@ describe('a row', () => {
     [steps(0, 1_000_000), { value: 1_000_000 }],
     [steps(0, '12.0'), { value: 12 }],
     [`steps,${stamp(0)},${stamp(0)},20,count`, { end: TEN, source: '' }],
-    [`steps,${stamp(0)},${stamp(25 * 3600)},5,count,,`, { value: 5 }],
+    [`steps,${stamp(0)},${stamp(7 * 86_400)},5,count,,`, { value: 5 }],
     [workout(0, ''), { value: null }],
     [workout(0, 1.234), { value: 1.234 }],
   ])('%s is valid', async (row, fields) => {
     expect(await entriesOf(csv(row))).toMatchObject([fields]);
+  });
+
+  test('steps for the whole of today may end in the future', async () => {
+    const [start, end] = [-1, 1].map((hours) => new Date(Date.now() + hours * 3_600_000).toISOString());
+    expect(await entriesOf(csv(`steps,${start},${end},9000,count,,`))).toMatchObject([{ end: Date.parse(end) }]);
   });
 
   test('an unknown workout type is kept as other, and counted', async () => {
@@ -154,16 +159,67 @@ describe('a stray quote', () => {
   });
 });
 
-test('text reads the same wherever its pieces part', () => {
-  const text = `Title\r\n${HEADER},note\r\n${glucose(0, 100)},"a\r\nb"\r\n\r\n"bad\r${steps(0, 5)}\r\nworse\r`;
-  const readIn = (size) => {
-    const reader = createCsvReader(Date.now());
-    for (let at = 0; at < text.length; at += size) reader.add(text.slice(at, at + size));
-    return reader.end();
-  };
-  const whole = readIn(text.length);
-  expect(whole).toMatchObject({ rowsTotal: 4, problems: [{ line: 6 }, { line: 8 }] });
-  for (let size = 1; size < text.length; size++) expect(readIn(size)).toEqual(whole);
+test('text reads the same wherever its pieces part', async () => {
+  const head = `Title\r\n${HEADER},note\r\n${' '.repeat(70_000)}\n`;
+  const rest = `\n${glucose(0, 100)},"é\r\nb"\r\n\r\n"bad\r${steps(0, 5)}\r\nworse\r`;
+  for (let before = 0; before <= rest.length + 1; before++) {
+    const plan = await preview(head.padEnd(PIECE_BYTES - before) + rest);
+    expect(plan).toMatchObject({ rowsTotal: 4, rowsNew: 2, problems: [{ line: 8 }, { line: 10 }] });
+  }
+});
+
+test('a long sheet reads the same once sorted, invalid rows too', async () => {
+  const rows = [...sensorRows(4000), glucose(0, 1).replace('glucose', 'insulin'), steps(0, 5), workout(0, 90)];
+  const sorted = await preview([HEADER, ...rows].sort().join('\n'));
+  expect(sorted).toMatchObject({ rowsNew: 4002, rowsInvalid: 1, problems: [{ line: 4001 }] });
+});
+
+describe('a value with a comma', () => {
+  const front = `glucose,${stamp(0)},,mmol/L,`;
+
+  test.each([
+    ['value,source', '3,9,'],
+    ['source,value,', 'Meter,3,9'],
+    ['source,value,note', 'Meter,3,9,'],
+    ['value,source', '٣,٩,'],
+  ])('is invalid unquoted, in the columns %s as %s', async (columns, cells) => {
+    const { problems } = await preview(`type,start,end,unit,workout_type,${columns}\n${front},${cells}`);
+    expect(problems).toEqual([{ line: 2, reason: expect.stringMatching(/^Value “.,.” is split in two by its comma/) }]);
+  });
+
+  test('is not suspected where a number has a column of its own', async () => {
+    const file = `type,start,end,unit,workout_type,value,source\n${front},4,9`;
+    expect(await entriesOf(file)).toMatchObject([{ value: 72.064, source: '9' }]);
+  });
+});
+
+describe('energy with three decimals', () => {
+  const fileWith = (separator, kcal, mmol) =>
+    csv(workout(0, 'KCAL'), glucose(0, 'MMOL', 'mmol/L'))
+      .replaceAll(',', separator)
+      .replace('KCAL', kcal)
+      .replace('MMOL', mmol);
+
+  test.each([
+    [';', '42,375', '5'],
+    [';', '42.375', '5.5'],
+    ['\t', '42,375', '5,5'],
+    ['\t', '42.375', '5'],
+    [',', '"42,375"', '"5,5"'],
+    [';', '42.3750', '5'],
+  ])('between %j, %s beside a glucose of %s is a decimal', async (...cells) => {
+    expect((await entriesOf(fileWith(...cells)))[1].value).toBe(42.375);
+  });
+
+  test.each([
+    [';', '42.375', '5,5'],
+    [';', '42.375', '5'],
+    ['\t', '42,375', '5.5'],
+    [',', '"42,375"', '5'],
+  ])('between %j, %s beside a glucose of %s is ambiguous', async (...cells) => {
+    const [{ reason }] = (await preview(fileWith(...cells))).problems;
+    expect(reason).toMatch(/If it means 42375, write that; if it is a decimal, write 42[.,]3750$/);
+  });
 });
 
 describe('a whole file is refused', () => {
@@ -184,7 +240,7 @@ describe('a whole file is refused', () => {
 
   test('over 50 MB, unread; and when foreign, after its first piece', async () => {
     const read = jest.fn(async (_, length) => Buffer.alloc(length, 'a,b\n'));
-    const open = (size) => planImport({ name: 'big.csv', size, read }, createMemoryHealthStore(), async () => {});
+    const open = (size) => readCsv({ name: 'big.csv', size, read }, { now: TEN }, async () => {});
     await expect(open(50 * 1024 * 1024 + 1)).rejects.toThrow('over 50 MB');
     expect(read).not.toHaveBeenCalled();
     await expect(open(50 * 1024 * 1024)).rejects.toThrow('no header row');

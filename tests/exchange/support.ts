@@ -1,6 +1,7 @@
+import { readCsv } from '@/features/exchange/csv/reader';
 import { entryOf, RECORD_TYPES } from '@/features/exchange/entry';
 import { exportCsv } from '@/features/exchange/export.service';
-import { planImport } from '@/features/exchange/import-plan.service';
+import { planImport, summaryOf } from '@/features/exchange/import-plan.service';
 import { writeImport } from '@/features/exchange/import-write.service';
 import { createMemoryHealthStore } from '../support/memory-health-store';
 
@@ -29,10 +30,15 @@ export const fileOf = (content, name = 'records.csv') => {
   return { name, size: bytes.length, read: async (offset, length) => bytes.subarray(offset, offset + length) };
 };
 
-export const preview = (content, store = createMemoryHealthStore()) => planImport(fileOf(content), store, carryOn);
+export const preview = async (content, store = createMemoryHealthStore(), dateOrder = undefined) => {
+  const { entries, ...tally } = await readCsv(fileOf(content), { now: Date.now(), dateOrder }, carryOn);
+  const plans = await planImport(entries, store, carryOn);
+  const groups = plans.map(({ fresh }) => fresh).filter((fresh) => fresh.length);
+  return { ...tally, ...summaryOf(plans), groups, rowsNew: groups.flat().length };
+};
 
-export const importInto = async (store, content) => {
-  const plan = await preview(content, store);
+export const importInto = async (store, content, dateOrder = undefined) => {
+  const plan = await preview(content, store, dateOrder);
   return { ...plan, ...(await writeImport(plan.groups, store, carryOn)) };
 };
 

@@ -2,22 +2,15 @@ import '../health/fakes/health-connect';
 import '../health/fakes/healthkit';
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { createCsvReader } from '@/features/exchange/csv/reader';
-import { compareWithStore } from '@/features/exchange/import-plan.service';
-import { writeImport } from '@/features/exchange/import-write.service';
 import { openHealthStore } from '@/features/health/health.platform';
+import { importInto } from '../exchange/support';
 import { createMemoryHealthStore } from '../support/memory-health-store';
 
 // Meter readings, overlapping and zero-length steps, and workouts of many types.
 const TRACE = path.resolve(process.env.TRACES_DIR ?? 'traces', 'meters-overlapping-steps.csv');
 
-const carryOn = async () => {};
-
 const importTrace = async (store) => {
-  const reader = createCsvReader(Date.now());
-  reader.add(readFileSync(TRACE, 'utf8'));
-  const { groups } = await compareWithStore(reader.end(), store, carryOn);
-  const { rowsWritten, failure } = await writeImport(groups, store, carryOn);
+  const { rowsWritten, failure } = await importInto(store, readFileSync(TRACE));
   expect(failure).toBeUndefined();
   return rowsWritten;
 };

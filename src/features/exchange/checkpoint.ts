@@ -1,6 +1,12 @@
+import { ExplainedError } from '@/lib/errors';
+
 const SLICE_MS = 25;
 
-export class Cancelled extends Error {}
+export class Cancelled extends ExplainedError {
+  constructor() {
+    super('You cancelled it.');
+  }
+}
 
 /** Awaited between pieces of long work, with the share done. It throws once the work is cancelled. */
 export type Checkpoint = (shareDone: number) => Promise<void>;
@@ -14,6 +20,6 @@ export const createCheckpoint = (signal: AbortSignal, onProgress: (shareDone: nu
       await new Promise((resolve) => setTimeout(resolve, 0));
       lastPause = performance.now();
     }
-    if (signal.aborted) throw new Cancelled('You cancelled it.');
+    if (signal.aborted) throw new Cancelled();
   };
 };

@@ -1,5 +1,6 @@
 import type { WorkoutType } from '@/features/activity/workout-types';
 import type { HealthRecords, NewRecord, RecordType } from '@/features/health/health.types';
+import { kindOfSource } from './vendor-sources';
 
 export const RECORD_TYPES: readonly RecordType[] = ['glucose', 'steps', 'workout'];
 
@@ -13,6 +14,9 @@ export type Entry = {
   workoutType: WorkoutType | null;
   source: string;
 };
+
+/** An entry that was read from a file, and the line on which its row begins. */
+export type FileEntry = Entry & { line: number };
 
 /** How many records of a type a read found, and when the oldest starts. */
 export type Finding = { type: RecordType; count: number; first: number | null };
@@ -28,7 +32,7 @@ export const entryOf = (record: HealthRecords[RecordType]): Entry => {
 };
 
 export const newRecordOf = ({ type, start, end, value, workoutType, source }: Entry): NewRecord => {
-  if (type === 'glucose') return { type, time: start, mgdl: value!, source };
+  if (type === 'glucose') return { type, time: start, mgdl: value!, source, kindHint: kindOfSource(source) };
   if (type === 'steps') return { type, start, end, count: value!, source };
   return { type, start, end, energyKcal: value, workoutType: workoutType!, source };
 };

@@ -3,14 +3,14 @@ import { HEADER } from './csv/format';
 import { createCsvWriter } from './csv/writer';
 import type { Entry } from './entry';
 
-/** The files of one export. A batch that would take a file past `maxBytes` begins the next. */
+/** The files of one export. A section that would take a file past `maxBytes` begins the next. */
 export const createExportParts = (createDraft: () => DraftFile, maxBytes: number) => {
   const write = createCsvWriter();
   const drafts: DraftFile[] = [];
   let room = 0;
   return {
-    add(batch: Entry[]) {
-      const { text, bytes } = write(batch);
+    add(section: Entry[]) {
+      const { text, bytes } = write(section);
       if (bytes > room) {
         drafts.push(createDraft());
         drafts[drafts.length - 1].append(`${HEADER}\n`);

@@ -5,9 +5,10 @@ import { spanLength, type Span } from '@/lib/time/span';
 import { checkAccess, READ_SPAN } from './access';
 import type { Checkpoint } from './checkpoint';
 import { MAX_EXPORT_BYTES } from './csv/format';
-import { BATCH_REACH, batchEnd } from './duplicates';
+import { SECTION_REACH, sectionEnd } from './duplicates';
 import { entryOf, type Entry, type Finding } from './entry';
 import { createExportParts } from './export-parts';
+import { isImportable } from './limits';
 
 /** A null span means all dates. */
 export type ExportRequest = { types: readonly RecordType[]; span: Span | null };
@@ -15,6 +16,8 @@ export type ExportRequest = { types: readonly RecordType[]; span: Span | null };
 export type ExportResult = {
   files: OutgoingFile[];
   findings: Finding[];
+  /** Rows that an import will count as invalid, such as a reading of 900 mg/dL. */
+  rowsRefused: number;
   /** When the oldest and the newest row start. */
   first: number;
   last: number;
@@ -35,23 +38,23 @@ const storedSpan = async (store: HealthStore, type: RecordType, span: Span | nul
   return { from, to: Math.max(from, Math.min(extent.last + 1, span?.to ?? Infinity)) };
 };
 
-/** Reads a span piece by piece, and hands it over in the batches between which a file may end. */
-const readInBatches = async (
+/** Reads a span piece by piece, and hands it over in the sections between which a file may end. */
+const readInSections = async (
   store: HealthStore,
   type: RecordType,
   span: Span,
-  onBatch: (batch: Entry[]) => void,
+  onSection: (section: Entry[]) => void,
   onReached: (time: number) => Promise<void>,
 ) => {
   let entries: Entry[] = [];
   for (let from = span.from; from < span.to; from += READ_SPAN) {
     await onReached(from);
     const to = Math.min(from + READ_SPAN, span.to);
-    entries = entries.concat((await store.query(type, from, to)).map(entryOf));
-    // Where a batch ends depends on the entries after it, so the last few wait for the next read.
-    const heldBack = to < span.to ? BATCH_REACH : 0;
+    entries = entries.concat((await store.query(type, from, to, { energy: 'required' })).map(entryOf));
+    // Where a section ends depends on the entries after it, so the last few wait for the next read.
+    const heldBack = to < span.to ? SECTION_REACH : 0;
     let next = 0;
-    while (entries.length - next > heldBack) onBatch(entries.slice(next, (next = batchEnd(entries, next))));
+    while (entries.length - next > heldBack) onSection(entries.slice(next, (next = sectionEnd(entries, next))));
     entries = entries.slice(next);
   }
 };
@@ -67,21 +70,24 @@ export const exportCsv = async (
   const parts = createExportParts(createDraft, maxBytes);
   const findings: Finding[] = [];
   let timeDone = 0;
+  let rowsRefused = 0;
   let first = Infinity;
   let last = -Infinity;
   try {
     for (const [index, type] of types.entries()) {
       const stored = spans[index];
       const finding: Finding = { type, count: 0, first: null };
-      const onBatch = (batch: Entry[]) => {
-        parts.add(batch);
-        finding.count += batch.length;
-        finding.first ??= batch[0].start;
+      const onSection = (section: Entry[]) => {
+        parts.add(section);
+        const now = Date.now();
+        rowsRefused += section.filter((entry) => !isImportable(entry, now)).length;
+        finding.count += section.length;
+        finding.first ??= section[0].start;
         first = Math.min(first, finding.first);
-        last = Math.max(last, batch[batch.length - 1].start);
+        last = Math.max(last, section[section.length - 1].start);
       };
       const onReached = (time: number) => checkpoint((timeDone + time - stored.from) / timeTotal);
-      await readInBatches(store, type, stored, onBatch, onReached);
+      await readInSections(store, type, stored, onSection, onReached);
       findings.push(finding);
       timeDone += spanLength(stored);
     }
@@ -89,7 +95,8 @@ export const exportCsv = async (
     await checkAccess(store, 'read', types);
     await checkpoint(1);
     if (first > last) return null;
-    return { files: parts.finish(`glucose-timeline-${dateKeyAt(first)}-to-${dateKeyAt(last)}`), findings, first, last };
+    const files = parts.finish(`glucose-timeline-${dateKeyAt(first)}-to-${dateKeyAt(last)}`);
+    return { files, findings, rowsRefused, first, last };
   } catch (error) {
     parts.discard();
     throw error;

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useHealthStore } from '@/features/health/health.context';
-import { messageOf } from '@/lib/errors';
+import { explain } from '@/lib/errors';
 import { createDraftFile } from '@/lib/files/draft-file';
 import type { OutgoingFile } from '@/lib/files/files.types';
 import { shiftDate } from '@/lib/time/calendar';
@@ -9,9 +9,10 @@ import { createCheckpoint } from './checkpoint';
 import { exportCsv, type ExportResult } from './export.service';
 import { validateExport, type ExportChoices } from './export.validation';
 import { failureOf, type Remedy } from './failure';
+import { waitingOutQuotas } from './quota';
 
 type ExportJob =
-  | { state: 'writing'; progress: number }
+  | { state: 'writing'; progress: number; waiting: boolean }
   | { state: 'empty' }
   | ({ state: 'done'; sharing: boolean; shareError: string | null } & ExportResult)
   | { state: 'failed'; error: string; remedy: Remedy };
@@ -28,7 +29,7 @@ const firstChoices = (): ExportChoices => {
 
 /** The export form and its job. Leaving the screen cancels it. */
 export const useExport = () => {
-  const store = useHealthStore();
+  const health = useHealthStore();
   const [choices, setChoices] = useState(firstChoices);
   const [job, setJob] = useState<ExportJob | null>(null);
   const control = useRef<AbortController>(null);
@@ -45,7 +46,7 @@ export const useExport = () => {
       for (const file of files) await file.share();
       show(false);
     } catch (error) {
-      show(false, messageOf(error));
+      show(false, explain(error));
     }
   };
 
@@ -53,10 +54,12 @@ export const useExport = () => {
     if (!request) return;
     control.current?.abort();
     const { signal } = (control.current = new AbortController());
-    const showProgress = (progress: number) => setJob({ state: 'writing', progress });
+    const showProgress = (progress: number) => setJob({ state: 'writing', progress, waiting: false });
+    const showWaiting = (waiting: boolean) => setJob((now) => (now?.state === 'writing' ? { ...now, waiting } : now));
     showProgress(0);
     try {
       const checkpoint = createCheckpoint(signal, showProgress);
+      const store = waitingOutQuotas(health, signal, showWaiting);
       const result = await exportCsv(request, { store, createDraft: createDraftFile, checkpoint });
       if (result) await share(result, result.files);
       else setJob({ state: 'empty' });

@@ -1,104 +1,122 @@
+import { bisector, max, min, sum } from 'd3-array';
 import type { HealthStore, RecordType } from '@/features/health/health.types';
-import { messageOf } from '@/lib/errors';
-import type { PickedFile } from '@/lib/files/files.types';
-import { readText } from '@/lib/files/read-text';
+import type { Span } from '@/lib/time/span';
 import { checkAccess, READ_SPAN } from './access';
-import { Cancelled, type Checkpoint } from './checkpoint';
-import { MAX_IMPORT_BYTES } from './csv/format';
-import { createCsvReader, type CsvContent } from './csv/reader';
-import { DUPLICATE_WINDOW, withoutRepeats, withoutStored } from './duplicates';
-import { entryOf, RECORD_TYPES, type Entry, type Finding } from './entry';
-import { UnusableFile } from './failure';
+import type { Checkpoint } from './checkpoint';
+import type { CsvContent } from './csv/reader';
+import { DUPLICATE_WINDOW, withoutEarlierRun, withoutRepeats, withoutStored } from './duplicates';
+import { entryOf, RECORD_TYPES, type Entry, type FileEntry, type Finding } from './entry';
+import { holdsLine, type LineSet } from './line-set';
 
-/** Progress is half reading the file, and half comparing it with the store. */
-const READING_SHARE = 0.5;
+/** Why valid rows are not written: the store has them, the file repeats them, or they hold zero steps. */
+export type Skips = { existing: number; repeats: number; zeroSteps: number };
 
-export type ImportPlan = Omit<CsvContent, 'entries'> & {
-  /** The new rows of each type in the file, oldest first. */
-  groups: Entry[][];
-  rowsNew: number;
-  rowsSkipped: number;
+/** What an import would do with a file's rows of one type. */
+export type TypePlan = {
+  type: RecordType;
+  /** The new rows, oldest first. */
+  fresh: FileEntry[];
+  /** The rows that an earlier run of this import wrote. */
+  done: FileEntry[];
+  skips: Skips;
+  dates: Span;
   /** What the store showed over the file's dates, where the platform will not say that it showed everything. */
-  findings: Finding[];
+  finding: Finding | null;
+  /** The store showed none of the type at any date, which is also how a refused read looks. */
+  mayBeHidden: boolean;
 };
 
 /** Entries in the stretches of time that one read of the store covers, oldest stretch first. */
-const inStretches = (entries: Entry[]) => {
-  const stretches: Entry[][] = [];
-  for (const entry of entries) (stretches[Math.floor(entry.start / READ_SPAN)] ??= []).push(entry);
+const inStretches = (entries: FileEntry[]) => {
+  const stretches: FileEntry[][] = [];
+  entries.forEach((entry) => (stretches[Math.floor(entry.start / READ_SPAN)] ??= []).push(entry));
   return stretches.filter(Boolean);
 };
 
-const oldestFirst = (entries: Entry[]) =>
+const oldestFirst = (entries: FileEntry[]) =>
   entries.every((entry, index) => index === 0 || entries[index - 1].start <= entry.start)
     ? entries
     : entries.sort((a, b) => a.start - b.start);
 
-const findNew = async (
+const byStart = bisector(({ start }: Entry) => start);
+
+const joined = (stretches: FileEntry[][]) => ([] as FileEntry[]).concat(...stretches);
+
+const planType = async (
   store: HealthStore,
-  type: RecordType,
-  rows: Entry[],
+  rows: FileEntry[],
+  newBefore: LineSet,
   onDone: (rows: number) => Promise<void>,
 ) => {
+  const [{ type }] = rows;
   const finding: Finding = { type, count: 0, first: null };
-  const fresh: Entry[][] = [];
-  let countedUntil = -Infinity;
+  const skips: Skips = { existing: 0, repeats: 0, zeroSteps: 0 };
+  const dates = { from: Infinity, to: -Infinity };
+  const [fresh, done]: FileEntry[][][] = [[], []];
   for (const stretch of inStretches(rows)) {
     // Each stretch is sorted apart, since one sort of a whole file would freeze the screen.
     const entries = oldestFirst(stretch);
+    const countedUntil = dates.to + DUPLICATE_WINDOW;
+    dates.from = Math.min(dates.from, entries[0].start);
+    dates.to = entries[entries.length - 1].start + 1;
     const since = entries[0].start - DUPLICATE_WINDOW;
-    const until = entries[entries.length - 1].start + DUPLICATE_WINDOW + 1;
-    const stored = (await store.query(type, since, until, { energy: false })).map(entryOf);
-    const meaningful = type === 'steps' ? entries.filter(({ value }) => value !== 0) : entries;
-    fresh.push(withoutStored(withoutRepeats(meaningful), stored));
-
-    finding.count += stored.filter(({ start }) => start >= countedUntil).length;
+    const stored = (await store.query(type, since, dates.to + DUPLICATE_WINDOW, { energy: false })).map(entryOf);
+    finding.count += stored.length - byStart.left(stored, countedUntil);
     finding.first ??= stored[0]?.start ?? null;
-    countedUntil = until;
+
+    const meaningful = type === 'steps' ? entries.filter(({ value }) => value !== 0) : entries;
+    const distinct = withoutRepeats(meaningful);
+    const run = newBefore.length
+      ? withoutEarlierRun(distinct, stored, (line) => holdsLine(newBefore, line))
+      : { done: [], left: distinct, before: stored };
+    const unwritten = withoutStored(run.left, run.before);
+    fresh.push(unwritten);
+    done.push(run.done);
+    skips.zeroSteps += entries.length - meaningful.length;
+    skips.repeats += meaningful.length - distinct.length;
+    skips.existing += distinct.length - unwritten.length;
     await onDone(entries.length);
   }
-  return { fresh: ([] as Entry[]).concat(...fresh), finding };
+  return { type, fresh: joined(fresh), done: joined(done), skips, dates, finding };
 };
 
-/** Sorts a file's valid rows into new and skipped, against the store as it is now. */
-export const compareWithStore = async (
-  { entries, ...tally }: CsvContent,
+/**
+ * Sorts a file's valid rows into new and skipped, against the store as it was before the import. It writes nothing.
+ * `newBefore` holds the lines that an earlier, unfinished run of the same file set out to write.
+ */
+export const planImport = async (
+  entries: CsvContent['entries'],
   store: HealthStore,
   checkpoint: Checkpoint,
-): Promise<ImportPlan> => {
+  newBefore: LineSet = [],
+) => {
   const types = RECORD_TYPES.filter((type) => entries[type].length);
   const seesEverything = await checkAccess(store, 'read', types);
-  const rowsValid = tally.rowsTotal - tally.rowsInvalid;
-  const groups: Entry[][] = [];
-  const findings: Finding[] = [];
+  const rowsValid = sum(types, (type) => entries[type].length);
   let rowsDone = 0;
-  const onDone = (rows: number) => checkpoint((rowsDone += rows) / rowsValid);
-  let rowsNew = 0;
+  const plans: TypePlan[] = [];
   for (const type of types) {
-    const { fresh, finding } = await findNew(store, type, entries[type], onDone);
-    if (fresh.length) groups.push(fresh);
-    if (!seesEverything) findings.push(finding);
-    rowsNew += fresh.length;
+    const plan = await planType(store, entries[type], newBefore, (rows) => checkpoint((rowsDone += rows) / rowsValid));
+    const showsNone = !seesEverything && !plan.finding.count && !(await store.extent(type));
+    // The person has already answered for the rows of an earlier run.
+    const mayBeHidden = showsNone && plan.fresh.some(({ line }) => !holdsLine(newBefore, line));
+    plans.push({ ...plan, finding: seesEverything ? null : plan.finding, mayBeHidden });
   }
-  return { ...tally, groups, rowsNew, rowsSkipped: rowsValid - rowsNew, findings };
+  return plans;
 };
 
-const readContent = async (file: PickedFile, checkpoint: Checkpoint) => {
-  if (file.size > MAX_IMPORT_BYTES) throw new UnusableFile('The file is over 50 MB. Split it, and import each part.');
-  const reader = createCsvReader(Date.now());
-  try {
-    await readText(file, (text, shareRead) => {
-      reader.add(text);
-      return checkpoint(shareRead);
-    });
-    return reader.end();
-  } catch (error) {
-    throw error instanceof Cancelled ? error : new UnusableFile(messageOf(error));
-  }
+/** The plans as the preview shows them. `heldBack` lists the types that wait for the person's word. */
+export const summaryOf = (plans: TypePlan[]) => {
+  const skipped = (reason: keyof Skips) => sum(plans, ({ skips }) => skips[reason]);
+  const skips: Skips = { existing: skipped('existing'), repeats: skipped('repeats'), zeroSteps: skipped('zeroSteps') };
+  const [from, to] = [min(plans, ({ dates }) => dates.from), max(plans, ({ dates }) => dates.to)];
+  return {
+    skips,
+    rowsSkipped: sum(Object.values(skips)),
+    dates: from === undefined || to === undefined ? null : { from, to },
+    findings: plans.flatMap(({ finding }) => finding ?? []),
+    heldBack: plans.filter(({ mayBeHidden }) => mayBeHidden).map(({ type, fresh }) => ({ type, rows: fresh.length })),
+  };
 };
 
-/** Works out what importing a file would do. It writes nothing. */
-export const planImport = async (file: PickedFile, store: HealthStore, checkpoint: Checkpoint) => {
-  const content = await readContent(file, (share) => checkpoint(share * READING_SHARE));
-  return compareWithStore(content, store, (share) => checkpoint(READING_SHARE + share * (1 - READING_SHARE)));
-};
+export type PlanSummary = ReturnType<typeof summaryOf>;

@@ -1,8 +1,16 @@
+import { sum } from 'd3-array';
 import { HealthFailure } from '@/features/health/health.errors';
 import type { HealthStore } from '@/features/health/health.types';
+import { SECOND } from '@/lib/time/span';
 import { checkAccess } from './access';
+import type { Checkpoint } from './checkpoint';
 import { batchEnd } from './duplicates';
 import { newRecordOf, type Entry } from './entry';
+import type { TypePlan } from './import-plan.service';
+import { linesOf } from './line-set';
+import type { UnfinishedImport, UnfinishedImports } from './unfinished-import';
+
+const NOTE_INTERVAL = SECOND;
 
 export type WriteOutcome = {
   rowsWritten: number;
@@ -48,4 +56,32 @@ export const writeImport = async (
     failure = error;
   }
   return { rowsWritten, newest: newest?.start ?? null, failure };
+};
+
+type WriteSurroundings = { store: HealthStore; unfinished: UnfinishedImports; checkpoint: Checkpoint };
+
+/** Writes the plans' rows, and keeps the file listed as unfinished from before the first until after the last. */
+export const writeResumably = async (
+  plans: TypePlan[],
+  file: Omit<UnfinishedImport, 'rowsWritten' | 'rowsNew'>,
+  { store, unfinished, checkpoint }: WriteSurroundings,
+) => {
+  const groups = plans.map(({ fresh }) => fresh).filter((entries) => entries.length);
+  const rowsBefore = sum(plans, ({ done }) => done.length);
+  const rowsNew = sum(groups, (entries) => entries.length);
+  const noteAt = (rows: number) => ({ ...file, rowsWritten: rowsBefore + rows, rowsNew: rowsBefore + rowsNew });
+  const isResumed = unfinished.lists(noteAt(0));
+  let notedAt = performance.now();
+  const outcome = await writeImport(groups, store, async (rowsWritten) => {
+    await checkpoint(rowsWritten / rowsNew);
+    if (!rowsWritten) return unfinished.begin(noteAt(0), linesOf([...groups, ...plans.map(({ done }) => done)]));
+    if (performance.now() - notedAt < NOTE_INTERVAL) return;
+    await unfinished.update(noteAt(rowsWritten));
+    notedAt = performance.now();
+  });
+  const note = noteAt(outcome.rowsWritten);
+  const isUnfinished = outcome.failure && (isResumed || outcome.rowsWritten > 0);
+  // The result on screen matters more than the note, whose only fault would be to linger.
+  await (isUnfinished ? unfinished.update(note) : unfinished.forget(note)).catch(() => {});
+  return outcome;
 };

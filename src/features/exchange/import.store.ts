@@ -1,95 +1,93 @@
-import { randomUUID } from 'expo-crypto';
+import { sum } from 'd3-array';
 import { createStore } from 'zustand';
-import type { HealthStore } from '@/features/health/health.types';
-import { messageOf } from '@/lib/errors';
+import type { HealthStore, RecordType } from '@/features/health/health.types';
 import type { PickedFile } from '@/lib/files/files.types';
+import { fingerprintOf } from '@/lib/files/fingerprint';
 import { pickFile } from '@/lib/files/pick-file';
-import { SECOND } from '@/lib/time/span';
 import { createCheckpoint } from './checkpoint';
-import type { Entry } from './entry';
-import { failureOf, type Remedy } from './failure';
-import { planImport, type ImportPlan } from './import-plan.service';
-import { writeImport } from './import-write.service';
-import type { UnfinishedImport } from './unfinished-import';
-
-export type ImportJob = Omit<ImportPlan, 'groups'> & {
-  id: string;
-  fileName: string;
-  state: 'parsing' | 'preview' | 'writing' | 'done' | 'failed';
-  error: string | null;
-  remedy: Remedy;
-  /** From 0 to 1, while parsing or writing. */
-  progress: number;
-  rowsWritten: number;
-};
+import { DateOrderUnknown } from './csv/formats/date-order';
+import type { DateOrder } from './csv/formats/format.types';
+import { readCsv } from './csv/reader';
+import { failureOf, UnusableFile } from './failure';
+import { newJob, type ImportJob } from './import-job';
+import { planImport, summaryOf, type TypePlan } from './import-plan.service';
+import { writeResumably } from './import-write.service';
+import { waitingOutQuotas } from './quota';
+import type { UnfinishedImports } from './unfinished-import';
 
 type ImportSurroundings = {
   health: HealthStore;
-  noteUnfinished: (note: UnfinishedImport | null) => Promise<void>;
+  unfinished: UnfinishedImports;
   /** Gets the start of the row to show, however the writing ended. */
   onWritten: (newest: number) => void;
 };
 
-const NOTE_INTERVAL = SECOND;
+/** Of the check's progress. The rest is comparing the file with the store. */
+const READING_SHARE = 0.5;
 
-const newJob = (fileName: string): ImportJob => ({
-  id: randomUUID(),
-  fileName,
-  state: 'parsing',
-  error: null,
-  remedy: null,
-  progress: 0,
-  rowsTotal: 0,
-  rowsNew: 0,
-  rowsSkipped: 0,
-  rowsInvalid: 0,
-  rowsWritten: 0,
-  problems: [],
-  unknownWorkouts: 0,
-  findings: [],
-});
+const NOT_OPENED = 'The file could not be opened. If it is in cloud storage, download it first.';
 
 /** One import at a time, from picking a file to its result. */
-export const createImporter = ({ health, noteUnfinished, onWritten }: ImportSurroundings) => {
+export const createImporter = ({ health, unfinished, onWritten }: ImportSurroundings) => {
   const view = createStore<{ job: ImportJob | null; picking: boolean }>(() => ({ job: null, picking: false }));
-  const update = (change: Partial<ImportJob>) => view.setState(({ job }) => ({ job: job && { ...job, ...change } }));
-  let file: PickedFile | null = null;
-  let groups: Entry[][] = [];
+  let chosen: { file: PickedFile; dateOrder?: DateOrder } | null = null;
+  let plans: TypePlan[] = [];
   let control = new AbortController();
 
-  const preview = async (picked: PickedFile) => {
+  /** The tools of a job's work. Once another job has taken its place, it changes nothing on screen. */
+  const toolsFor = ({ id }: ImportJob) => {
+    const update = (change: Partial<ImportJob>) =>
+      view.setState(({ job }) => ({ job: job?.id === id ? { ...job, ...change } : job }));
+    const checkpoint = createCheckpoint(control.signal, (progress) => update({ progress }));
+    return { update, checkpoint, store: waitingOutQuotas(health, control.signal, (waiting) => update({ waiting })) };
+  };
+
+  const included = (emptyTypes: RecordType[]) =>
+    plans.filter(({ type, mayBeHidden }) => !mayBeHidden || emptyTypes.includes(type));
+  const countNew = (emptyTypes: RecordType[]) => sum(included(emptyTypes), ({ fresh }) => fresh.length);
+
+  const preview = async (file: PickedFile, dateOrder?: DateOrder) => {
     control.abort();
     const { signal } = (control = new AbortController());
-    file = picked;
-    groups = [];
-    view.setState({ job: newJob(picked.name) });
+    chosen = { file, dateOrder };
+    plans = [];
+    const job = newJob(file.name);
+    view.setState({ job });
+    const { update, checkpoint, store } = toolsFor(job);
     try {
-      const checkpoint = createCheckpoint(signal, (progress) => update({ progress }));
-      const { groups: planned, ...counts } = await planImport(picked, health, checkpoint);
+      const terms = { now: Date.now(), dateOrder };
+      const { entries, ...tally } = await readCsv(file, terms, (share) => checkpoint(share * READING_SHARE));
+      update(tally);
+      if (tally.rowsTotal === tally.rowsInvalid + tally.rowsNotGlucose) {
+        throw new UnusableFile(tally.rowsInvalid ? 'The file has no valid row.' : 'The file has no glucose readings.');
+      }
+      const fingerprint = await fingerprintOf(file, () => checkpoint(READING_SHARE));
+      const onCompared = (share: number) => checkpoint(READING_SHARE + share * (1 - READING_SHARE));
+      const planned = await planImport(entries, store, onCompared, unfinished.linesOf(fingerprint));
       if (signal.aborted) return;
-      groups = planned;
-      update({ ...counts, state: 'preview' });
+      plans = planned;
+      update({ ...summaryOf(plans), fingerprint, rowsNew: countNew([]), state: 'preview' });
     } catch (error) {
-      if (!signal.aborted) update({ state: 'failed', ...failureOf(error) });
+      if (error instanceof DateOrderUnknown) update({ state: 'preview', dateReadings: error.readings });
+      else update({ state: 'failed', ...failureOf(error) });
     }
   };
 
-  const write = async ({ fileName, rowsNew }: ImportJob) => {
+  const write = async (job: ImportJob) => {
+    const { update, checkpoint, store } = toolsFor(job);
     update({ state: 'writing', progress: 0 });
-    const checkpoint = createCheckpoint(control.signal, (progress) => update({ progress }));
-    let notedAt = -Infinity;
-    const { rowsWritten, newest, failure } = await writeImport(groups.splice(0), health, async (rowsWritten) => {
-      await checkpoint(rowsWritten / rowsNew);
-      if (performance.now() - notedAt < NOTE_INTERVAL) return;
-      await noteUnfinished({ fileName, rowsWritten, rowsNew });
-      notedAt = performance.now();
-    });
-    if (newest !== null) onWritten(newest);
-    if (rowsWritten || !failure) {
-      // The result on screen matters more than the note, whose only fault would be to linger.
-      await noteUnfinished(failure ? { fileName, rowsWritten, rowsNew } : null).catch(() => {});
-    }
-    update(failure ? { state: 'failed', rowsWritten, ...failureOf(failure) } : { state: 'done', rowsWritten });
+    const { fingerprint, dates, format, fileName } = job;
+    const file = { fingerprint, dates, title: format?.isVendors ? `a ${format.name} file` : fileName };
+    const writing = writeResumably(included(job.emptyTypes), file, { store, unfinished, checkpoint });
+    plans = [];
+    const { failure, ...written } = await writing;
+    if (written.newest !== null) onWritten(written.newest);
+    update(failure ? { ...written, state: 'failed', ...failureOf(failure) } : { ...written, state: 'done' });
+  };
+
+  const previewed = () => {
+    const { job } = view.getState();
+    return job?.state === 'preview' && !job.dateReadings ? job : null;
   };
 
   return {
@@ -100,22 +98,30 @@ export const createImporter = ({ health, noteUnfinished, onWritten }: ImportSurr
       try {
         const picked = await pickFile();
         if (picked) void preview(picked);
-      } catch (error) {
-        view.setState({ job: { ...newJob(''), state: 'failed', error: messageOf(error) } });
+      } catch {
+        view.setState({ job: { ...newJob(''), state: 'failed', error: NOT_OPENED } });
       }
       view.setState({ picking: false });
     },
     /** Compares the same file with the store again, which leaves just the rows still to write. */
-    retry: () => file && preview(file),
+    retry: () => chosen && preview(chosen.file, chosen.dateOrder),
+    chooseDateOrder: (order: DateOrder) => chosen && preview(chosen.file, order),
+    /** Takes the person's word on whether their store has no records of a type. */
+    setEmpty(type: RecordType, isEmpty: boolean) {
+      const job = previewed();
+      if (!job) return;
+      const emptyTypes = job.emptyTypes.filter((other) => other !== type).concat(isEmpty ? [type] : []);
+      view.setState({ job: { ...job, emptyTypes, rowsNew: countNew(emptyTypes) } });
+    },
     async confirm() {
-      const { job } = view.getState();
-      if (job?.state === 'preview') await write(job);
+      const job = previewed();
+      if (job) await write(job);
     },
     /** Writing stops after the batch in hand, and says how far it got. Anything else is dropped. */
     cancel() {
       control.abort();
       if (view.getState().job?.state === 'writing') return;
-      groups = [];
+      plans = [];
       view.setState({ job: null });
     },
   };

@@ -4,11 +4,12 @@ import { useStore } from 'zustand';
 import { HEALTH_QUERIES, useHealthStore } from '@/features/health/health.context';
 import { useSampleData } from '@/features/health/sample.vm';
 import { useTimelineStore } from '@/features/timeline/timeline.store';
+import { useOnForeground } from '@/lib/foreground';
 import { usePreferences } from '@/lib/preferences';
 import { dateKeyAt } from '@/lib/time/calendar';
 import { refreshClock } from '@/lib/time/clock.store';
 import { createImporter } from './import.store';
-import { noteUnfinishedImport } from './unfinished-import';
+import { unfinishedImportsIn } from './unfinished-import';
 
 /** The import on screen. Leaving the screen stops it. */
 export const useImport = () => {
@@ -16,27 +17,25 @@ export const useImport = () => {
   const preferences = usePreferences();
   const cache = useQueryClient();
   const sample = useSampleData();
-  const [{ view, pick, retry, confirm, cancel }] = useState(() =>
+  const [{ view, ...actions }] = useState(() =>
     createImporter({
       health,
-      noteUnfinished: (note) => noteUnfinishedImport(preferences, note),
+      unfinished: unfinishedImportsIn(preferences),
       onWritten(newest) {
+        void sample.remove();
         refreshClock();
         void cache.resetQueries({ queryKey: [HEALTH_QUERIES] });
         useTimelineStore.getState().showDay(dateKeyAt(newest));
       },
     }),
   );
-  useEffect(() => cancel, [cancel]);
+  useEffect(() => actions.cancel, [actions.cancel]);
   const { job, picking } = useStore(view);
-  return {
-    job,
-    busy: picking || job?.state === 'parsing' || job?.state === 'writing',
-    pick,
-    retry,
-    confirm: () => Promise.all([sample.remove(), confirm()]),
-    cancel,
-  };
+  // The person may be back from allowing the read that looked empty.
+  useOnForeground(() => {
+    if (!picking && job?.state === 'preview' && job.heldBack.length) void actions.retry();
+  });
+  return { ...actions, job, busy: picking || job?.state === 'parsing' || job?.state === 'writing' };
 };
 
 export type ImportModel = ReturnType<typeof useImport>;

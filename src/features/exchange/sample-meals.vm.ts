@@ -22,7 +22,7 @@ export const useSampleMeals = (wasShown: Span) => {
   });
   const deletion = useMutation({
     async mutationFn() {
-      for (const { id } of meals) await service.remove(id);
+      await service.removeMany(meals.map(({ id }) => id));
       await forget();
     },
   });

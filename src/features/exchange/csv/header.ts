@@ -1,37 +1,45 @@
-import { parseRow } from './cells';
+import type { PickedFile } from '@/lib/files/files.types';
+import { UnusableFile } from '../failure';
+import { holdsTime, parseRow } from './cells';
 import { COLUMNS } from './format';
+import { clarityFormat } from './formats/clarity';
+import type { Header } from './formats/format.types';
+import { libreViewFormat } from './formats/libre-view';
+import { ownFormat } from './formats/own';
+import { readLines } from './lines';
 
+const FORMATS = [ownFormat, clarityFormat, libreViewFormat];
 const DELIMITERS = [',', ';', '\t'];
+const MAX_TITLE_LINES = 100;
 
-/** A line with this many of the columns is taken for a header, whole or not. */
-const LEAST_COLUMNS = 4;
+const NO_HEADER = `The file has no header row that this app knows. It reads CSV exports from Dexcom Clarity and LibreView, and files with these columns: ${COLUMNS.join(', ')}.`;
 
-export type Layout = {
-  delimiter: string;
-  /** The number of cells in the header. */
-  width: number;
-  /** Each column's place in a row. */
-  at: Record<(typeof COLUMNS)[number], number>;
+const headerOn = (text: string, line: number): Header | undefined => {
+  for (const delimiter of DELIMITERS) {
+    const cells = parseRow(text, delimiter);
+    const format = cells && FORMATS.find(({ isHeader }) => isHeader(cells));
+    if (format) return { format, cells, delimiter, line };
+  }
 };
 
-const NEEDED = `It needs these columns: ${COLUMNS.join(', ')}.`;
-
-export const NO_HEADER = `The file has no header row. ${NEEDED}`;
-
-const plainName = (name: string) => name.toLowerCase().replace(/[\s_"-]/g, '');
-
-/** The layout that a header line gives, or null for any other line. A faulty header throws. */
-export const layoutOf = (line: string): Layout | null => {
-  for (const delimiter of DELIMITERS) {
-    const names = (parseRow(line, delimiter) ?? []).map(plainName);
-    const places = COLUMNS.map((column) => names.indexOf(plainName(column)));
-    const missing = COLUMNS.filter((_, index) => places[index] < 0);
-    if (COLUMNS.length - missing.length < LEAST_COLUMNS) continue;
-    if (missing.length) throw new Error(`The header row lacks ${missing.join(', ')}. ${NEEDED}`);
-    const doubled = COLUMNS.find((column, index) => names.lastIndexOf(plainName(column)) !== places[index]);
-    if (doubled) throw new Error(`The header row has two “${doubled}” columns. Remove or rename one.`);
-    const at = Object.fromEntries(COLUMNS.map((column, index) => [column, places[index]])) as Layout['at'];
-    return { delimiter, width: names.length, at };
-  }
-  return null;
+/** Reads as far as the header. Sorting a sheet can put any number of rows above it, so only titles are limited. */
+export const findHeader = async (file: PickedFile, afterPiece: () => Promise<void>) => {
+  let header: Header | undefined;
+  let linesRead = 0;
+  let titles = 0;
+  let isEmpty = true;
+  const add = (text: string) => {
+    for (const line of text.split('\n')) {
+      linesRead++;
+      if (!/[^\s,;]/.test(line)) continue;
+      isEmpty = false;
+      const mayBeRow = holdsTime(line);
+      if (mayBeRow && linesRead > MAX_TITLE_LINES) continue;
+      if ((header = headerOn(line, linesRead))) return;
+      if (!mayBeRow && ++titles > MAX_TITLE_LINES) throw new UnusableFile(NO_HEADER);
+    }
+  };
+  await readLines(file, { add, endlessLine: () => NO_HEADER, hasEnough: () => header !== undefined }, afterPiece);
+  if (!header) throw new UnusableFile(isEmpty ? 'The file is empty.' : NO_HEADER);
+  return header;
 };

@@ -1,13 +1,15 @@
 const MAX_REMEMBERED = 5000;
 
-/** Works out each text once. Types, units, values and sources recur all through a file. */
-export const remembering = <Result>(compute: (text: string) => Result) => {
-  const results = new Map<string, Result>();
-  return (text: string) => {
-    let result = results.get(text);
+/** Works out each result once. Types, units, dates, values and sources recur all through a file, most often in a row. */
+export const remembering = <Result, Given = string>(compute: (given: Given) => Result) => {
+  const results = new Map<Given, Result>();
+  let last: Given | undefined;
+  let result: Result | undefined;
+  return (given: Given) => {
+    if (given !== last) result = results.get((last = given));
     if (result === undefined) {
       if (results.size === MAX_REMEMBERED) results.clear();
-      results.set(text, (result = compute(text)));
+      results.set(given, (result = compute(given)));
     }
     return result;
   };

@@ -1,52 +1,63 @@
 import { workoutTypeNamed } from '@/features/activity/workout-types';
-import { HOUR } from '@/lib/time/span';
-import type { Entry } from '../entry';
-import { cellFault } from './fault';
-import { readTextCell, recordTypeNamed } from './format';
-import type { Layout } from './header';
-import { readTime, timeFault } from './read-time';
-import { remembering } from './remember';
-import { createValueReader } from './value.validation';
+import type { RecordType } from '@/features/health/health.types';
+import type { FileEntry } from '../entry';
+import { spanFault } from '../limits';
+import type { Row, RowSink } from './formats/format.types';
+import { createValueReader, UNDECIDED } from './value.validation';
 
-/** A day on which the clocks go back. */
-const LONGEST_SPAN = 25 * HOUR;
+const PROBLEMS_LISTED = 10;
+const NO_WORKOUT_TYPE = /^\s*(?:other\s*)?$/i;
 
-const isBlank = (cells: string[]) => !cells.join('').trim();
+export type RowProblem = { line: number; reason: string };
 
-/** Reads a row's cells as an entry, as the reason why the row is invalid, or as null if it is blank. */
-export const createRowValidator = ({ delimiter, width, at }: Layout, now: number) => {
-  const leastWidth = Math.max(at.type, at.start, at.end, at.value, at.unit) + 1;
-  const readSource = remembering(readTextCell);
-  const readType = remembering((cell) => {
-    const type = recordTypeNamed(cell);
-    return type ? { type, readValue: createValueReader(type, delimiter) } : null;
-  });
+export type CheckedRows = {
+  /** The valid rows. */
+  entries: Record<RecordType, FileEntry[]>;
+  rowsTotal: number;
+  rowsInvalid: number;
+  /** A vendor's rows of carbs, insulin, notes and settings. */
+  rowsNotGlucose: number;
+  /** The first few invalid rows. */
+  problems: RowProblem[];
+  /** Valid workouts whose type the app does not know, and so keeps as `other`. */
+  unknownWorkouts: number;
+};
 
-  return (cells: string[]): Entry | string | null => {
-    const typeCell = cells[at.type] ?? '';
-    const reader = readType(typeCell);
-    if (!reader) return isBlank(cells) ? null : cellFault('Type', typeCell, 'is not glucose, steps or workout');
-    if (cells.length < leastWidth) return 'The row has too few cells';
-    if (cells.length > width && !isBlank(cells.slice(width))) {
-      return 'The row has more cells than the header. Put quotes around a cell that holds the separator';
-    }
+/** Validates and counts the rows of a file of any format. */
+export const createRowChecker = (delimiter: string, now: number): RowSink & { end(): CheckedRows } => {
+  const { read: readValue, settle } = createValueReader(delimiter);
+  const entries: CheckedRows['entries'] = { glucose: [], steps: [], workout: [] };
+  const problems: RowProblem[] = [];
+  const undecided: Row[] = [];
+  let [rowsValid, rowsInvalid, rowsNotGlucose, unknownWorkouts] = [0, 0, 0, 0];
 
-    const { type } = reader;
-    const startCell = cells[at.start];
-    const endCell = cells[at.end];
-    const start = readTime(startCell);
-    if (Number.isNaN(start)) return cellFault('Start', startCell, timeFault(startCell));
-    const end = endCell === startCell || (type === 'glucose' && !endCell.trim()) ? start : readTime(endCell);
-    if (Number.isNaN(end)) return cellFault('End', endCell, timeFault(endCell));
-    if (end < start) return 'End is before start';
-    if (start < 0) return cellFault('Start', startCell, 'is before 1970');
-    if (start > now) return cellFault('Start', startCell, 'is in the future');
-    if (end > now) return cellFault('End', endCell, 'is in the future');
-    if (end - start > LONGEST_SPAN) return 'End is more than 25 hours after start';
+  // A row that had to wait arrives after those below it.
+  const refuse = (line: number, reason: string) => {
+    if (++rowsInvalid > PROBLEMS_LISTED && line > problems[PROBLEMS_LISTED - 1].line) return;
+    problems.push({ line, reason });
+    problems.sort((a, b) => a.line - b.line).splice(PROBLEMS_LISTED);
+  };
 
-    const value = reader.readValue(cells[at.unit])(cells[at.value]);
-    if (typeof value === 'string') return value;
-    const workoutType = type === 'workout' ? workoutTypeNamed(cells[at.workout_type] ?? '') : null;
-    return { type, start, end, value, workoutType, source: readSource(cells[at.source] ?? '') };
+  const add = (row: Row) => {
+    const { line, type, start, end, source } = row;
+    const value = spanFault(start, end, now) ?? readValue(type, row.value, row.unit, row.spill);
+    if (typeof value === 'string') return refuse(line, value);
+    if (value === UNDECIDED) return void undecided.push(row);
+    const workoutType = type === 'workout' ? workoutTypeNamed(row.workoutType) : null;
+    if (workoutType === 'other' && !NO_WORKOUT_TYPE.test(row.workoutType)) unknownWorkouts++;
+    entries[type].push({ type, start, end, value, workoutType, source, line });
+    rowsValid++;
+  };
+
+  return {
+    add,
+    refuse,
+    notGlucose: () => void rowsNotGlucose++,
+    end() {
+      settle();
+      undecided.forEach(add);
+      const rowsTotal = rowsValid + rowsInvalid + rowsNotGlucose;
+      return { entries, rowsTotal, rowsInvalid, rowsNotGlucose, problems, unknownWorkouts };
+    },
   };
 };

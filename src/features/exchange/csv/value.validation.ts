@@ -1,63 +1,84 @@
 import { MGDL_PER_MMOL } from '@/features/glucose/rules/reading';
 import type { RecordType } from '@/features/health/health.types';
+import { toAsciiDigits } from '@/lib/locale/digits';
+import { amountFault, AMOUNTS } from '../limits';
 import { cellFault } from './fault';
 import { remembering } from './remember';
 
-type Measure = { least: number; most: number; range: string; unitHint: string; factors: Map<string, number> };
+const unitsOf = (hint: string, factors: Record<string, number>) => ({
+  hint,
+  factors: new Map(Object.entries(factors)),
+});
 
-const MEASURES: Record<RecordType, Measure> = {
-  glucose: {
-    least: 10,
-    most: 700,
-    range: '10–700 mg/dL',
-    unitHint: 'mg/dL or mmol/L',
-    factors: new Map(Object.entries({ 'mg/dl': 1, 'mmol/l': MGDL_PER_MMOL })),
-  },
-  steps: {
-    least: 0,
-    most: 1_000_000,
-    range: '0 to a million steps',
-    unitHint: 'count',
-    factors: new Map(Object.entries({ count: 1, steps: 1, '': 1 })),
-  },
-  workout: {
-    least: 0,
-    most: 50_000,
-    range: '0–50,000 kcal',
-    unitHint: 'kcal',
-    factors: new Map(Object.entries({ kcal: 1, '': 1 })),
-  },
+const UNITS = {
+  glucose: unitsOf('mg/dL or mmol/L', { 'mg/dl': 1, 'mmol/l': MGDL_PER_MMOL }),
+  steps: unitsOf('count', { count: 1, steps: 1, '': 1 }),
+  workout: unitsOf('kcal', { kcal: 1, '': 1 }),
 };
 
 const DECIMAL = /^[+-]?(?:\d+(?:[.,]\d*)?|[.,]\d+)(?:e[+-]?\d+)?$/i;
 const THOUSANDS_SPACE = /^(\d{1,3})\s(?=\d{3}(?:$|[.,]))/;
 const MAYBE_THOUSANDS = /^\+?[1-9]\d{0,2}[.,]\d{3}$/;
+const SPLIT_NUMBER = /^[+-]?\d+,\d+(?:\.\d+)?$/;
+
+/** The decimal mark that goes with a separator. Tabs go with either. */
+const USUAL_MARKS: Record<string, string | undefined> = { ',': '.', ';': ',' };
+
+/** For `1.234` kcal, while the rest of the file may yet show whether that is a decimal. */
+export const UNDECIDED = Symbol('undecided');
 
 /** A value in the stored unit, null for a workout without energy, or the reason why it is invalid. */
-type Value = number | null | string;
+type Value = number | null | string | typeof UNDECIDED;
 
-const readValue = (type: RecordType, cell: string, unit: string, delimiter: string): Value => {
-  const { least, most, range, unitHint, factors } = MEASURES[type];
-  const text = cell.trim().replace(THOUSANDS_SPACE, '$1');
-  if (!text && type === 'workout') return null;
-  if (!DECIMAL.test(text)) return cellFault('Value', text, 'is not a plain number');
-  const factor = factors.get(unit.toLowerCase().replace(/\s/g, ''));
-  if (!factor) return cellFault('Unit', unit, `is not ${unitHint}`);
+/** Reads the values of one file, and learns its decimal mark from them. */
+export const createValueReader = (delimiter: string) => {
+  const marksSeen = new Set<string>();
+  /** Null until the whole file is read. */
+  let fileMark: string | null = null;
 
-  // `1.000` or `1,000` may be one or a thousand, unless it is an amount written with the format's own comma and point.
-  const isPlainDecimal = type !== 'steps' && delimiter === ',' && text.includes('.');
-  if (MAYBE_THOUSANDS.test(text) && !isPlainDecimal) {
+  const readValue = (type: RecordType, cell: string, unit: string): Value => {
+    const text = toAsciiDigits(cell).trim().replace(THOUSANDS_SPACE, '$1');
+    if (!text && type === 'workout') return null;
+    if (!DECIMAL.test(text)) return cellFault('Value', cell, 'is not a plain number');
+    const factor = UNITS[type].factors.get(unit.toLowerCase().replace(/\s/g, ''));
+    if (!factor) return cellFault('Unit', unit, `is not ${UNITS[type].hint}`);
+
+    const [mark] = /[.,]/.exec(text) ?? [];
     const thousands = Number(text.replace(/[.,]/, ''));
-    if (thousands <= most) return cellFault('Value', text, `is ambiguous. If it means ${thousands}, write that`);
-  }
-  const written = Number(text.replace(',', '.'));
-  // Rounding drops only the noise of binary multiplication.
-  const value = factor === 1 ? written : Number((written * factor).toFixed(6));
-  if (value < least || value > most) return cellFault('Value', text, `is outside ${range}`);
-  if (type === 'steps' && !Number.isInteger(value)) return cellFault('Value', text, 'is not a whole number of steps');
-  return value;
-};
+    if (!MAYBE_THOUSANDS.test(text) || thousands > AMOUNTS[type].most) {
+      if (mark) marksSeen.add(mark);
+    } else if (type === 'steps' || (mark !== USUAL_MARKS[delimiter] && mark !== fileMark)) {
+      if (type === 'workout' && fileMark === null) return UNDECIDED;
+      const otherwise = type === 'steps' ? '' : `; if it is a decimal, write ${text}0`;
+      return cellFault('Value', cell, `is ambiguous. If it means ${thousands}, write that${otherwise}`);
+    }
+    const written = Number(text.replace(',', '.'));
+    // Rounding drops only the noise of binary multiplication.
+    const value = factor === 1 ? written : Number((written * factor).toFixed(6));
+    const fault = amountFault(type, value);
+    return fault ? cellFault('Value', cell, fault) : value;
+  };
 
-/** Reads one type's values, by their unit cell and then their value cell. */
-export const createValueReader = (type: RecordType, delimiter: string) =>
-  remembering((unit) => remembering((cell) => readValue(type, cell, unit, delimiter)));
+  const byTypeAndUnit = remembering((type: RecordType) =>
+    remembering((unit) => remembering((cell) => readValue(type, cell, unit))),
+  );
+  let current: { type: RecordType; unit: string; read: (cell: string) => Value } | undefined;
+
+  return {
+    read(type: RecordType, cell: string, unit: string, spill: string | undefined): Value {
+      if (spill && spill !== unit && delimiter === ',') {
+        const whole = `${cell.trim()},${spill.trim()}`;
+        if (SPLIT_NUMBER.test(toAsciiDigits(whole))) {
+          return cellFault('Value', whole, 'is split in two by its comma. Put quotes around it');
+        }
+      }
+      if (fileMark !== null) return readValue(type, cell, unit);
+      if (type !== current?.type || unit !== current.unit) current = { type, unit, read: byTypeAndUnit(type)(unit) };
+      return current.read(cell);
+    },
+    /** After this, no value is undecided. */
+    settle() {
+      fileMark = marksSeen.size === 1 ? [...marksSeen][0] : (USUAL_MARKS[delimiter] ?? '.');
+    },
+  };
+};

@@ -1,12 +1,10 @@
 import { DAY, MINUTE, SECOND } from '@/lib/time/span';
+import { offsetAt } from './local-clock';
 
 const padded = (value: number, digits = 2) => String(value).padStart(digits, '0');
 
 const CLOCKS = Array.from({ length: 24 * 60 }, (_, at) => `T${padded(Math.floor(at / 60))}:${padded(at % 60)}:`);
 const SECONDS = Array.from({ length: 60 }, (_, second) => padded(second));
-
-/** Minutes ahead of UTC. */
-const offsetAt = (time: number) => -Math.round(new Date(time).getTimezoneOffset());
 
 const offsetText = (offset: number) => (offset < 0 ? '-' : '+') + CLOCKS[Math.abs(offset)].slice(1, -1);
 

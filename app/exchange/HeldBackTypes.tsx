@@ -1,0 +1,33 @@
+import { ActionButton } from '@/components/ActionButton';
+import { CheckRow } from '@/components/CheckRow';
+import { Words } from '@/components/Words';
+import { TYPE_LABELS } from '@/features/exchange/access';
+import type { ImportJob } from '@/features/exchange/import-job';
+import type { ImportModel } from '@/features/exchange/import.vm';
+import { useHealthStore } from '@/features/health/health.context';
+import { usePhoneLocale } from '@/lib/locale/locale.store';
+import { countOf } from '@/lib/locale/numbers';
+
+/** Asks about each type that the store shows none of, since that is also how a refused read looks. */
+export const HeldBackTypes = ({ job, onEmpty }: { job: ImportJob; onEmpty: ImportModel['setEmpty'] }) => {
+  const locale = usePhoneLocale();
+  const health = useHealthStore();
+  return (
+    <>
+      <Words>
+        Where none were found at any date, reading may be switched off, and an import could double your records. Those
+        rows are left out until you confirm:
+      </Words>
+      {job.heldBack.map(({ type, rows }) => (
+        <CheckRow
+          key={type}
+          testID={`import-has-none-${type}`}
+          label={`My health store has no ${TYPE_LABELS[type].toLowerCase()}. Add ${countOf(rows, 'row', locale)}.`}
+          checked={job.emptyTypes.includes(type)}
+          onChange={(checked) => onEmpty(type, checked)}
+        />
+      ))}
+      <ActionButton kind="link" label="Change health access" onPress={() => health.openSettings()} />
+    </>
+  );
+};
