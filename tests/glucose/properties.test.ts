@@ -110,6 +110,14 @@ describe('the figures do not change when the samples are', () => {
   });
 });
 
+test('a mirror makes up for exactly the readings that its original lacks', () => {
+  holds(wornSensor('Sensor'), fc.constantFrom('App', 'Tool'), fc.nat(150), (samples, app, seconds) => {
+    const withHoles = samples.filter((_, index) => index % 20 < 15);
+    const { readings } = buildTrace(inTimeOrder(withHoles, copyOf(samples, app, seconds)), Infinity);
+    expect(readings).toHaveLength(samples.length);
+  });
+});
+
 test('a day has the same figures in Day, Week and Month', () => {
   holds(anyStore, (samples) => {
     const daysOf = (period) =>

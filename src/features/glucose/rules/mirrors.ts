@@ -1,8 +1,8 @@
-import { spanHolds, type Span } from '@/lib/time/span';
+import type { Span } from '@/lib/time/span';
 import { localDayAround } from './local-clock';
-import { findPartners, NO_PARTNER } from './partners';
+import { findPartners, mayHavePartners, NO_PARTNER } from './partners';
 import type { GlucoseSample } from './reading';
-import { indexAtTime, interleave } from './time-order';
+import { indexAtTime, interleave, touching } from './time-order';
 
 /** One source's readings set against those already counted. */
 type Match = { counted: GlucoseSample[]; incoming: GlucoseSample[]; partners: Int32Array };
@@ -106,25 +106,30 @@ export type SensorOf = (source: string, time: number) => string;
 /** Every source's sensor readings as one list, in which the partners of sources that mirror each other count once. */
 export const mergeSensors = (sources: GlucoseSample[][]) => {
   const sensors = sources.filter(({ length }) => length).map((samples) => ({ name: samples[0].source, samples }));
-  const handovers: { from: string; to: string; day: Span }[] = [];
+  const handovers = new Map<string, (Span & { heir: string })[]>();
 
   // Each source takes over the days of later ones that mirror it, along with whatever those have taken over themselves.
   for (let index = sensors.length - 2; index >= 0; index--) {
     const sensor = sensors[index];
     for (const other of sensors.slice(index + 1)) {
+      if (!mayHavePartners(sensor.samples, other.samples)) continue;
       const matched = match(sensor.samples, other.samples);
       const days = judgeDays(matched);
       const mirrored = days.filter(({ mirrors }) => mirrors);
       if (!mirrored.length) continue;
       sensor.samples = absorb(matched, mirrored);
       other.samples = days.flatMap(({ first, end, mirrors }) => (mirrors ? [] : matched.incoming.slice(first, end)));
-      for (const { day } of mirrored) handovers.push({ from: other.name, to: sensor.name, day });
+      const handed = mirrored.map(({ day: { from, to } }) => ({ from, to, heir: sensor.name }));
+      handovers.set(
+        other.name,
+        [...(handovers.get(other.name) ?? []), ...handed].sort((a, b) => a.from - b.from),
+      );
     }
   }
 
   const sensorOf: SensorOf = (source, time) => {
-    const handover = handovers.find(({ from, day }) => from === source && spanHolds(day, time));
-    return handover ? sensorOf(handover.to, time) : source;
+    const handover = touching(handovers.get(source) ?? [], { from: time, to: time + 1 }).at(0);
+    return handover ? sensorOf(handover.heir, time) : source;
   };
   return { sensor: sensors.map(({ samples }) => samples).reduce(interleave, []), sensorOf };
 };

@@ -7,6 +7,12 @@ const PARTNER_MGDL = 1;
 
 export const NO_PARTNER = -1;
 
+/** False where one list ends too long before the other starts, as when each new sensor has a source of its own. */
+export const mayHavePartners = (a: GlucoseSample[], b: GlucoseSample[]) =>
+  a.length > 0 &&
+  b.length > 0 &&
+  Math.max(a[0].time - b[b.length - 1].time, b[0].time - a[a.length - 1].time) <= PARTNER_TIME;
+
 /** Chains readings by whole mg/dL, so that a search among many in one minute meets only those of a like value. */
 const searchByValue = (samples: GlucoseSample[], taken: Uint8Array) => {
   const end = samples.length;
