@@ -31,12 +31,13 @@ export const KeyOnDemand = ({ above, ...part }: PartProps & { above: number }) =
 const styles = StyleSheet.create({
   row: {
     position: 'absolute',
+    top: 0,
     left: gaps.sm,
     right: 0,
     flexDirection: 'row-reverse',
-    alignItems: 'flex-end',
+    alignItems: 'flex-start',
     pointerEvents: 'box-none',
   },
-  button: { width: metrics.touch, paddingLeft: gaps.xs, backgroundColor: palette.touchStop },
+  button: { alignSelf: 'flex-end', width: metrics.touch, paddingLeft: gaps.xs, backgroundColor: palette.touchStop },
   key: { flex: 1, padding: gaps.md, gap: gaps.sm, boxShadow: shadows.floating },
 });

@@ -14,7 +14,7 @@ export const ChipFace = ({ label, chosen, narrow }: { label: string; chosen: boo
   <View style={[styles.face, narrow && styles.narrow, chosen && styles.chosen]}>
     <Words
       size={narrow ? 'axis' : 'caption'}
-      weight={chosen ? 'medium' : 'regular'}
+      weight={narrow ? 'regular' : 'medium'}
       color={chosen ? palette.teal : palette.quiet}
     >
       {label}
@@ -37,7 +37,7 @@ const styles = StyleSheet.create({
   face: {
     alignItems: 'center',
     marginHorizontal: 2,
-    paddingHorizontal: gaps.sm,
+    paddingHorizontal: 7,
     paddingVertical: 5,
     borderRadius: corners.banner,
     borderWidth: 1,

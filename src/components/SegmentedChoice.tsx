@@ -29,7 +29,7 @@ export const SegmentedChoice = <Value extends string>({
           style={styles.segment}
         >
           <View style={[styles.pill, chosen && styles.chosen]}>
-            <Words weight="medium" color={chosen ? palette.teal : palette.onDark} maxScale={1.5} centered>
+            <Words weight="medium" color={chosen ? palette.teal : palette.onDark} centered>
               {option.label}
             </Words>
           </View>
@@ -41,7 +41,8 @@ export const SegmentedChoice = <Value extends string>({
 
 const styles = StyleSheet.create({
   well: { flexDirection: 'row', borderRadius: corners.card, backgroundColor: palette.bannerWell },
-  segment: { flex: 1, padding: gaps.xs },
-  pill: { flexGrow: 1, justifyContent: 'center', borderRadius: corners.md },
+  segment: { flexGrow: 1, padding: gaps.xs },
+  // Equal, until large text makes one label need more.
+  pill: { flexGrow: 1, minWidth: 64, justifyContent: 'center', borderRadius: corners.md },
   chosen: { backgroundColor: palette.card },
 });

@@ -8,8 +8,8 @@ import { gaps, palette } from '@/styles/tokens';
 import { KeyMark } from './chart/ChartKey';
 import type { ZoneInk } from './inks';
 
-const COLUMN = 84;
-const NARROWEST_NAME = 96;
+const COLUMN = 88;
+const NARROWEST_NAME = 90;
 
 export type ComparisonRow = {
   testID: string;
@@ -84,7 +84,7 @@ export const ComparisonTable = ({ width, columns, rows }: ComparisonTableProps) 
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: gaps.md },
-  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingVertical: gaps.md },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', paddingVertical: gaps.md },
   ruled: { borderTopWidth: 1, borderColor: palette.edge },
   row: {
     flexDirection: 'row',

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Glyph, type GlyphName } from '@/components/Glyph';
 import { Tappable } from '@/components/Tappable';
-import { Words } from '@/components/Words';
+import { useTextScale, Words } from '@/components/Words';
 import { corners, gaps, metrics, palette, shadows } from '@/styles/tokens';
 
 const BAR_HEIGHT = 56;
@@ -14,26 +14,40 @@ const LABELS_WIDTH = 266;
 
 export type BarItem = { label: string; glyph: GlyphName; testID: string; onPress: () => void; disabled?: boolean };
 
-const useBarBottom = () => Math.max(useSafeAreaInsets().bottom, gaps.sm);
+/** The bar widens for large text, and then takes two rows of words without icons. */
+const useBarShape = () => {
+  const room = useWindowDimensions().width;
+  const needed = LABELS_WIDTH * useTextScale();
+  const width = clamp(needed, Math.min(room - 2 * metrics.barInset, WIDEST), room - 2 * gaps.md);
+  const isStacked = needed > width;
+  return {
+    width,
+    height: isStacked ? 2 * metrics.touch + 2 : BAR_HEIGHT,
+    bottom: Math.max(useSafeAreaInsets().bottom, gaps.sm),
+    isStacked,
+  };
+};
 
 /** The room that a scrolling page leaves at its foot for the bar. */
-export const useBarClearance = () => useBarBottom() + BAR_HEIGHT + gaps.sm;
+export const useBarClearance = () => {
+  const { bottom, height } = useBarShape();
+  return bottom + height + gaps.sm;
+};
 
 export const FloatingBar = ({ items }: { items: BarItem[] }) => {
-  const width = Math.min(useWindowDimensions().width - 2 * metrics.barInset, WIDEST);
-  const bottom = useBarBottom();
+  const { isStacked, ...box } = useBarShape();
   return (
     <>
       <LinearGradient
         colors={FADE}
-        locations={[0, 0.4]}
-        style={[styles.fade, { height: bottom + BAR_HEIGHT + gaps.xs }]}
+        locations={[0, 0.12]}
+        style={[styles.fade, { height: box.bottom + box.height + gaps.xs }]}
       />
-      <View role="toolbar" style={[styles.bar, { width, bottom }]}>
+      <View role="toolbar" style={[styles.bar, box, isStacked && styles.stacked]}>
         {items.map(({ label, glyph, ...button }) => (
-          <Tappable key={label} style={styles.item} {...button}>
-            <Glyph name={glyph} />
-            <Words size="caption" color={palette.quiet} maxScale={width / LABELS_WIDTH}>
+          <Tappable key={label} style={[styles.item, isStacked && styles.half]} {...button}>
+            {!isStacked && <Glyph name={glyph} />}
+            <Words size="caption" color={isStacked ? palette.teal : palette.quiet}>
               {label}
             </Words>
           </Tappable>
@@ -49,7 +63,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     alignSelf: 'center',
     flexDirection: 'row',
-    height: BAR_HEIGHT,
     paddingHorizontal: gaps.xs,
     borderRadius: corners.bar,
     borderWidth: 1,
@@ -57,5 +70,7 @@ const styles = StyleSheet.create({
     backgroundColor: palette.card,
     boxShadow: shadows.floating,
   },
+  stacked: { flexWrap: 'wrap' },
+  half: { minWidth: '36%' },
   item: { flexGrow: 1, alignItems: 'center' },
 });

@@ -3,7 +3,7 @@ import type { GlyphName } from '@/components/Glyph';
 import { GlyphButton } from '@/components/GlyphButton';
 import { Panel } from '@/components/Panel';
 import { Tappable } from '@/components/Tappable';
-import { Words } from '@/components/Words';
+import { useTextScale, Words } from '@/components/Words';
 import { useAnnouncement } from '@/lib/announcement';
 import { usePhoneLocale } from '@/lib/locale/locale.store';
 import { firstDateOf, periodOf, shiftDate, type DateKey, type LocalDay } from '@/lib/time/calendar';
@@ -43,7 +43,7 @@ export const MonthGrid = ({ month, chosen, today, dotted, onMonth, onPick }: Mon
         onPress={() => onPick(date)}
         style={[styles.column, styles.cell, date === today && styles.today, isChosen && styles.chosen]}
       >
-        <Words weight="medium" color={isChosen ? palette.onDark : palette.ink} maxScale={1.8}>
+        <Words weight="medium" color={isChosen ? palette.onDark : palette.ink}>
           {index + 1}
         </Words>
         <View style={[styles.dot, isDotted && { backgroundColor: isChosen ? palette.onDark : palette.teal }]} />
@@ -51,30 +51,34 @@ export const MonthGrid = ({ month, chosen, today, dotted, onMonth, onPick }: Mon
     );
   };
 
+  const isLarge = useTextScale() > 1.2;
+  const title = (
+    <Words
+      testID="calendar-month"
+      role="heading"
+      size="title"
+      weight="bold"
+      centered
+      {...useAnnouncement(monthLabel(from))}
+    >
+      {monthLabel(from)}
+    </Words>
+  );
+
   return (
     <Panel flush style={styles.card}>
+      {isLarge && title}
       <View style={styles.row}>
         {arrow(-12, 'year', 'play-back-outline')}
         {arrow(-1, 'month', 'chevron-back')}
-        <Words
-          testID="calendar-month"
-          role="heading"
-          size="title"
-          weight="bold"
-          maxScale={1.2}
-          centered
-          style={styles.fill}
-          {...useAnnouncement(monthLabel(from))}
-        >
-          {monthLabel(from)}
-        </Words>
+        <View style={styles.fill}>{!isLarge && title}</View>
         {arrow(1, 'month', 'chevron-forward')}
         {arrow(12, 'year', 'play-forward-outline')}
       </View>
       <View style={styles.row} aria-hidden>
         {firstWeek.map((day) => (
-          <Words key={day.date} size="caption" color={palette.quiet} maxScale={1.3} centered style={styles.column}>
-            {weekdayLabel(day.from)}
+          <Words key={day.date} size="caption" color={palette.quiet} centered style={styles.column}>
+            {weekdayLabel(day.from).slice(0, isLarge ? 1 : 3)}
           </Words>
         ))}
       </View>

@@ -10,7 +10,9 @@ import { useHandle } from './handles';
 
 const GRADIENT = [palette.bannerTop, palette.bannerFoot] as const;
 /** With less room than this between the buttons, at the normal text size, the title takes a row of its own. */
-const NARROWEST_TITLE = 110;
+const NARROWEST_TITLE = 130;
+/** The title may reach this far over the bare edge of each button beside it. */
+const BUTTON_RIM = 12;
 
 /** A range of dates wraps between its two dates, never inside one. */
 const breakingAtDash = (title: string) => (title.includes(' – ') ? title.replace(/([^–]) /g, '$1\u00a0') : title);
@@ -30,7 +32,7 @@ export const PeriodBanner = ({ width, title, subtitle, buttons = [], children }:
   const handle = useHandle();
   const scale = useTextScale();
   const fullRoom = width - 2 * gaps.xs;
-  const roomBetween = fullRoom - buttons.length * metrics.touch;
+  const roomBetween = Math.min(fullRoom, fullRoom - buttons.length * metrics.touch + 2 * BUTTON_RIM);
   const isStacked = roomBetween < NARROWEST_TITLE * scale;
   const look = { color: palette.onDark, centered: true, fitWidth: isStacked ? fullRoom : roomBetween };
   const [first, ...rest] = buttons.map((button) => (
@@ -68,6 +70,6 @@ const styles = StyleSheet.create({
   banner: { paddingHorizontal: gaps.xs, paddingVertical: 2, borderRadius: corners.banner },
   row: { flexDirection: 'row', alignItems: 'center' },
   heading: { justifyContent: 'center' },
-  between: { flex: 1 },
+  between: { flex: 1, marginHorizontal: -BUTTON_RIM, pointerEvents: 'none' },
   under: { paddingHorizontal: 2, paddingBottom: gaps.xs },
 });

@@ -7,6 +7,8 @@ import type { ChartLabel } from './chart.types';
 export const labelProps = ({ text, left, top, height, role, ground }: ChartLabel, fontSize: number, origin = 0) => ({
   'aria-hidden': true,
   allowFontScaling: false,
+  // Past its parent's edge, a label would otherwise break at a space.
+  numberOfLines: text.includes(' ') ? 1 : undefined,
   style: [styles[role], ground && styles[ground], { left: left - origin, top, fontSize, lineHeight: height }],
   children: text,
 });

@@ -2,23 +2,23 @@ import { textWidth } from '@/lib/text-width';
 import { HOUR, MINUTE, type Span } from '@/lib/time/span';
 import { gaps } from '@/styles/tokens';
 import { plotColumn, type ChartSize, type Frame } from './frame';
-import { keepBetween, labelAt, lineHeightOf, withoutOverlaps } from './labels';
+import { BREATHING_ROOM, keepBetween, labelAt, lineHeightOf, withoutOverlaps } from './labels';
 
 const STEP_MINUTES = [5, 10, 15, 30, 60, 120, 180, 360];
 const AXIS_PADDING = 5;
 
 type AxisSize = Pick<ChartSize, 'width' | 'fontSize'>;
 
-const roomForLabel = ({ fontSize }: AxisSize) => textWidth('00:00', fontSize) + gaps.md;
+const labelWidth = ({ fontSize }: AxisSize) => textWidth('00:00', fontSize);
 
 /** Large text on a narrow screen takes two rows in turn, so that there are always three times or more. */
-const rowsOf = (size: AxisSize) => (plotColumn(size).width < 5.5 * roomForLabel(size) ? 2 : 1);
+const rowsOf = (size: AxisSize) => (plotColumn(size).width < 6 * (labelWidth(size) + BREATHING_ROOM) ? 2 : 1);
 
 export const timeAxisHeight = (size: AxisSize) => rowsOf(size) * lineHeightOf(size.fontSize) + 2 * AXIS_PADDING;
 
 /** The minutes between labels, for a span of this length. */
 export const tickStep = (size: AxisSize, length: number) => {
-  const closest = (length * roomForLabel(size)) / plotColumn(size).width / rowsOf(size);
+  const closest = (length * (labelWidth(size) + gaps.lg)) / plotColumn(size).width / rowsOf(size);
   const enough = STEP_MINUTES.filter((minutes, index) => !index || 3 * minutes * MINUTE <= length);
   return enough.find((minutes) => minutes * MINUTE >= closest) ?? enough[enough.length - 1];
 };

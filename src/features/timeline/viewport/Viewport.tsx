@@ -1,8 +1,7 @@
 import { startTransition, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated from 'react-native-reanimated';
-import { dayOf } from '@/lib/time/calendar';
+import { dayOf, type Period } from '@/lib/time/calendar';
 import { useClock } from '@/lib/time/clock.store';
 import type { Span } from '@/lib/time/span';
 import { metrics } from '@/styles/tokens';
@@ -16,6 +15,7 @@ import type { TimelineView } from '../view.types';
 import { useGestures } from './gestures';
 import { useLens, type LensEvent } from './lens';
 import { usePager } from './pager';
+import { SlidingPage } from './SlidingPage';
 import { TouchesContext, type Touches } from './touches';
 
 /** Once a page has been on screen this long its neighbours are drawn beside it, so that a swipe starts at once. */
@@ -76,42 +76,41 @@ export const Viewport = ({ view, shown, size, reach, children }: ViewportProps) 
   const isPinched = pinchedScene === scene;
   const live = useMemo(() => ({ scene, lens: lens.lens, isPinched }), [scene, lens.lens, isPinched]);
   const pages = restedOn === period && !zoom ? [previous, period, next] : [null, period];
-  const placeOf = (offset: number) => [styles.page, { width, height, left: (pager.page + offset) * width }];
+  const placeOf = (offset: number) => ({ index: pager.page + offset, position: pager.position, width });
+  const drawPage = (page: Period | null, index: number) => {
+    const isCurrent = page === period;
+    const drawn = draft?.of === span ? draft.span : span;
+    return (
+      page && (
+        <SlidingPage key={pager.page + index} aria-hidden={!isCurrent} {...placeOf(index - 1)}>
+          <OnScreenContext value={isCurrent}>
+            <NeighbourContext value={!isCurrent}>
+              <LensContext value={isCurrent ? live : null}>
+                <TouchesContext value={isCurrent ? touches : null}>
+                  <Chart period={page} span={isCurrent ? drawn : page} size={size} />
+                </TouchesContext>
+              </LensContext>
+            </NeighbourContext>
+          </OnScreenContext>
+        </SlidingPage>
+      )
+    );
+  };
 
   return (
     <View style={styles.window}>
       <GestureDetector gesture={gestures} touchAction="pan-y">
-        <View collapsable={false}>
-          <Animated.View style={[{ height }, pager.strip]}>
-            {pages.map((page, index) => {
-              const isCurrent = page === period;
-              const drawn = draft?.of === span ? draft.span : span;
-              return (
-                page && (
-                  <View key={pager.page + index} aria-hidden={!isCurrent} style={placeOf(index - 1)}>
-                    <OnScreenContext value={isCurrent}>
-                      <LensContext value={isCurrent ? live : null}>
-                        <TouchesContext value={isCurrent ? touches : null}>
-                          <NeighbourContext value={!isCurrent}>
-                            <Chart period={page} span={isCurrent ? drawn : page} size={size} />
-                          </NeighbourContext>
-                        </TouchesContext>
-                      </LensContext>
-                    </OnScreenContext>
-                  </View>
-                )
-              );
-            })}
-          </Animated.View>
+        <View collapsable={false} style={{ height }}>
+          {pages.map(drawPage)}
         </View>
       </GestureDetector>
-      {children && <Animated.View style={[placeOf(0), styles.seeThrough, pager.strip]}>{children}</Animated.View>}
+      {children && (
+        <SlidingPage key={pager.page} {...placeOf(0)}>
+          {children}
+        </SlidingPage>
+      )}
     </View>
   );
 };
 
-const styles = StyleSheet.create({
-  window: { overflow: 'hidden' },
-  page: { position: 'absolute', top: 0, overflow: 'hidden' },
-  seeThrough: { pointerEvents: 'box-none' },
-});
+const styles = StyleSheet.create({ window: { overflow: 'hidden' } });

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { clamp } from '@/lib/clamp';
 
@@ -45,6 +45,5 @@ export const usePager = (width: number, hasNext: boolean, onPull: () => void, on
     );
   };
 
-  const strip = useAnimatedStyle(() => ({ transform: [{ translateX: -position.get() * width }] }));
-  return { page, strip, pullBy, release };
+  return { page, position, pullBy, release };
 };

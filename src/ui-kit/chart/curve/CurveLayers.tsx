@@ -24,7 +24,7 @@ const SceneLayers = ({ frame, layout, onMarker, live }: CurveLayersProps & { liv
           </View>
         </Animated.View>
       </View>
-      <View style={[styles.window, styles.seeThrough, { width: right + DOT_SIZE / 2, height: bottom }]}>
+      <View style={[styles.window, styles.seeThrough, { width: right + DOT_SIZE / 2, height }]}>
         <Animated.View style={[styles.rail, styles.seeThrough, pinRail]}>
           <PinnedLabels rail={rail} labels={layout.labels} fontSize={fontSize} />
           <PinnedDots rail={rail} layout={layout} />

@@ -62,9 +62,10 @@ export const mealMarkers = (
   drawn: Span,
   { meals, locale }: DayContent,
 ): DayMarker[] => {
-  const bareTop = frame.bottom - INSET - MARKER_SIZE;
+  const underLows = frame.y(LOWEST_SENSOR_VALUE) + 1;
+  const bareTop = Math.max(underLows, frame.bottom - INSET - MARKER_SIZE);
   const raisedTop = bareTop - lineHeightOf(frame.fontSize);
-  const hasCaptions = raisedTop > frame.y(LOWEST_SENSOR_VALUE);
+  const hasCaptions = raisedTop > underLows;
   const inSpan = meals.filter(({ time }) => spanHolds(drawn, time));
   return placesOf(inSpan, ({ time }) => scale.x(time), scale, drawn).map((place) => {
     const carbs = place.members.flatMap(({ carbsG }) => carbsG ?? []);
