@@ -25,7 +25,7 @@ test('two taps on Save make one meal and one sample, at a time with no reading',
   await expect(page.getByTestId('period-title')).toContainText('22 Jan 2024');
   await expect(page.getByTestId('meal-save')).toBeHidden();
   expect(await meals(page)).toEqual([['Pasta', 12.5]]);
-  expect(await carbSamples(page)).toEqual([[NOON, 12.5]]);
+  await expect.poll(() => carbSamples(page)).toEqual([[NOON, 12.5]]);
 });
 
 test('each wrong field says why, and nothing is saved or lost', async ({ page }) => {

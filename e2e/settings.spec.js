@@ -52,3 +52,21 @@ test('a kept edit of a deleted meal can be restored, and "Delete all app notes" 
   expect(await liveNotes()).toEqual([]);
   expect(await storedRows(page, 'SELECT * FROM sync_conflicts')).toEqual([]);
 });
+
+test('a double tap on Drop only asks', async ({ page }) => {
+  await openSettingsWithKeptEdits(page);
+  await page.getByTestId('open-conflicts').click();
+  await page
+    .getByRole('button', { name: 'Drop' })
+    .first()
+    .evaluate(async (drop) => {
+      drop.click();
+      let confirm;
+      while (!(confirm = document.querySelector('[data-testid=dialog-confirm]')))
+        await new Promise(requestAnimationFrame);
+      const { x, y, width, height } = confirm.getBoundingClientRect();
+      document.elementFromPoint(x + width / 2, y + height / 2).click();
+    });
+  await page.getByTestId('dialog-cancel').click();
+  await expect(page.getByTestId('conflict')).toHaveCount(2);
+});

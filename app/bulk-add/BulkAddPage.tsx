@@ -33,7 +33,7 @@ export const BulkAddPage = ({ navigation }: PageProps<'BulkAdd'>) => {
   return (
     <Page title="Add photos" modal onBack={navigation.goBack} scrolls={false} footer={footer}>
       <DraftList bulk={bulk} />
-      {question}
+      {!busy && question}
     </Page>
   );
 };

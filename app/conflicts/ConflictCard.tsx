@@ -6,14 +6,14 @@ import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { Panel } from '@/components/Panel';
 import type { Conflict } from '@/features/sync/conflicts.service';
 import { useConflictChoice } from '@/features/sync/conflicts.vm';
-import { messageOf } from '@/lib/errors';
+import { explain } from '@/lib/errors';
 import { gaps } from '@/styles/tokens';
 import { MealVersionView } from './MealVersionView';
 
 const QUESTIONS = {
   restore: {
     title: 'Restore this edit?',
-    detail: 'It replaces the version in use, on all synced devices.',
+    detail: 'It becomes the version in use, on all synced devices. The one that it replaces is kept here.',
     confirmLabel: 'Restore',
   },
   drop: { title: 'Drop this edit?', detail: 'This cannot be undone.', confirmLabel: 'Drop', destructive: true },
@@ -29,7 +29,7 @@ export const ConflictCard = ({ conflict }: ConflictCardProps) => {
     <Panel testID="conflict">
       <MealVersionView heading="Kept edit" meal={conflict.entry} />
       <MealVersionView heading="In use" meal={conflict.current} />
-      {choosing.isError && <AmberNotice message={`That did not work. ${messageOf(choosing.error)}`} />}
+      {choosing.isError && <AmberNotice message={`Nothing was changed. ${explain(choosing.error)}`} />}
       <View style={styles.buttons}>
         <ActionButton label="Restore" onPress={() => setAsking('restore')} {...button} />
         <ActionButton label="Drop" kind="danger" onPress={() => setAsking('drop')} {...button} />

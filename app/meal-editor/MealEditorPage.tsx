@@ -1,7 +1,7 @@
 import { Page } from '@/components/Page';
 import { FailureView, MessageView, WaitingView } from '@/components/StateViews';
 import { newMealAt, useMealToEdit } from '@/features/meals/editor/editor.vm';
-import { messageOf } from '@/lib/errors';
+import { explain } from '@/lib/errors';
 import type { PageProps } from '../routes';
 import { MealForm } from './MealForm';
 
@@ -9,11 +9,11 @@ type StoredMealProps = { mealId: string; onClose: () => void };
 
 const StoredMeal = ({ mealId, onClose }: StoredMealProps) => {
   const { data: meal, error, isPending, refetch } = useMealToEdit(mealId);
-  if (meal) return <MealForm opened={meal} onClose={onClose} />;
+  if (meal) return <MealForm opened={meal} />;
   return (
     <Page title="Edit meal" modal onBack={onClose}>
       {isPending && <WaitingView label="Loading the meal" />}
-      {error && <FailureView title="The meal could not be loaded" detail={messageOf(error)} onRetry={refetch} />}
+      {error && <FailureView title="The meal could not be loaded" detail={explain(error)} onRetry={refetch} />}
       {meal === null && <MessageView title="This meal has been deleted." />}
     </Page>
   );
@@ -22,5 +22,5 @@ const StoredMeal = ({ mealId, onClose }: StoredMealProps) => {
 export const MealEditorPage = ({ navigation, route: { params } }: PageProps<'MealEditor'>) => {
   if ('mealId' in params) return <StoredMeal key={params.mealId} mealId={params.mealId} onClose={navigation.goBack} />;
   const { time, reading } = params;
-  return <MealForm key={time} opened={newMealAt(time, reading?.id)} mgdl={reading?.mgdl} onClose={navigation.goBack} />;
+  return <MealForm key={time} opened={newMealAt(time, reading?.id)} mgdl={reading?.mgdl} />;
 };

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { ActionButton } from '@/components/ActionButton';
 import { AmberNotice } from '@/components/AmberNotice';
@@ -7,17 +8,22 @@ import { useMealEditor, type OpenedMeal } from '@/features/meals/editor/editor.v
 import { MealFormFields } from '@/features/meals/editor/MealFormFields';
 import { MealPhotoField } from '@/features/meals/editor/MealPhotoField';
 import { ReadingSummary } from '@/features/meals/editor/ReadingSummary';
+import { useTwinMeal } from '@/features/meals/editor/twin.vm';
+import { TwinNotice } from '@/features/meals/editor/TwinNotice';
+import { LostEditNotice } from '@/features/sync/LostEditNotice';
 import { useTimelineStore } from '@/features/timeline/timeline.store';
+import type { PageProps } from '../routes';
 import { useLeaveGuard } from '../useLeaveGuard';
 
 type MealFormProps = {
   opened: OpenedMeal;
   /** The value of the reading that was tapped. */ mgdl?: number;
-  onClose: () => void;
 };
 
-export const MealForm = ({ opened, mgdl, onClose }: MealFormProps) => {
+export const MealForm = ({ opened, mgdl }: MealFormProps) => {
+  const navigation = useNavigation<PageProps<'MealEditor'>['navigation']>();
   const editor = useMealEditor(opened);
+  const twin = useTwinMeal(editor, !opened.id);
   const [askingToDelete, setAskingToDelete] = useState(false);
   const { question, leave } = useLeaveGuard(editor.changed, {
     title: 'Discard your changes?',
@@ -36,15 +42,23 @@ export const MealForm = ({ opened, mgdl, onClose }: MealFormProps) => {
     editor.remove(leave);
   };
 
+  const saveLabel = twin ? 'Save as another meal' : 'Save';
   const footer = (
     <>
       {editor.failure && <AmberNotice testID="meal-failure" message={editor.failure} />}
-      <ActionButton testID="meal-save" label="Save" disabled={editor.busy} onPress={save} />
+      {twin && <TwinNotice twin={twin} onOpen={(mealId) => navigation.replace('MealEditor', { mealId })} />}
+      <ActionButton
+        testID="meal-save"
+        label={editor.isSaving ? 'Saving…' : saveLabel}
+        disabled={editor.busy}
+        onPress={save}
+      />
     </>
   );
 
   return (
-    <Page title={opened.id ? 'Edit meal' : 'Add meal'} modal onBack={onClose} footer={footer}>
+    <Page title={opened.id ? 'Edit meal' : 'Add meal'} modal onBack={navigation.goBack} footer={footer}>
+      {opened.id && <LostEditNotice mealId={opened.id} onReview={() => navigation.replace('Conflicts')} />}
       <ReadingSummary
         time={editor.fields.time}
         readingId={editor.readingId}
@@ -71,7 +85,8 @@ export const MealForm = ({ opened, mgdl, onClose }: MealFormProps) => {
           onCancel={() => setAskingToDelete(false)}
         />
       )}
-      {question}
+      {/* What is being stored can no longer be discarded, so the question waits for the outcome. */}
+      {!editor.busy && question}
     </Page>
   );
 };

@@ -10,7 +10,7 @@ import { VersionLine } from './VersionLine';
 
 export const SettingsPage = ({ navigation }: PageProps<'Settings'>) => (
   <Page title="Settings" onBack={navigation.goBack}>
-    <SyncSection />
+    <SyncSection onOpenMeal={(mealId) => navigation.navigate('MealEditor', { mealId })} />
     <ConflictsRow onPress={() => navigation.navigate('Conflicts')} />
     <HealthAccessRow />
     <UnitPanel />

@@ -5,10 +5,12 @@ import { AmberNotice } from '@/components/AmberNotice';
 import { PanelRow } from '@/components/PanelRow';
 import { useSyncService } from '@/features/sync/sync.service';
 import { useSyncStatus } from '@/features/sync/sync.vm';
-import { messageOf } from '@/lib/errors';
+import { explain } from '@/lib/errors';
 import { gaps, palette } from '@/styles/tokens';
 
-export const SyncSection = () => {
+type SyncSectionProps = { onOpenMeal: (mealId: string) => void };
+
+export const SyncSection = ({ onOpenMeal }: SyncSectionProps) => {
   const { cloud, syncNow, turnOn, turnOff, acceptAccount } = useSyncService();
   const { enabled, running, outcome, title, detail, warnings } = useSyncStatus();
   const change = useMutation({ mutationFn: (action: () => Promise<void>) => action() });
@@ -32,6 +34,7 @@ export const SyncSection = () => {
   );
   const needsConnecting = cloud?.signIn && (!enabled || outcome?.result === 'access-lost');
   const canSync = enabled && !needsConnecting && outcome?.result !== 'other-account';
+  const damagedMeal = outcome?.result === 'synced' && outcome.setAside.here.at(0);
 
   return (
     <>
@@ -39,7 +42,10 @@ export const SyncSection = () => {
       {warnings.map((warning) => (
         <AmberNotice key={warning} message={warning} />
       ))}
-      {change.isError && <AmberNotice message={`That did not work. ${messageOf(change.error)}`} />}
+      {damagedMeal && (
+        <ActionButton kind="outline" label="Open the damaged meal" onPress={() => onOpenMeal(damagedMeal.id)} />
+      )}
+      {change.isError && <AmberNotice message={`That did not work. ${explain(change.error)}`} />}
       {(enabled || needsConnecting) && (
         <View style={styles.buttons}>
           {needsConnecting && button(`Connect ${cloud.name}`, 'solid', turnOn)}

@@ -4,6 +4,7 @@ import { Panel } from '@/components/Panel';
 import { SegmentedChoice } from '@/components/SegmentedChoice';
 import { Words } from '@/components/Words';
 import { useGlucoseUnit } from '@/features/glucose/unit.vm';
+import { explain } from '@/lib/errors';
 import { palette } from '@/styles/tokens';
 
 const UNITS = [
@@ -21,7 +22,7 @@ export const UnitPanel = () => {
       </Words>
       <SegmentedChoice label="Glucose unit" options={UNITS} value={unit} onChange={saving.mutate} />
       <Words color={palette.quiet}>Exported files always use mg/dL.</Words>
-      {saving.isError && <AmberNotice message="The unit could not be saved. Try again." />}
+      {saving.isError && <AmberNotice message={`The unit was not saved. ${explain(saving.error)}`} />}
     </Panel>
   );
 };

@@ -19,14 +19,12 @@ const openCopy = async (page) => new (await initSqlJs()).Database(await page.eva
 /** The rows that a query finds in the app's database file, each as a list. */
 exports.storedRows = async (page, query) => (await openCopy(page)).exec(query)[0]?.values ?? [];
 
-/** Closes the app and runs statements on its database file. */
-exports.editDatabaseFile = async (page, statements) => {
+const rewriteFile = async (page, toBytes) => {
   await page.goto('/metadata.json');
-  const copy = await openCopy(page);
-  copy.exec(statements);
+  const bytes = toBytes(await openCopy(page));
   for (let tries = 1; ; tries++) {
     try {
-      return await page.evaluate(accessFile, copy.export());
+      return await page.evaluate(accessFile, bytes);
     } catch (error) {
       // The closed page holds the file for a moment longer.
       if (tries === 50) throw error;
@@ -34,6 +32,21 @@ exports.editDatabaseFile = async (page, statements) => {
     }
   }
 };
+
+/** Closes the app and runs statements on its database file. */
+exports.editDatabaseFile = (page, statements) => rewriteFile(page, (copy) => copy.run(statements).export());
+
+/** Closes the app and cuts its database file short. */
+exports.truncateDatabaseFile = (page, length) => rewriteFile(page, (copy) => copy.export().slice(0, length));
+
+/** Whether the text is anywhere in the browser's files, their free space included. */
+exports.filesHold = (page, text) =>
+  page.evaluate(async (wanted) => {
+    const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
+    for await (const handle of folder.values())
+      if ((await (await handle.getFile()).text()).includes(wanted)) return true;
+    return false;
+  }, text);
 
 /** The database gets nothing from the next statement that holds `text` on, as if the app were killed there. */
 exports.cutDatabaseAt = async (page, text) => {

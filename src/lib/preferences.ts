@@ -7,12 +7,20 @@ type Value = string | number | boolean | null;
 
 const SCHEMA = ['CREATE TABLE preferences (name TEXT PRIMARY KEY, json TEXT NOT NULL)'];
 
-/** Small remembered values, read once at launch. */
+const parse = (json: string): unknown => {
+  try {
+    return JSON.parse(json);
+  } catch {
+    return undefined;
+  }
+};
+
+/** Small remembered values, read once at launch. A stored one may be anything, so its reader checks it. */
 export const openPreferences = async (database: Database) => {
   await migrate(database, 'preferences', SCHEMA);
   const rows = await database.all<{ name: string; json: string }>('SELECT name, json FROM preferences');
-  const values = createStore<Record<string, Value | undefined>>(() =>
-    Object.fromEntries(rows.map(({ name, json }) => [name, JSON.parse(json)])),
+  const values = createStore<Record<string, unknown>>(() =>
+    Object.fromEntries(rows.map(({ name, json }) => [name, parse(json)])),
   );
   return {
     values,
@@ -28,8 +36,11 @@ export type Preferences = Awaited<ReturnType<typeof openPreferences>>;
 
 export const [PreferencesContext, usePreferences] = createServiceContext<Preferences>('Preferences');
 
-export const usePreference = <Kind extends Value>(name: string, fallback: Kind) => {
+/** Gives `fallback` unless the stored value is of its type, and among `choices` where there are any. */
+export const usePreference = <Kind extends Value>(name: string, fallback: Kind, choices?: readonly Kind[]) => {
   const preferences = usePreferences();
-  const value = useStore(preferences.values, (values) => values[name] ?? fallback) as Kind;
-  return [value, (next: Kind) => preferences.set(name, next)] as const;
+  const stored = useStore(preferences.values, (values) => values[name]) as Kind;
+  const fits = fallback === null ? stored !== undefined : typeof stored === typeof fallback;
+  const isUsable = fits && (!choices || choices.includes(stored));
+  return [isUsable ? stored : fallback, (next: Kind) => preferences.set(name, next)] as const;
 };

@@ -1,22 +1,24 @@
-import { useEffect, useState, type PropsWithChildren } from 'react';
+import { useEffect, type PropsWithChildren } from 'react';
 import { useMealService } from '@/features/meals/meals.service';
 import { useOnboardingDone } from '@/features/settings/onboarding.vm';
 import { findPersonalCloud } from '@/features/sync/cloud/cloud.platform';
 import { isOnline, onReconnect } from '@/features/sync/connection';
-import { createSyncService, SyncContext } from '@/features/sync/sync.service';
+import { openSyncService, SyncContext } from '@/features/sync/sync.service';
 import { useDatabase } from '@/lib/database/database';
 import { useOnForeground } from '@/lib/foreground';
 import { usePreferences } from '@/lib/preferences';
+import { useOpened } from '@/lib/service-context';
 
 export const SyncProvider = ({ children }: PropsWithChildren) => {
   const parts = { database: useDatabase(), preferences: usePreferences(), meals: useMealService() };
-  const [sync] = useState(() => createSyncService({ ...parts, cloud: findPersonalCloud(), isOnline }));
+  const sync = useOpened('sync', () => openSyncService({ ...parts, cloud: findPersonalCloud(), isOnline }));
 
   // Nothing touches the cloud before the person has read the privacy notice.
   const [noticeRead] = useOnboardingDone();
-  useEffect(() => (noticeRead ? sync.start() : undefined), [noticeRead, sync]);
-  useEffect(() => (noticeRead && sync.cloud ? onReconnect(sync.syncNow) : undefined), [noticeRead, sync]);
-  useOnForeground(() => noticeRead && void sync.syncNow());
+  const allowed = noticeRead ? sync : undefined;
+  useEffect(() => allowed?.start(), [allowed]);
+  useEffect(() => (allowed?.cloud ? onReconnect(allowed.syncNow) : undefined), [allowed]);
+  useOnForeground(() => void allowed?.syncNow());
 
-  return <SyncContext value={sync}>{children}</SyncContext>;
+  return sync && <SyncContext value={sync}>{children}</SyncContext>;
 };

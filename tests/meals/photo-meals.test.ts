@@ -1,6 +1,7 @@
-import { findPhotosInMeals, withPhotos } from '@/features/meals/bulk-add/photo-drafts';
+import { withPhotos } from '@/features/meals/bulk-add/photo-drafts';
 import { galleryRows } from '@/features/meals/gallery/gallery-rows';
 import { readPhotoMeals } from '@/features/meals/meals.repository';
+import { findPhotosInMeals } from '@/features/meals/photo-meals';
 import { openPhotoLibrary } from '@/features/photos/photos.platform';
 import { phone } from '../photos/fake-media-library';
 import { content, NOON, openDevice } from './support';
@@ -17,16 +18,16 @@ test('a photo is already a meal exactly when a meal shows it, whichever device a
   await service.remove(deleted.id);
   await service.save('a', content({ photoAssetId: 'ph://elsewhere', photoTakenAt: synced.takenAt }));
   await service.save('b', content({ photoAssetId: undatedElsewhere.id }));
-  expect(await findPhotosInMeals(database, await openPhotoLibrary(), photos)).toEqual(
-    new Set([own.id, synced.id, undated.id]),
-  );
+  const found = await findPhotosInMeals(database, await openPhotoLibrary(), photos);
+  expect(new Set(found.keys())).toEqual(new Set([own.id, synced.id, undated.id]));
 });
 
-test('a photo with no capture time, or one in the future, needs a time and is listed first', () => {
-  const [late, early, undated, future] = [NOON, NOON - 1, null, NOON + 1].map(addToPhone);
-  expect(withPhotos(withPhotos([], [late, early], NOON), [undated, late, future], NOON)).toMatchObject([
+test('a photo with no capture time, or one in the future or before 1970, needs a time and is listed first', () => {
+  const [late, early, undated, future, ancient] = [NOON, NOON - 1, null, NOON + 1, -1].map(addToPhone);
+  expect(withPhotos(withPhotos([], [late, early], NOON), [undated, late, future, ancient], NOON)).toMatchObject([
     { photo: undated, needsTime: true, time: null },
     { photo: future, needsTime: true, time: null },
+    { photo: ancient, needsTime: true, time: null },
     { photo: early, needsTime: false, time: NOON - 1 },
     { photo: late, needsTime: false, time: NOON },
   ]);

@@ -10,11 +10,12 @@ import { DatabaseContext } from '@/lib/database/database';
 import { openPreferences, PreferencesContext } from '@/lib/preferences';
 import { CacheProvider } from '@/providers/CacheProvider';
 import { MealsProvider } from '@/providers/MealsProvider';
+import { SyncProvider } from '@/providers/SyncProvider';
 import { BulkAddPage } from '../../app/bulk-add/BulkAddPage';
 import { GalleryPage } from '../../app/gallery/GalleryPage';
 import { MealEditorPage } from '../../app/meal-editor/MealEditorPage';
 import { phone } from '../photos/fake-media-library';
-import { content, NOON, openDevice } from './support';
+import { content, fillStorageOnce, NOON, openDevice } from './support';
 
 // Jest has no layout, so the list is told its size.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
@@ -44,15 +45,17 @@ const open = async (name, params) => {
         <PreferencesContext value={await openPreferences(device.database)}>
           <HealthContext value={device.health}>
             <MealsProvider>
-              <NavigationContainer ref={navigation}>
-                <Stack.Navigator>
-                  <Stack.Screen name="Timeline" component={CarbsNotice} />
-                  <Stack.Screen name="MealEditor" component={MealEditorPage} />
-                  <Stack.Screen name="Gallery" component={GalleryPage} />
-                  <Stack.Screen name="BulkAdd" component={BulkAddPage} />
-                  <Stack.Screen name="PhotoGrid" component={PhotoGrid} />
-                </Stack.Navigator>
-              </NavigationContainer>
+              <SyncProvider>
+                <NavigationContainer ref={navigation}>
+                  <Stack.Navigator>
+                    <Stack.Screen name="Timeline" component={CarbsNotice} />
+                    <Stack.Screen name="MealEditor" component={MealEditorPage} />
+                    <Stack.Screen name="Gallery" component={GalleryPage} />
+                    <Stack.Screen name="BulkAdd" component={BulkAddPage} />
+                    <Stack.Screen name="PhotoGrid" component={PhotoGrid} />
+                  </Stack.Navigator>
+                </NavigationContainer>
+              </SyncProvider>
             </MealsProvider>
           </HealthContext>
         </PreferencesContext>
@@ -98,12 +101,17 @@ test('with photos and carbs both refused, the meal saves, and the banner stays u
   expect(device.health.carbs).toMatchObject([{ time: NOON, grams: 45 }]);
 });
 
-test('a failed save is shown, keeps what was typed, and can be tried again', async () => {
+test('a failed save names a full device but no raw error, keeps what was typed, and can be tried again', async () => {
   await open('MealEditor', { time: NOON });
-  await type('meal-note', 'Lunch');
-  jest.spyOn(device.database, 'transaction').mockRejectedValueOnce(new Error('The disk is full.'));
   await press('meal-save');
-  await screen.findByText('The meal was not saved. The disk is full.');
+  await screen.findByText('Not saved. Add a photo, a note or carbs.');
+  await type('meal-note', 'Lunch');
+  fillStorageOnce(device);
+  await press('meal-save');
+  await screen.findByText(/^The meal was not saved.*storage is full.*is safe.*Free some space/);
+  device.engine.runAsync.mockRejectedValueOnce(new Error('Error code 10: disk I/O error'));
+  await press('meal-save');
+  expect(await screen.findByText(/^The meal was not saved.*is safe. Try again/)).not.toHaveTextContent(/code 10/);
   await press('meal-save');
   await gone('meal-save');
   expect(await device.entries()).toMatchObject([{ note: 'Lunch' }]);
@@ -153,4 +161,15 @@ test("another device's undated photo shows the placeholder, though its id is in 
   await screen.findByText('Photo not on this device');
   expect(screen.getByTestId('meal-note')).toHaveDisplayValue('Lunch');
   expect(screen.getByTestId('meal-carbs')).toHaveDisplayValue('45');
+});
+
+test.each([
+  ['denied', 'Photo access is off'],
+  ['limited', 'Photo access is limited'],
+])('with photo access %s, the placeholder says so', async (access, words) => {
+  const photoAssetId = phone.add(NOON, { selected: false });
+  phone.access = access;
+  await device.service.save('lunch', content({ photoAssetId, photoTakenAt: NOON }));
+  await open('Gallery');
+  expect(await screen.findByText(words)).toBeOnTheScreen();
 });

@@ -82,7 +82,7 @@ test.each(['edited', 'deleted', 'purged'])('restoring over a meal that was %s is
   const [lost] = await entries();
   await (fate === 'edited' ? service.save('lunch', content({ note: 'Soup', carbsG: 5 })) : service.remove('lunch'));
   if (fate === 'purged') await purgeMeals(database, ['lunch']);
-  await service.restore({ ...lost, syncState: 'conflict' });
+  await service.replace('lunch', async () => lost);
   expect(await entries()).toMatchObject([{ ...content(), deleted: false, syncState: 'pending' }]);
   expect(health.carbs).toMatchObject([{ grams: 45 }]);
 });

@@ -16,10 +16,30 @@ export const content = (fields = {}) => ({
   ...fields,
 });
 
-/** One device's meal service, on a real SQLite engine. */
+/** A meal as a pull stores it. */
+export const stored = (fields = {}) => ({
+  ...content(),
+  id: 'lunch',
+  createdAt: 1,
+  updatedAt: 2e12,
+  deleted: false,
+  syncState: 'synced',
+  ...fields,
+});
+
+/** Makes SQLite's next write fail as it does on a full device, in the words of expo-sqlite's Swift. */
+export const fillStorageOnce = ({ engine }) =>
+  jest.spyOn(engine, 'runAsync').mockRejectedValueOnce(new Error('Error code 13: database or disk is full'));
+
+const EDITS = ['save', 'remove', 'removeMany', 'removeAll', 'replace', 'afterPull'];
+
+/** One device on a real SQLite engine. `meals` is its service, and `service` the same with each edit awaiting its carbs. */
 export const openDevice = async ({ health = createMemoryHealthStore(), file = undefined, now = undefined } = {}) => {
   const engine = await openEngine(file);
   const database = createDatabase(engine);
-  const service = await openMealService({ database, health, now });
-  return { engine, database, health, service, entries: () => readAllMeals(database) };
+  const meals = await openMealService({ database, health, now });
+  const service = { ...meals };
+  for (const name of EDITS)
+    service[name] = (...given) => Promise.resolve(meals[name](...given)).then(meals.carbs.settle);
+  return { engine, database, health, meals, service, entries: () => readAllMeals(database) };
 };

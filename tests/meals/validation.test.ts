@@ -1,10 +1,13 @@
 import { checkMealFields } from '@/features/meals/meal.validation';
 
-const check = (fields) => checkMealFields({ time: 1000, note: '', carbs: '', ...fields }, 1000);
+const check = (fields, facts = {}) =>
+  checkMealFields({ time: 1000, note: '', carbs: '', ...fields }, { now: 1000, hasPhoto: true, ...facts });
 
 test.each([
   ['12,5', 12.5],
   ['12.5', 12.5],
+  ['١٢٫٥', 12.5],
+  ['۱۲.۵', 12.5],
   [' 45 ', 45],
   ['45.', 45],
   [',25', 0.25],
@@ -30,4 +33,21 @@ test.each(['x', '🍝'])('a note holds 500 of %s, and no more', (character) => {
 
 test('a time in the future is refused', () => {
   expect(check({ time: 1001 })).toEqual({ value: null, errors: { time: expect.stringContaining('future') } });
+});
+
+test('a time before 1970 is refused, unless the meal is stored with it', () => {
+  expect(check({ time: 0 }).errors).toEqual({});
+  expect(check({ time: -1 }).errors).toEqual({ time: expect.stringContaining('1970') });
+  expect(check({ time: -1 }, { storedTime: 5 }).value).toBeNull();
+  expect(check({ time: -1 }, { storedTime: -1 }).errors).toEqual({});
+});
+
+test('a new meal needs a photo, a note or carbs', () => {
+  const errorsOf = (fields, facts = {}) => check(fields, { hasPhoto: false, ...facts }).errors;
+  expect(errorsOf({ note: ' \n', carbs: ' ' })).toEqual({ content: 'Add a photo, a note or carbs.' });
+  expect([errorsOf({ note: 'Tea' }), errorsOf({ carbs: '0' }), errorsOf({}, { storedTime: 1000 })]).toEqual([
+    {},
+    {},
+    {},
+  ]);
 });

@@ -1,4 +1,5 @@
 import { GoogleSignin } from '@react-native-google-signin/google-signin';
+import { waitFor } from '@testing-library/react-native';
 import { createDriveFolder } from '@/features/sync/cloud/drive-folder';
 import { createGoogleAccount } from '@/features/sync/cloud/google-account.android';
 import { content } from '../meals/support';
@@ -58,6 +59,27 @@ test('Google is not used until the person connects, and then only for the app-da
   expect(Buffer.from(app.engine.export()).includes(drive.validToken)).toBe(false);
 });
 
+describe('the offer of Drive on the timeline', () => {
+  const answer = async (button) => {
+    await app.open('Timeline');
+    await app.findByText(/Your meals are only on this phone/);
+    await app.press(button);
+    await waitFor(() => expect(app.preferences.values.getState().syncEnabled).toBe(button === 'Connect'));
+    await returnToApp();
+    expect(app.queryByTestId('sync-offer')).toBeNull();
+  };
+
+  test('connects, and uploads the first meal', async () => {
+    await answer('Connect');
+    await waitFor(() => expect(drive.files.size).toBe(1));
+  });
+
+  test('is made once, and declining never calls Google', async () => {
+    await answer('Dismiss');
+    expect(GoogleSignin.configure).not.toHaveBeenCalled();
+  });
+});
+
 test('cancelling leaves sync off', async () => {
   person.email = null;
   await connect(SYNC_OFF);
@@ -66,7 +88,7 @@ test('cancelling leaves sync off', async () => {
 
 test('a phone without Play services says so', async () => {
   GoogleSignin.hasPlayServices.mockRejectedValueOnce(new Error('Play services not available'));
-  await connect('That did not work. Play services not available');
+  await connect(/needs Google Play services.*notes are safe/);
 });
 
 test('signing in without allowing Drive is lost access', async () => {

@@ -43,7 +43,7 @@ describe.each(Object.keys(CLOUDS))('%s as a cloud folder', (name) => {
     const { id } = await cloud.here.create('a.json', text);
     expect(await cloud.here.read(id)).toBe(text);
     expect(await readThere(id)).toBe(text);
-    expect(await cloud.there.list()).toEqual([{ id }]);
+    expect(await cloud.there.list()).toEqual([{ id, bytes: Buffer.byteLength(text) }]);
   });
 
   test('carries a file over 5 MB', async () => {

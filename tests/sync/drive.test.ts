@@ -64,3 +64,10 @@ test('an upload counts only when Drive gives its id', async () => {
   drive.answerNext('PUT', { json: {} });
   await expect(folder.create('a.json', 'text')).rejects.toThrow('did not confirm');
 });
+
+test("every request keeps its reply out of the phone's cache", async () => {
+  const { id } = await folder.create('a.json', 'text');
+  await Promise.all([folder.list(), folder.read(id)]);
+  await folder.remove(id);
+  expect([...drive.cacheRules]).toEqual(['no-store']);
+});

@@ -1,3 +1,4 @@
+import { decodeCloudFile, encodeCloudFile } from '@/features/sync/cloud-file';
 import { DAY } from '@/lib/time/span';
 import { content, NOON } from '../meals/support';
 import { openSyncedDevice } from './support/device';
@@ -81,11 +82,29 @@ describe('edits', () => {
   test('one that arrives while the editor is open is kept when the editor saves', async () => {
     await b.write('lunch', 'Arrived meanwhile');
     await syncAll(b, a);
-    const stop = a.service.start();
     await a.meals.save('lunch', content({ note: 'Typed here' }), { opened: content({ note: 'Soup' }) });
-    stop();
     await a.sync();
     expect([await a.notes(), await a.kept()]).toEqual([{ lunch: 'Typed here' }, ['Arrived meanwhile']]);
+  });
+
+  test('one that arrives while the editor is open is kept when the editor deletes', async () => {
+    await b.write('lunch', 'Arrived meanwhile');
+    await syncAll(b, a);
+    await a.meals.remove('lunch', content({ note: 'Soup' }));
+    expect([await a.notes(), await a.kept()]).toEqual([{}, ['Arrived meanwhile']]);
+  });
+
+  test('restoring swaps the two, once however often it is asked', async () => {
+    await a.write('lunch', 'Soup', { carbsG: 80 });
+    clock += 1000;
+    await b.write('lunch', 'Soup and bread');
+    await syncAll(b, a);
+    const [conflict] = await a.service.conflicts.list();
+    await Promise.all([a.service.conflicts.restore(conflict), a.service.conflicts.restore(conflict)]);
+    await syncAll(a, b);
+    expect(await b.entries()).toMatchObject([{ note: 'Soup', carbsG: 80 }]);
+    expect(await a.service.conflicts.list()).toMatchObject([{ entry: { note: 'Soup and bread', carbsG: 45 } }]);
+    expect(a.health.carbs).toMatchObject([{ grams: 80 }]);
   });
 
   test('a row edited during its upload stays pending', async () => {
@@ -158,6 +177,15 @@ describe('carb samples', () => {
     expect(cloudText()).not.toContain(a.health.carbs[0].id);
   });
 
+  test('a meal deleted here and edited later elsewhere is back with one sample', async () => {
+    await a.meals.remove('lunch');
+    clock += 1000;
+    await b.write('lunch', 'Soup and bread');
+    await syncAll(a, b, a);
+    expect(await a.notes()).toEqual({ lunch: 'Soup and bread' });
+    expect([...a.health.carbs, ...b.health.carbs]).toMatchObject([{ grams: 45 }]);
+  });
+
   test('a pulled edit corrects the one that is there, and a pulled delete removes it', async () => {
     await b.write('lunch', 'Soup', { carbsG: 20 });
     await syncAll(b, a);
@@ -165,6 +193,28 @@ describe('carb samples', () => {
     await b.meals.removeAll();
     await syncAll(b, a);
     expect(a.health.carbs).toEqual([]);
+  });
+});
+
+describe('a damaged row on this device', () => {
+  test('is set aside and counted until it is corrected, and the rest sync', async () => {
+    await a.write('odd', 'Too sweet', { carbsG: 900 });
+    await a.write('tea', 'Tea');
+    expect(await a.sync()).toMatchObject({ result: 'synced', setAside: { here: [{ id: 'odd' }], inCloud: 0 } });
+    expect(await b.sync()).toMatchObject({ skipped: [], setAside: { here: [], inCloud: 0 } });
+    expect(await b.notes()).toEqual({ lunch: 'Soup', tea: 'Tea' });
+    await a.write('odd', 'Too sweet', { carbsG: 90 });
+    expect(await a.sync()).toMatchObject({ setAside: { here: [] } });
+    await b.sync();
+    expect(await b.notes()).toMatchObject({ odd: 'Too sweet' });
+  });
+
+  test.each(['{', 'null'])('that holds %s for a history or a kept edit stops nothing', async (text) => {
+    await a.database.run('UPDATE sync_versions SET history = ?', [text]);
+    await a.database.run('INSERT INTO sync_conflicts (json) VALUES (?)', [text]);
+    await a.write('tea', 'Tea');
+    await syncAll(a, b);
+    expect([await b.notes(), await a.kept()]).toEqual([{ lunch: 'Soup', tea: 'Tea' }, []]);
   });
 });
 
@@ -207,13 +257,8 @@ describe('cloud files', () => {
     ['is cut short', 'damaged', () => cloudText().slice(0, -5)],
     ['is another kind of JSON', 'damaged', () => 'null'],
     ['has no entries', 'damaged', () => '{"format":1}'],
-    ['has a text stamp', 'damaged', () => fileWith((entry) => (entry.updatedAt = 'later'))],
-    ['has no history', 'damaged', () => fileWith((entry) => (entry.history = []))],
-    ['lacks a meal', 'damaged', () => fileWith((entry) => delete entry.meal)],
-    ['has a note too long', 'damaged', () => fileWith(({ meal }) => (meal.note = 'x'.repeat(501)))],
-    ['has 501 g of carbs', 'damaged', () => fileWith(({ meal }) => (meal.carbsG = 501))],
-    ['has a time beyond any date', 'damaged', () => fileWith(({ meal }) => (meal.time = 1e16))],
-    ['has a web photo', 'damaged', () => fileWith(({ meal }) => (meal.photoAssetId = 'https://example.invalid/a'))],
+    ['is 0.9 MB of empty entries', 'damaged', () => JSON.stringify({ format: 1, entries: Array(300_000).fill({}) })],
+    ['is over 32 MB', 'too-large', () => fileWith(() => {}).padEnd(32_000_001)],
     ['is of a newer format', 'newer-format', () => fileWith((_, file) => (file.format = 2))],
   ])('one that %s changes nothing here, and is left in place', async (_, reason, makeText) => {
     const text = makeText();
@@ -224,7 +269,56 @@ describe('cloud files', () => {
     await a.write('tea', 'Tea');
     await syncAll(a, b);
     expect(await b.notes()).toEqual({ lunch: 'Soup', tea: 'Tea' });
-    expect([cloud.files.get('odd'), cloud.files.size]).toEqual([text, 2]);
+    expect([cloud.files.get('odd') === text, cloud.files.size]).toEqual([true, 2]);
+  });
+
+  test.each([
+    ['a text stamp', (entry) => (entry.updatedAt = 'later')],
+    ['no history', (entry) => (entry.history = [])],
+    ['an endless history', (entry) => (entry.history = Array(400_000).fill(0))],
+    ['no meal', (entry) => delete entry.meal],
+    ['a note too long', ({ meal }) => (meal.note = 'x'.repeat(501))],
+    ['501 g of carbs', ({ meal }) => (meal.carbsG = 501)],
+    ['a time beyond any date', ({ meal }) => (meal.time = 1e16)],
+    ['a web photo', ({ meal }) => (meal.photoAssetId = 'https://example.invalid/a')],
+  ])('an entry with %s is set aside and counted, its neighbours sync, and its file stays', async (_, change) => {
+    const text = fileWith(change);
+    cloud.files.set('odd', text);
+    const [lunch] = await a.entries();
+    expect(await a.sync()).toMatchObject({ result: 'synced', skipped: [], setAside: { here: [], inCloud: 1 } });
+    expect(await a.entries()).toEqual([lunch, expect.objectContaining({ id: 'valid-neighbour' })]);
+    expect([cloud.files.get('odd') === text, cloud.files.size]).toEqual([true, 2]);
+  });
+
+  test('a file goes once a later save has replaced its bad entry', async () => {
+    cloud.files.set(
+      'odd',
+      fileWith(({ meal }) => (meal.carbsG = 501)),
+    );
+    await a.sync();
+    clock += 2000;
+    await a.write('lunch', 'Stew');
+    expect(await a.sync()).toMatchObject({ setAside: { inCloud: 0 } });
+    expect(cloudText()).not.toContain('"carbsG":501');
+  });
+
+  test('a file of empty entries is given up after its first hundred', () => {
+    let looked = 0;
+    const entries = Array(300_000).fill({
+      get id() {
+        return void looked++;
+      },
+    });
+    jest.spyOn(JSON, 'parse').mockReturnValueOnce({ format: 1, entries });
+    expect(decodeCloudFile('')).toBe('damaged');
+    JSON.parse.mockRestore();
+    expect(looked).toBeLessThan(500);
+  });
+
+  test('none is written that would be too large to read', () => {
+    const [entry] = JSON.parse(cloudText()).entries;
+    entry.meal.note = '🍮'.repeat(500);
+    expect(() => encodeCloudFile(Array(16_000).fill(entry))).toThrow('too-many-notes');
   });
 
   test('an empty cloud means "upload again"', async () => {

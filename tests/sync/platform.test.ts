@@ -19,11 +19,13 @@ test('EXPO_PUBLIC_ICLOUD=off leaves iCloud out', () => {
   expect(findPersonalCloud()).toBeNull();
 });
 
-test('autolinking finds the iCloud module', () => {
+test("autolinking finds the app's Swift modules", () => {
   const cli = require.resolve('expo-modules-autolinking/bin/expo-modules-autolinking.js');
   const { modules } = JSON.parse(execFileSync(process.execPath, [cli, 'resolve', '--platform', 'apple', '--json']));
-  expect(modules.find(({ packageName }) => packageName === 'icloud-notes')).toMatchObject({
-    pods: [{ podName: 'ICloudNotes' }],
-    modules: [{ class: 'ICloudNotesModule' }],
-  });
+  for (const [folder, name] of Object.entries({ 'icloud-notes': 'ICloudNotes', 'device-backup': 'DeviceBackup' })) {
+    expect(modules.find(({ packageName }) => packageName === folder)).toMatchObject({
+      pods: [{ podName: name }],
+      modules: [{ class: `${name}Module` }],
+    });
+  }
 });

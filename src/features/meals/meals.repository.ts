@@ -63,7 +63,7 @@ export const countMeals = async (sql: Sql) =>
 
 /**
  * Adds or replaces entries, and leaves what belongs to this device. Where carbs or their time change, it queues a check
- * of the old sample, so call it in a transaction: a kill then loses neither or both.
+ * of the sample, so call it in a transaction: a kill then loses neither or both.
  */
 export const putMeals = async (sql: Sql, versions: readonly MealVersion[]) => {
   const rows = JSON.stringify(versions.map((version) => VERSION_FIELDS.map((field) => version[field])));
@@ -71,8 +71,9 @@ export const putMeals = async (sql: Sql, versions: readonly MealVersion[]) => {
     SELECT ${VERSION_FIELDS.map((_, index) => `value ->> ${index}`).join()} FROM json_each(?))`;
   await sql.run(
     `${given} INSERT INTO carb_jobs (mealId, time, mayWrite)
-     SELECT meals.id, meals.time, 0 FROM given CROSS JOIN meals USING (id)
-     WHERE meals.carbsG IS NOT NULL AND (meals.carbsG IS NOT given.carbsG OR meals.time <> given.time OR given.deleted)`,
+     SELECT id, coalesce(meals.time, given.time), 0 FROM given LEFT JOIN meals USING (id)
+     WHERE (meals.id IS NOT NULL OR id IN removed_carbs)
+       AND (meals.carbsG IS NOT given.carbsG OR (given.carbsG IS NOT NULL AND meals.time <> given.time))`,
     [rows],
   );
   await sql.run(

@@ -14,6 +14,7 @@ const SCHEMA = [
      id INTEGER PRIMARY KEY AUTOINCREMENT, mealId TEXT NOT NULL, time INTEGER NOT NULL,
      mayWrite INTEGER NOT NULL, state TEXT NOT NULL DEFAULT 'waiting');
    CREATE INDEX carb_jobs_by_meal ON carb_jobs (mealId);`,
+  'CREATE TABLE removed_carbs (mealId TEXT PRIMARY KEY) WITHOUT ROWID',
 ];
 
 export const migrateMeals = (database: Database) => migrate(database, 'meals', SCHEMA);

@@ -2,28 +2,18 @@ import type { HealthStore } from '@/features/health/health.types';
 import type { Photo } from '@/features/photos/photo.types';
 import type { Database, Sql } from '@/lib/database/database';
 import { createServiceContext } from '@/lib/service-context';
-import { createCarbService, queueCarbWrite } from './carbs.service';
+import { createSignal } from '@/lib/signal';
+import { queueCarbWrite } from './carbs/carbs.repository';
+import { createCarbService } from './carbs/carbs.service';
 import { photoFields } from './meal-photo';
 import type { MealContent, MealEntry, MealVersion } from './meal.types';
 import { countMeals, markPhotosPickedHere, putMeals, readAllMeals, readMealsById } from './meals.repository';
 import { migrateMeals } from './meals.schema';
 
-const CLEARED = { readingId: null, photoAssetId: null, photoTakenAt: null, note: '', carbsG: null };
+export const CLEARED = { readingId: null, photoAssetId: null, photoTakenAt: null, note: '', carbsG: null };
 const CONTENT_FIELDS = ['time', 'readingId', 'photoAssetId', 'photoTakenAt', 'note', 'carbsG'] as const;
 
 export const isSameContent = (a: MealContent, b: MealContent) => CONTENT_FIELDS.every((field) => a[field] === b[field]);
-
-const createSignal = () => {
-  const listeners = new Set<() => void>();
-  return {
-    emit: () => listeners.forEach((listener) => listener()),
-    /** Gives the function that stops listening. */
-    listen: (listener: () => void) => {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
-  };
-};
 
 type SaveFacts = {
   /** What the meal held when its editor opened. */
@@ -67,25 +57,25 @@ export const openMealService = async ({ database, health, now = Date.now }: Meal
     if (content.carbsG !== null && carbsChanged) await queueCarbWrite(sql, { id, time: content.time });
   };
 
-  const settleCarbs = async (mealId?: string) => {
-    // The meal is stored and its jobs stay queued, so this failing is not the edit failing.
-    await carbs.settle(mealId).catch(() => {});
+  const afterChange = () => {
     changed.emit();
+    void carbs.settle();
   };
 
-  const commit = async <Result>(work: (sql: Sql) => Promise<Result>) => {
-    const result = await database.transaction(work);
-    changed.emit();
+  const commit = async (work: (sql: Sql) => Promise<unknown>) => {
+    await database.transaction(work);
+    afterChange();
     editedHere.emit();
-    return result;
   };
 
-  const editOne = async (id: string, work: (sql: Sql, previous?: MealEntry) => Promise<unknown>) => {
-    await commit(async (sql) => work(sql, (await readMealsById(sql, [id])).at(0)));
-    await settleCarbs(id);
-  };
+  const editOne = (id: string, work: (sql: Sql, previous?: MealEntry) => Promise<unknown>) =>
+    commit(async (sql) => work(sql, (await readMealsById(sql, [id])).at(0)));
 
-  const remove = (id: string) => editOne(id, (sql, previous) => bury(sql, previous ? [previous] : []));
+  const keepIfUnseen = async (sql: Sql, previous?: MealEntry, opened?: MealContent) => {
+    if (previous && !previous.deleted && opened && !isSameContent(previous, opened)) {
+      await keepOverwritten?.(sql, previous);
+    }
+  };
 
   return {
     /** Creates or changes the meal with that id. Saving what is already stored changes nothing. */
@@ -94,18 +84,20 @@ export const openMealService = async ({ database, health, now = Date.now }: Meal
         if (photoPickedHere) await markPhotosPickedHere(sql, [{ id, ...content }]);
         // An untouched form must not undo what a sync brought meanwhile.
         if (previous && opened && isSameContent(opened, content)) return;
-        if (previous && !previous.deleted) {
-          if (isSameContent(previous, content)) return;
-          if (opened && !isSameContent(previous, opened)) await keepOverwritten?.(sql, previous);
-        }
+        if (previous && !previous.deleted && isSameContent(previous, content)) return;
+        await keepIfUnseen(sql, previous, opened);
         await write(sql, id, content, previous);
       }),
 
-    /** Makes a version the newest edit of its meal, even one that is deleted or gone. */
-    restore: (version: MealContent & Pick<MealEntry, 'id' | 'deleted'>) =>
-      version.deleted
-        ? remove(version.id)
-        : editOne(version.id, (sql, previous) => write(sql, version.id, version, previous)),
+    /**
+     * Makes the content that `choose` gives, if any, the newest edit of a meal, even one that is deleted or gone.
+     * `choose` runs in the same transaction, and is handed the version in use.
+     */
+    replace: (id: string, choose: (sql: Sql, inUse?: MealEntry) => Promise<MealContent | null>) =>
+      editOne(id, async (sql, previous) => {
+        const content = await choose(sql, previous?.deleted ? undefined : previous);
+        if (content) await write(sql, id, content, previous);
+      }),
 
     /** Makes a meal of each photo, all or none. */
     addPhotos: (additions: { mealId: string; photo: Photo; time: number }[]) =>
@@ -117,35 +109,29 @@ export const openMealService = async ({ database, health, now = Date.now }: Meal
         await markPhotosPickedHere(sql, meals);
       }),
 
-    remove,
+    /** `opened` is what the meal held when its editor opened. */
+    remove: (id: string, opened?: MealContent) =>
+      editOne(id, async (sql, previous) => {
+        await keepIfUnseen(sql, previous, opened);
+        await bury(sql, previous ? [previous] : []);
+      }),
 
     /** Deletes those meals, all or none. An unknown id is passed over. */
-    async removeMany(ids: readonly string[]) {
-      await commit(async (sql) => bury(sql, await readMealsById(sql, ids)));
-      await settleCarbs();
-    },
+    removeMany: (ids: readonly string[]) => commit(async (sql) => bury(sql, await readMealsById(sql, ids))),
 
-    /** Deletes every meal, with its carb sample. */
-    async removeAll() {
-      await commit(async (sql) => bury(sql, await readAllMeals(sql)));
-      await settleCarbs();
-    },
+    removeAll: () => commit(async (sql) => bury(sql, await readAllMeals(sql))),
 
     count: () => countMeals(database),
 
-    /** Call after storing pulled entries with `putMeals`. Refreshes the screens and corrects carb samples. */
-    async afterPull() {
-      changed.emit();
-      await settleCarbs();
-    },
+    /** Call after storing pulled entries with `putMeals`. Refreshes the screens, and has carb samples corrected. */
+    afterPull: afterChange,
 
-    retryCarbs: () => settleCarbs(),
-    hasCarbFailure: carbs.hasFailure,
-    dismissCarbFailure: () => carbs.dismissFailure().then(changed.emit),
+    /** Carb samples follow each change in the background. */
+    carbs,
 
     onChange: changed.listen,
     onLocalEdit: editedHere.listen,
-    /** `keep` runs inside a save that replaces a version which arrived while the editor was open. */
+    /** `keep` runs inside a save or delete that replaces a version which arrived while the editor was open. */
     onUnseenOverwrite(keep: KeepOverwritten) {
       keepOverwritten = keep;
     },

@@ -4,7 +4,7 @@ import { useDatabase } from '@/lib/database/database';
 import { useOnForeground } from '@/lib/foreground';
 import type { Span } from '@/lib/time/span';
 import { readMealsBetween } from './meals.repository';
-import type { MealService } from './meals.service';
+import { useMealService, type MealService } from './meals.service';
 
 /** Every cached read of meals has a query key that starts with this, and is refreshed after any change. */
 export const MEAL_QUERIES = 'meals';
@@ -18,16 +18,27 @@ export const useMealsBetween = ({ from, to }: Span) => {
   });
 };
 
-/** Refreshes the screens after each change, and tries waiting carbs again at launch and on return to the app. */
+export const useMealCount = (enabled = true) =>
+  useQuery({ queryKey: [MEAL_QUERIES, 'count'], queryFn: useMealService().count, enabled });
+
+export const CARB_FAILURES_QUERY = [MEAL_QUERIES, 'carb-failures'];
+
+/** Refreshes the screens after each change, and keeps trying the carbs that wait. */
 export const useMealUpkeep = (service: MealService | undefined) => {
   const cache = useQueryClient();
   useEffect(() => {
-    void service?.retryCarbs();
-    return service?.onChange(async () => {
+    if (!service) return;
+    const refresh = (queryKey: string[]) => async () => {
       // A first read that is still under way would otherwise be kept, though it began before the change.
-      await cache.cancelQueries({ queryKey: [MEAL_QUERIES] });
-      await cache.invalidateQueries({ queryKey: [MEAL_QUERIES] });
-    });
+      await cache.cancelQueries({ queryKey });
+      await cache.invalidateQueries({ queryKey });
+    };
+    const stops = [
+      service.onChange(refresh([MEAL_QUERIES])),
+      service.carbs.onFailuresChange(refresh(CARB_FAILURES_QUERY)),
+      service.carbs.start(),
+    ];
+    return () => stops.forEach((stop) => stop());
   }, [service, cache]);
-  useOnForeground(() => void service?.retryCarbs());
+  useOnForeground(() => void service?.carbs.settle());
 };

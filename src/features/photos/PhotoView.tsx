@@ -4,8 +4,8 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Glyph } from '@/components/Glyph';
 import { Words } from '@/components/Words';
 import { corners, gaps, palette } from '@/styles/tokens';
-import type { Photo } from './photo.types';
-import { usePhotoUri } from './photos.vm';
+import type { Photo, PhotoAccess } from './photo.types';
+import { usePhotoAccess, usePhotoUri } from './photos.vm';
 
 export type PhotoViewProps = {
   photo: Photo;
@@ -16,6 +16,23 @@ export type PhotoViewProps = {
   /** A `thumbnail` has no room for the placeholder's words. Only a `whole` photo is not cropped to its frame. */
   size: 'thumbnail' | 'tile' | 'whole';
   style?: StyleProp<ViewStyle>;
+};
+
+// Short of full access, the photo may well be on this device.
+const MISSING: Record<PhotoAccess, string> = {
+  full: 'Photo not on this device',
+  limited: 'Photo access is limited',
+  denied: 'Photo access is off',
+  unasked: 'Photo access is off',
+};
+
+const WhyMissing = ({ failed }: { failed: boolean }) => {
+  const access = usePhotoAccess();
+  return (
+    <Words size="caption" color={palette.quiet} maxScale={1.5} centered>
+      {failed ? 'Photo could not be loaded' : access && MISSING[access]}
+    </Words>
+  );
 };
 
 export const PhotoView = ({ photo, pickedHere, label = '', size, style }: PhotoViewProps) => {
@@ -40,11 +57,7 @@ export const PhotoView = ({ photo, pickedHere, label = '', size, style }: PhotoV
       {(uri === null || failed) && (
         <View style={styles.placeholder}>
           <Glyph name="image-outline" color={palette.quiet} size={28} />
-          {size !== 'thumbnail' && (
-            <Words size="caption" color={palette.quiet} maxScale={1.5} centered>
-              {failed ? 'Photo could not be loaded' : 'Photo not on this device'}
-            </Words>
-          )}
+          {size !== 'thumbnail' && <WhyMissing failed={failed} />}
         </View>
       )}
     </View>

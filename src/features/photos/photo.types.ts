@@ -24,4 +24,6 @@ export type PhotoLibrary = {
   uriOf(photo: Photo): Promise<string>;
   /** Shows the system's picker. Null where that cannot say which photos were chosen, so the app shows its own. */
   pick(multiple: boolean): Promise<PhotoChoice | null>;
+  /** Present where the library is made of the app's own copies. */
+  copies?: { count(): Promise<number>; deleteAll(): Promise<unknown> };
 };

@@ -9,9 +9,11 @@ export const keepEdits = (sql: Sql, entries: MealEntry[]) =>
     JSON.stringify(entries.map((entry): MealEntry => ({ ...entry, healthCarbSampleId: null, syncState: 'conflict' }))),
   ]);
 
-/** Newest first. */
+/** Newest first. One that cannot be read hides no other. */
 export const readKeptEdits = async (sql: Sql): Promise<KeptEdit[]> => {
-  const rows = await sql.all<{ key: number; json: string }>('SELECT key, json FROM sync_conflicts ORDER BY key DESC');
+  const rows = await sql.all<{ key: number; json: string }>(
+    "SELECT key, json FROM sync_conflicts WHERE iif(json_valid(json), json_type(json), '') = 'object' ORDER BY key DESC",
+  );
   return rows.map(({ key, json }) => ({ key, entry: JSON.parse(json) }));
 };
 

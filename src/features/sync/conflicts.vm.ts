@@ -3,7 +3,7 @@ import { MEAL_QUERIES } from '@/features/meals/meals.vm';
 import type { KeptEdit } from './conflicts.repository';
 import { useSyncService } from './sync.service';
 
-export const CONFLICTS_QUERY = [MEAL_QUERIES, 'conflicts'];
+const CONFLICTS_QUERY = [MEAL_QUERIES, 'conflicts'];
 
 export const useConflicts = () => useQuery({ queryKey: CONFLICTS_QUERY, queryFn: useSyncService().conflicts.list });
 

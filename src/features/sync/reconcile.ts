@@ -1,17 +1,13 @@
 import { randomUUID } from 'expo-crypto';
 import type { MealEntry, MealVersion } from '@/features/meals/meal.types';
 import { purgeMeals, putMeals, readAllMeals, readMealsById } from '@/features/meals/meals.repository';
-import { isSameContent } from '@/features/meals/meals.service';
+import { CLEARED, isSameContent } from '@/features/meals/meals.service';
 import type { Sql } from '@/lib/database/database';
+import { HISTORY_LIMIT } from './cloud-file';
 import { keepEdits } from './conflicts.repository';
 import { descendsFrom, winsOver } from './merge';
 import type { CloudEntry } from './sync.types';
 import { putVersions, readVersions, type KnownVersion } from './versions.repository';
-
-// A device that misses more edits of one meal than this keeps its own as a conflict: needless, but nothing is lost.
-const HISTORY_LIMIT = 16;
-
-const NO_CONTENT = { readingId: null, photoAssetId: null, photoTakenAt: null, note: '', carbsG: null };
 
 // Field by field, so that nothing else on a row can reach the cloud.
 const toCloud = ({ id, updatedAt, history }: KnownVersion, row: MealEntry | undefined): CloudEntry => {
@@ -23,7 +19,7 @@ const toCloud = ({ id, updatedAt, history }: KnownVersion, row: MealEntry | unde
 /** Undefined for the delete of a meal that this device has no row for. */
 const toRow = ({ id, updatedAt, meal }: CloudEntry, row: MealEntry | undefined): MealVersion | undefined => {
   if (meal) return { ...meal, id, updatedAt, deleted: false, syncState: 'synced' };
-  return row && { ...row, ...NO_CONTENT, updatedAt, deleted: true, syncState: 'synced' };
+  return row && { ...row, ...CLEARED, updatedAt, deleted: true, syncState: 'synced' };
 };
 
 /** Gives each of these rows that was edited since sync last saw it a place in its meal's history. */

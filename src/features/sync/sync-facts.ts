@@ -4,15 +4,19 @@ type SyncFacts = {
   syncEnabled: boolean;
   /** The account that this device's notes belong with. */
   syncAccount: string;
-  /** The cloud file that holds exactly what this device does, edits still pending apart. */
+  /** The cloud file that holds exactly what this device does, edits still pending apart. Empty if both hold nothing. */
   syncedFile: string;
   lastSyncAt: number;
 };
 
-/** The little that sync remembers between launches. */
+const TYPES = { syncEnabled: 'boolean', syncAccount: 'string', syncedFile: 'string', lastSyncAt: 'number' };
+
+/** The little that sync remembers between launches. A fact that cannot be read is null. */
 export const syncFactsIn = (preferences: Preferences) => {
-  const get = <Name extends keyof SyncFacts>(name: Name) =>
-    (preferences.values.getState()[name] ?? null) as SyncFacts[Name] | null;
+  const get = <Name extends keyof SyncFacts>(name: Name) => {
+    const stored = preferences.values.getState()[name];
+    return typeof stored === TYPES[name] ? (stored as SyncFacts[Name]) : null;
+  };
   return {
     get,
     async set<Name extends keyof SyncFacts>(name: Name, value: SyncFacts[Name] | null) {

@@ -1,13 +1,13 @@
 import { setSyncState } from '@/features/meals/meals.repository';
 import type { MealService } from '@/features/meals/meals.service';
 import type { Database } from '@/lib/database/database';
-import { messageOf } from '@/lib/errors';
+import { NoAnswer } from '@/lib/deadline';
+import { explain } from '@/lib/errors';
 import { DAY } from '@/lib/time/span';
 import { CloudFailure } from './cloud/cloud.types';
 import { expireTombstones, reconcile } from './reconcile';
 import type { SyncFactStore } from './sync-facts';
-import { migrateSync } from './sync.schema';
-import type { NoteSync, SkipReason, SyncOutcome } from './sync.types';
+import type { LeftOut, NoteSync, SyncOutcome } from './sync.types';
 import { countPending, findTombstonesBefore } from './versions.repository';
 
 const TOMBSTONE_LIFE = 30 * DAY;
@@ -22,8 +22,16 @@ type SyncRunParts = {
   now: () => number;
 };
 
+const outcomeOf = (error: unknown): SyncOutcome => {
+  if (error instanceof NoAnswer) return { result: 'unreachable' };
+  return error instanceof CloudFailure ? { result: error.problem } : { result: 'failed', message: explain(error) };
+};
+
 /** Gives the function that syncs once. It never throws, and a kill at any point loses nothing. */
 export const createSyncRun = ({ database, meals, facts, openNoteSync, isOnline, now }: SyncRunParts) => {
+  // It holds for as long as nothing changes.
+  let leftOut: LeftOut = { skipped: [], setAside: { here: [], inCloud: 0 } };
+
   const tidy = async () => {
     const cutoff = now() - TOMBSTONE_LIFE;
     if (!(await findTombstonesBefore(database, cutoff)).length) return;
@@ -43,7 +51,6 @@ export const createSyncRun = ({ database, meals, facts, openNoteSync, isOnline, 
   };
 
   const run = async (): Promise<SyncOutcome> => {
-    await migrateSync(database);
     await tidy();
     const noteSync = openNoteSync();
     if (!noteSync) return { result: 'off' };
@@ -51,24 +58,21 @@ export const createSyncRun = ({ database, meals, facts, openNoteSync, isOnline, 
     if (typeof account !== 'string') return account;
     if (!(await isOnline())) return { result: 'offline' };
 
-    let skipped: SkipReason[] = [];
-    if ((await countPending(database)) || !(await noteSync.isUnchanged())) {
+    if ((await countPending(database, leftOut.setAside.here)) || !(await noteSync.isUnchanged())) {
       const pulled = await noteSync.pull();
       // A pull can be slow, and meanwhile the person may turn sync off or change account.
       const stillAdmitted = await admit();
       if (typeof stillAdmitted !== 'string') return stillAdmitted;
       const { entries, pending, changed } = await database.transaction((sql) => reconcile(sql, pulled.entries));
-      if (changed) await meals.afterPull();
-      await noteSync.push(entries);
-      await setSyncState(database, pending, 'synced');
-      skipped = pulled.skipped;
+      if (changed) meals.afterPull();
+      leftOut = { skipped: pulled.skipped, setAside: await noteSync.push(entries) };
+      const unsent = new Set(leftOut.setAside.here.map(({ id }) => id));
+      const sent = pending.filter(({ id }) => !unsent.has(id));
+      await setSyncState(database, sent, 'synced');
     }
     await facts.set('lastSyncAt', now());
-    return { result: 'synced', account, skipped };
+    return { result: 'synced', account, ...leftOut };
   };
 
-  return () =>
-    run().catch((error): SyncOutcome =>
-      error instanceof CloudFailure ? { result: error.problem } : { result: 'failed', message: messageOf(error) },
-    );
+  return () => run().catch(outcomeOf);
 };

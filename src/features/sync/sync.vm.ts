@@ -15,12 +15,12 @@ export const useSyncStatus = () => {
   const { values } = usePreferences();
   const enabled = useStore(values, sync.isEnabled);
   const lastSyncAt = useStore(values, sync.lastSyncAt);
-  const { running, outcome } = useStore(sync.progress);
+  const { outcome, ...progress } = useStore(sync.progress);
   const { data: pending = 0 } = useQuery({
     queryKey: [MEAL_QUERIES, 'pending', lastSyncAt],
     queryFn: () => countPending(database),
     staleTime: 0,
   });
-  const state = { enabled, running, outcome: enabled ? outcome : null, lastSyncAt, pending };
+  const state = { ...progress, enabled, outcome: enabled ? outcome : null, lastSyncAt, pending };
   return { ...state, ...describeSync(sync.cloud, state, usePhoneLocale()) };
 };

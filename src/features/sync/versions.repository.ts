@@ -1,13 +1,14 @@
 import type { Sql } from '@/lib/database/database';
-import type { CloudEntry } from './sync.types';
+import type { CloudEntry, Stamp } from './sync.types';
 
 /** What sync knows of a meal's latest version. It outlives the tombstone, and is then `expired`. */
 export type KnownVersion = Omit<CloudEntry, 'meal'> & { origin: 'here' | 'elsewhere' | 'expired' };
 
+/** One that cannot be read is left out, so that its meal counts as newly edited. */
 export const readVersions = async (sql: Sql) => {
   const [{ json }] = await sql.all<{ json: string }>(
     `SELECT json_group_array(json_object('id', id, 'updatedAt', updatedAt, 'history', json(history), 'origin', origin))
-     AS json FROM sync_versions`,
+     AS json FROM sync_versions WHERE iif(json_valid(history), json_array_length(history), 0) > 0`,
   );
   const versions: KnownVersion[] = JSON.parse(json);
   return new Map(versions.map((version) => [version.id, version]));
@@ -20,8 +21,14 @@ export const putVersions = (sql: Sql, versions: KnownVersion[]) =>
     [JSON.stringify(versions.map(({ id, updatedAt, history, origin }) => [id, updatedAt, history, origin]))],
   );
 
-export const countPending = async (sql: Sql) =>
-  (await sql.all<{ count: number }>("SELECT count(*) AS count FROM meals WHERE syncState = 'pending'"))[0].count;
+export const countPending = async (sql: Sql, apartFrom: Stamp[] = []) => {
+  const [{ count }] = await sql.all<{ count: number }>(
+    `SELECT count(*) AS count FROM meals WHERE syncState = 'pending'
+     AND (id, updatedAt) NOT IN (SELECT value ->> 'id', value ->> 'updatedAt' FROM json_each(?))`,
+    [JSON.stringify(apartFrom)],
+  );
+  return count;
+};
 
 export const findTombstonesBefore = async (sql: Sql, time: number) =>
   (await sql.all<{ id: string }>('SELECT id FROM meals WHERE deleted AND updatedAt < ?', [time])).map(({ id }) => id);

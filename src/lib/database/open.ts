@@ -1,8 +1,9 @@
-import { openDatabaseAsync } from 'expo-sqlite';
-import { claimDatabase } from './claim';
 import { createDatabase } from './database';
+import { openEngine } from './database-file';
 
 export const openAppDatabase = async () => {
-  await claimDatabase();
-  return createDatabase(await openDatabaseAsync('glucose-timeline.db'));
+  const database = createDatabase(await openEngine());
+  // Otherwise a deleted note stays readable in the file's free pages.
+  await database.exec('PRAGMA secure_delete = ON');
+  return database;
 };

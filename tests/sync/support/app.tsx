@@ -13,6 +13,7 @@ import { AboutPage } from '../../../app/about/AboutPage';
 import { ConflictsPage } from '../../../app/conflicts/ConflictsPage';
 import { MealEditorPage } from '../../../app/meal-editor/MealEditorPage';
 import { SettingsPage } from '../../../app/settings/SettingsPage';
+import { MealNotices } from '../../../app/timeline/MealNotices';
 import { openDevice } from '../../meals/support';
 
 configure({ asyncUtilTimeout: 20_000 });
@@ -29,6 +30,7 @@ const Instance = ({ device, preferences, navigation }) => (
               <NavigationContainer ref={navigation}>
                 <Stack.Navigator>
                   <Stack.Screen name="Settings" component={SettingsPage} />
+                  <Stack.Screen name="Timeline" component={MealNotices} />
                   <Stack.Screen name="Conflicts" component={ConflictsPage} />
                   <Stack.Screen name="About" component={AboutPage} />
                   <Stack.Screen name="MealEditor" component={MealEditorPage} />
@@ -79,7 +81,7 @@ export const openApps = async (clouds, { onboardingDone = true, prepare = async 
     };
     const open = (...route) => act(async () => navigation.navigate(...route));
     const save = async () => {
-      await press('Save');
+      await press(/^Save/);
       await waitFor(() => expect(view.queryByTestId('meal-save')).not.toBeOnTheScreen());
     };
     return { ...view, ...device, preferences, press, open, save };

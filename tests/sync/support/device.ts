@@ -1,5 +1,5 @@
 import { readAllMeals } from '@/features/meals/meals.repository';
-import { createSyncService } from '@/features/sync/sync.service';
+import { openSyncService } from '@/features/sync/sync.service';
 import { openPreferences } from '@/lib/preferences';
 import { content, openDevice } from '../../meals/support';
 
@@ -8,7 +8,7 @@ export const openSyncedDevice = async (folder, { now = undefined, isOnline = asy
   const { database, health, engine, service: meals } = await openDevice({ now });
   const preferences = await openPreferences(database);
   const cloud = folder && { name: 'the cloud', folder };
-  const service = createSyncService({ database, preferences, meals, cloud, isOnline, now });
+  const service = await openSyncService({ database, preferences, meals, cloud, isOnline, now });
   const entries = () => readAllMeals(database);
   return {
     database,
@@ -16,6 +16,7 @@ export const openSyncedDevice = async (folder, { now = undefined, isOnline = asy
     health,
     meals,
     service,
+    preferences,
     entries,
     write: (id, note, fields = {}) => meals.save(id, content({ note, ...fields })),
     notes: async () =>
@@ -23,6 +24,7 @@ export const openSyncedDevice = async (folder, { now = undefined, isOnline = asy
     kept: async () => (await service.conflicts.list()).map(({ entry }) => entry.note),
     async sync() {
       await service.syncNow();
+      await meals.carbs.settle();
       return service.progress.getState().outcome;
     },
   };

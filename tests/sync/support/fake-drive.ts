@@ -20,7 +20,10 @@ export const startFakeDrive = async () => {
     if (query.get('spaces') !== 'appDataFolder') return failure(403, 'insufficientScopes');
     const page = Number(query.get('pageToken') ?? 0);
     const ids = [...drive.files.keys()];
-    const files = page % 2 ? ids.slice(page - 1, page + 1).map((id) => ({ id, name: 'twin.json' })) : [];
+    const sizeOf = (id) =>
+      query.get('fields').includes('size') ? String(Buffer.byteLength(drive.files.get(id))) : undefined;
+    const files =
+      page % 2 ? ids.slice(page - 1, page + 1).map((id) => ({ id, name: 'twin.json', size: sizeOf(id) })) : [];
     const more = page % 2 === 0 || page + 1 < ids.length;
     const nextPageToken = more && query.get('fields').includes('nextPageToken') ? String(page + 1) : undefined;
     return { json: { files, nextPageToken } };
@@ -56,6 +59,7 @@ export const startFakeDrive = async () => {
   const server = createServer(async (request, response) => {
     const body = await readBody(request);
     drive.requests.push(request.method);
+    drive.cacheRules.add(request.headers['cache-control']);
     const fault = faults[0]?.method === request.method ? faults.shift() : undefined;
     if (fault?.hang) return;
     const reply = fault?.reply ?? answer(request, new URL(request.url, drive.url), body);
@@ -68,6 +72,7 @@ export const startFakeDrive = async () => {
     url: `http://127.0.0.1:${server.address().port}`,
     files: new Map(),
     requests: [],
+    cacheRules: new Set(),
     validToken: 'token-1',
     /** Faults wait in line, each for the next request with its method. */
     refuseNext: (method, status, reason) => faults.push({ method, reply: failure(status, reason) }),

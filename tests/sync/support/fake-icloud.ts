@@ -1,3 +1,5 @@
+const listed = ([name, text]) => ({ name, bytes: Buffer.byteLength(text) });
+
 /** iCloud as its documentation describes it: files leave a device, and reach another, some time after they are asked for. */
 export const createFakeICloud = () => {
   const devices = [];
@@ -22,8 +24,8 @@ export const createFakeICloud = () => {
       return {
         account: async () => 'aWRlbnRpdHk=',
         list: async () => [
-          ...[...icloud.uploaded.keys()].map((name) => ({ name, uploaded: true, overQuota: false })),
-          ...[...device.outbox.keys()].map((name) => ({ name, uploaded: false, overQuota: icloud.full })),
+          ...[...icloud.uploaded].map((file) => ({ ...listed(file), uploaded: true, overQuota: false })),
+          ...[...device.outbox].map((file) => ({ ...listed(file), uploaded: false, overQuota: icloud.full })),
         ],
         async read(name) {
           device.wanted.add(name);

@@ -15,7 +15,7 @@ export const createMemoryCloud = () => {
       status: async () => ({ account: cloud.account }),
       async list() {
         check();
-        return [...cloud.files.keys()].map((id) => ({ id }));
+        return [...cloud.files].map(([id, text]) => ({ id, bytes: Buffer.byteLength(text) }));
       },
       async read(id) {
         check();

@@ -1,14 +1,14 @@
 import { readAllMeals, readMealsById } from '@/features/meals/meals.repository';
-import { openMealService } from '@/features/meals/meals.service';
-import { createSyncService } from '@/features/sync/sync.service';
-import { createDatabase } from '@/lib/database/database';
-import { openPreferences } from '@/lib/preferences';
 import { content, NOON } from '../../meals/support';
 import { createMemoryHealthStore } from '../../support/memory-health-store';
 import { openEngine } from '../../support/sqlite';
 import { createMemoryCloud } from './memory-cloud';
+import { CALM, launchTroubledApp, outwait } from './troubled-app';
 
-const CALM = { unlisted: 0, unread: 0, killAt: null };
+const SPOILT = 'spoilt';
+
+/** More than a meal may hold, so that its entry is a bad one. */
+export const BAD_CARBS = 900;
 
 // Opening an engine costs more than a history, so each history empties these and uses them again.
 let engines;
@@ -21,84 +21,43 @@ const emptyEngines = async () => {
   return engines;
 };
 
-/** One launch of the app. Once it is killed, each of its calls to the database or the cloud fails. */
-const launch = async (engine, folder, now) => {
-  let trouble = CALM;
-  let moments = 0;
-  const isDead = () => trouble.killAt !== null && moments > trouble.killAt;
-  const pass = () => {
-    moments++;
-    if (isDead()) throw new Error('Killed');
-  };
-  const mortal = (calls) =>
-    Object.fromEntries(
-      Object.entries(calls).map(([name, call]) => [
-        name,
-        async (...given) => {
-          pass();
-          const result = await call(...given);
-          pass();
-          return result;
-        },
-      ]),
-    );
-  let reads = 0;
-  const troubledFolder = {
-    ...folder,
-    list: async () => (await folder.list()).filter((_, index) => !(trouble.unlisted & (1 << index))),
-    read: async (id) => (trouble.unread & (1 << reads++) ? null : folder.read(id)),
-  };
-
-  const database = createDatabase(mortal(engine));
-  const meals = await openMealService({ database, health: createMemoryHealthStore(), now });
-  const preferences = await openPreferences(database);
-  const cloud = { name: 'the cloud', folder: mortal(troubledFolder) };
-  const service = createSyncService({ database, preferences, meals, cloud, isOnline: async () => true, now });
-  return {
-    database,
-    meals,
-    service,
-    /** False if the app was killed. */
-    async syncThrough(given) {
-      [trouble, moments, reads] = [given, 0, 0];
-      await service.syncNow();
-      if (isDead()) return false;
-      expect(service.progress.getState().outcome).toMatchObject({ result: 'synced' });
-      trouble = CALM;
-      return true;
-    },
-  };
-};
-
 /** Three devices on one cloud, and a record of what their owner did on them. */
 export const createWorld = async (clockSkews) => {
   const skews = [...clockSkews];
   const cloud = createMemoryCloud();
-  const files = await emptyEngines();
+  const phones = (await emptyEngines()).map((engine) => ({ engine, health: createMemoryHealthStore() }));
   let time = NOON;
-  const start = (index) => launch(files[index], cloud.folder, () => time + skews[index]);
+  const start = (index) => launchTroubledApp(phones[index], cloud.folder, () => time + skews[index]);
   const apps = await Promise.all([0, 1, 2].map(start));
   const rowOf = async (device, meal) => (await readMealsById(apps[device].database, [meal])).at(0);
 
   const record = async (device, meal, action) => {
     const before = await rowOf(device, meal);
-    await action(apps[device]);
-    const { note, deleted, updatedAt } = await rowOf(device, meal);
+    const refusal = await action(apps[device]).catch((error) => error);
+    if (refusal) {
+      expect(refusal.message).toContain('storage is full');
+      expect((await rowOf(device, meal))?.updatedAt).toBe(before?.updatedAt);
+      return;
+    }
+    const { note, carbsG, deleted, updatedAt } = await rowOf(device, meal);
     if (before) world.replacedInSight.add(before.note);
-    world.edits.push({ meal, text: deleted ? undefined : note, stamp: updatedAt });
+    const enteredCarbs = carbsG !== null && carbsG !== before?.carbsG;
+    world.edits.push({ device, enteredCarbs, meal, text: deleted ? undefined : note, stamp: updatedAt });
   };
 
   const world = {
     edits: [],
     replacedInSight: new Set(),
-    cloudFiles: () => cloud.files.size,
+    hasDoubledSample: () =>
+      phones.some(({ health: { carbs } }) => new Set(carbs.map(({ mealId }) => mealId)).size < carbs.length),
+    cloudFiles: () => [...cloud.files.keys()].filter((id) => id !== SPOILT).length,
 
-    async edit({ device, meal }) {
+    async edit({ device, meal, carbsG }) {
       // A meal is created once; after that, only a device that shows it can edit it.
       const row = await rowOf(device, meal);
       if (row ? row.deleted : world.edits.some((edit) => edit.meal === meal)) return;
       const note = `Text ${world.edits.length}`;
-      await record(device, meal, ({ meals }) => meals.save(meal, content({ note, carbsG: null })));
+      await record(device, meal, ({ meals }) => meals.save(meal, content({ note, carbsG })));
     },
     async remove({ device, meal }) {
       if ((await rowOf(device, meal))?.deleted === false) await record(device, meal, ({ meals }) => meals.remove(meal));
@@ -112,23 +71,50 @@ export const createWorld = async (clockSkews) => {
     async sync({ device, trouble }) {
       if (await apps[device].syncThrough(trouble)) return;
       // SQLite undoes an unfinished transaction when it next opens the file.
-      await files[device].execAsync('ROLLBACK').catch(() => {});
+      await phones[device].engine.execAsync('ROLLBACK').catch(() => {});
       apps[device] = await start(device);
     },
     syncTogether: ({ device, trouble }) =>
       Promise.all([world.sync({ device, trouble }), world.sync({ device: (device + 1) % 3, trouble: CALM })]),
-    wait: (step) => (time += step.time),
+    async wait(step) {
+      time += step.time;
+      jest.advanceTimersByTime(step.time);
+      await new Promise(setImmediate);
+    },
     setClock: ({ device, skew }) => (skews[device] = skew),
     wipeCloud: () => cloud.files.clear(),
+    /** Gives a cloud file a bad entry, so that its good ones may be nowhere else. */
+    spoilCloud() {
+      const [[id, text] = []] = cloud.files;
+      if (!text || cloud.files.has(SPOILT)) return;
+      cloud.files.delete(id);
+      cloud.files.set(SPOILT, text.replace('"entries":[', '"entries":[{"id":"lunch"},'));
+    },
+    hangHealth: ({ device, hang }) => (phones[device].healthHang = { ...hang }),
+    setStorage: ({ device, ...storage }) => Object.assign(phones[device], storage),
 
-    /** Syncs each device twice, untroubled, and gives what each then holds. */
+    /** Ends all trouble, corrects each meal that was set aside, syncs, and gives what each device then holds. */
     async settle() {
-      for (const device of [0, 1, 2, 0, 1, 2]) await world.sync({ device, trouble: CALM });
+      const syncAll = async () => {
+        for (const device of [0, 1, 2, 0, 1]) await world.sync({ device, trouble: CALM });
+      };
+      for (const phone of phones) Object.assign(phone, { isFull: false, healthHang: null });
+      await syncAll();
+      for (const [device, { service }] of apps.entries()) {
+        for (const { id } of service.progress.getState().outcome.setAside.here) {
+          await world.edit({ device, meal: id, carbsG: 90 });
+        }
+      }
+      await syncAll();
+      await outwait(Promise.all(apps.map(({ meals }) => meals.carbs.settle())));
       return Promise.all(
-        apps.map(async ({ database, service }) => {
+        apps.map(async ({ database, service, meals }, device) => {
           const rows = await readAllMeals(database);
           return {
             notes: Object.fromEntries(rows.filter((row) => !row.deleted).map(({ id, note }) => [id, note])),
+            carbs: Object.fromEntries(rows.map(({ id, carbsG }) => [id, carbsG])),
+            samples: phones[device].health.carbs,
+            carbFailures: await meals.carbs.failures(),
             pending: rows.filter((row) => row.syncState === 'pending').length,
             kept: (await service.conflicts.list()).map(({ entry }) => entry.note),
           };

@@ -8,7 +8,7 @@ import { usePhoneLocale } from '@/lib/locale/locale.store';
 import { useClock } from '@/lib/time/clock.store';
 import { clockLabel, dateLabel, dateTimeLabel } from '@/lib/time/labels';
 import { gaps, metrics, palette } from '@/styles/tokens';
-import { FUTURE_TIME_ERROR } from '../meal.validation';
+import { mealTimeError } from '../meal.validation';
 import type { PhotoDraft } from './photo-drafts';
 
 type DraftRowProps = { draft: PhotoDraft; onSetTime: (time: number) => void; onDrop: () => void };
@@ -42,7 +42,7 @@ export const DraftRow = ({ draft: { mealId, photo, needsTime, time }, onSetTime,
           mode="datetime"
           value={time}
           maximum={now}
-          error={time !== null && time > now ? FUTURE_TIME_ERROR : undefined}
+          error={time === null ? undefined : mealTimeError(time, now)}
           onChange={onSetTime}
         />
       )}

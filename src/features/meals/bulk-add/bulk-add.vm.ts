@@ -1,12 +1,15 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+import { showPassingNote } from '@/components/PassingNote';
 import type { Photo } from '@/features/photos/photo.types';
 import { usePhotoLibrary } from '@/features/photos/photos.context';
 import { useDatabase } from '@/lib/database/database';
-import { messageOf } from '@/lib/errors';
+import { explain } from '@/lib/errors';
 import { refreshClock, useClock } from '@/lib/time/clock.store';
+import { mealTimeError } from '../meal.validation';
 import { useMealService } from '../meals.service';
-import { findPhotosInMeals, withPhotos, type PhotoDraft } from './photo-drafts';
+import { findPhotosInMeals } from '../photo-meals';
+import { withPhotos, type PhotoDraft } from './photo-drafts';
 
 export const useBulkAdd = () => {
   const database = useDatabase();
@@ -25,7 +28,9 @@ export const useBulkAdd = () => {
     },
   });
 
-  const timed = drafts.flatMap(({ time, ...draft }) => (time === null || time > now ? [] : [{ ...draft, time }]));
+  const timed = drafts.flatMap(({ time, ...draft }) =>
+    time === null || mealTimeError(time, now) ? [] : [{ ...draft, time }],
+  );
 
   const adding = useMutation({
     mutationFn: async () => {
@@ -34,6 +39,7 @@ export const useBulkAdd = () => {
       const inMeals = await findPhotosInMeals(database, library, photos);
       await service.addPhotos(timed.filter(({ photo }) => !inMeals.has(photo.id)));
     },
+    onSuccess: () => showPassingNote('Added to the gallery'),
   });
   const error = adding.error ?? screening.error;
 
@@ -42,8 +48,8 @@ export const useBulkAdd = () => {
     /** How many of the photos chosen last were left out, being meals already. */
     alreadyMeals: screening.data ?? 0,
     untimed: drafts.length - timed.length,
-    failure: error && `No meal was added. ${messageOf(error)}`,
-    busy: adding.isPending || screening.isPending,
+    failure: error && `No meal was added. ${explain(error)}`,
+    busy: adding.isPending || adding.isSuccess || screening.isPending,
 
     addPhotos: (photos: Photo[]) => screening.mutate(photos),
     drop: (mealId: string) => setDrafts((current) => current.filter((draft) => draft.mealId !== mealId)),

@@ -1,9 +1,11 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
+import { showPassingNote } from '@/components/PassingNote';
 import type { Photo } from '@/features/photos/photo.types';
 import { useDatabase } from '@/lib/database/database';
-import { messageOf } from '@/lib/errors';
+import { explain } from '@/lib/errors';
+import { listLabel } from '@/lib/locale/lists';
 import { usePhoneLocale } from '@/lib/locale/locale.store';
 import { decimalLabel } from '@/lib/locale/numbers';
 import { isSamePhoto, photoFields, photoOf } from '../meal-photo';
@@ -51,15 +53,20 @@ export const useMealEditor = (opened: OpenedMeal) => {
 
   const saving = useMutation({
     mutationFn: (content: MealContent) => service.save(mealId, content, { opened, photoPickedHere: Boolean(picked) }),
+    onSuccess: () => showPassingNote('Meal saved'),
   });
-  const deleting = useMutation({ mutationFn: () => service.remove(mealId) });
+  const deleting = useMutation({
+    mutationFn: () => service.remove(mealId, opened),
+    onSuccess: () => showPassingNote('Meal deleted'),
+  });
 
   const describeFailure = () => {
+    if (errors.content) return `Not saved. ${errors.content}`;
     // The fields themselves may be scrolled out of sight.
     const wrong = Object.entries(errors).flatMap(([name, error]) => (error ? [name] : []));
-    if (wrong.length) return `Not saved. Check the ${wrong.join(', ').replace(/, (?=\w+$)/, ' and ')}.`;
-    if (saving.error) return `The meal was not saved. ${messageOf(saving.error)}`;
-    return deleting.error && `The meal was not deleted. ${messageOf(deleting.error)}`;
+    if (wrong.length) return `Not saved. Check the ${listLabel(wrong)}.`;
+    if (saving.error) return `The meal was not saved; what you entered is still here. ${explain(saving.error)}`;
+    return deleting.error && `The meal was not deleted. ${explain(deleting.error)}`;
   };
 
   return {
@@ -70,22 +77,31 @@ export const useMealEditor = (opened: OpenedMeal) => {
     photo,
     photoIsNew: Boolean(picked),
     failure: describeFailure(),
-    busy: saving.isPending || deleting.isPending,
+    isSaving: saving.isPending,
+    /** It stays true after a success, while the editor closes. */
+    busy: [saving, deleting].some(({ isPending, isSuccess }) => isPending || isSuccess),
     changed:
       fields.time !== initial.time ||
       fields.note !== initial.note ||
       fields.carbs !== initial.carbs ||
       !isSamePhoto(photo, photoOf(opened)),
 
-    setPhoto: setPicked,
+    setPhoto(chosen: Photo | null) {
+      setPicked(chosen);
+      setErrors((current) => ({ ...current, content: undefined }));
+    },
     setField<Name extends keyof MealFields>(name: Name, value: MealFields[Name]) {
       setFields((current) => ({ ...current, [name]: value }));
-      setErrors((current) => ({ ...current, [name]: undefined }));
+      setErrors((current) => ({ ...current, [name]: undefined, content: undefined }));
     },
 
     save(onSaved: (time: number) => void) {
-      // Another device's clock may have put the opened time ahead of ours.
-      const { value, errors: found } = checkMealFields(fields, Math.max(Date.now(), opened.time));
+      const { value, errors: found } = checkMealFields(fields, {
+        // A sensor's clock may have put the tapped reading ahead of ours.
+        now: Math.max(Date.now(), opened.time),
+        hasPhoto: photo !== null,
+        storedTime: opened.id ? opened.time : undefined,
+      });
       setErrors(found);
       if (!value) return;
       saving.mutate({ ...value, readingId, ...photoFields(photo) }, { onSuccess: () => onSaved(value.time) });

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { FailureView, MessageView, WaitingView } from '@/components/StateViews';
 import { Words } from '@/components/Words';
 import { PhotoAccessNotice } from '@/features/photos/PhotoAccessNotice';
-import { messageOf } from '@/lib/errors';
+import { explain } from '@/lib/errors';
 import { usePhoneLocale } from '@/lib/locale/locale.store';
 import { dateLabel } from '@/lib/time/labels';
 import { gaps } from '@/styles/tokens';
@@ -17,7 +17,7 @@ export const GalleryList = (actions: GalleryActions) => {
   const { query, rows, columns } = useGallery();
 
   const failure = query.isError && (
-    <FailureView title="Meals could not be loaded" detail={messageOf(query.error)} onRetry={query.refetch} />
+    <FailureView title="Meals could not be loaded" detail={explain(query.error)} onRetry={query.refetch} />
   );
   if (query.isPending) return <WaitingView label="Loading meals" />;
   if (!rows.length) {

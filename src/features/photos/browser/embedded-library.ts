@@ -20,7 +20,7 @@ export const openEmbeddedLibrary = async (database: Database, chooseFiles: Choos
   const find = async (id: string) => (await select('WHERE id = ?', [id])).at(0) ?? null;
 
   return {
-    // This library has no permissions to change, and changes only through `pick`.
+    // This library has no permissions to change, and only the app changes it.
     access: async () => 'full',
     widenAccess: async () => {},
     watch: () => () => {},
@@ -31,6 +31,12 @@ export const openEmbeddedLibrary = async (database: Database, chooseFiles: Choos
 
     uriOf: async ({ id }) =>
       (await database.all<PhotoCopy>('SELECT dataUri FROM library_photos WHERE id = ?', [id]))[0].dataUri,
+
+    copies: {
+      count: async () =>
+        (await database.all<{ count: number }>('SELECT count(*) AS count FROM library_photos'))[0].count,
+      deleteAll: () => database.run('DELETE FROM library_photos'),
+    },
 
     async pick(multiple) {
       const choice: PhotoChoice = { photos: [], unreadable: 0 };

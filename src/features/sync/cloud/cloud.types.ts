@@ -1,5 +1,5 @@
 /** Why the cloud holds notes back. `uploading` is no fault: iCloud sends a file some time after it is written. */
-export type CloudProblem = 'unreachable' | 'uploading' | 'storage-full' | 'access-lost';
+export type CloudProblem = 'unreachable' | 'uploading' | 'storage-full' | 'access-lost' | 'too-many-notes';
 
 export class CloudFailure extends Error {
   constructor(readonly problem: CloudProblem) {
@@ -13,11 +13,13 @@ export type CloudFile = {
   heldBack?: CloudProblem;
 };
 
+export type ListedFile = CloudFile & { bytes: number };
+
 /** A private folder of write-once text files in the person's own cloud. */
 export type CloudFolder = {
   /** The account in use, or null when signed out. */
   status(): Promise<{ account: string | null }>;
-  list(): Promise<CloudFile[]>;
+  list(): Promise<ListedFile[]>;
   /** Null when the file is gone or not downloaded yet. */
   read(id: string): Promise<string | null>;
   /** A create that throws may still have stored the file. */

@@ -1,9 +1,9 @@
-import type { CloudFile, CloudFolder } from './cloud.types';
+import type { CloudFolder, ListedFile } from './cloud.types';
 import { requestDrive, type DriveTokens } from './drive-request';
 
 export type DriveAccount = DriveTokens & Pick<CloudFolder, 'status'>;
 
-type FilePage = { files?: { id: string }[]; nextPageToken?: string };
+type FilePage = { files?: { id: string; size?: string }[]; nextPageToken?: string };
 
 /** The app-data folder of a Google Drive. Names there are not unique, so files are addressed by id. */
 export const createDriveFolder = (baseUrl: string, account: DriveAccount): CloudFolder => {
@@ -14,12 +14,12 @@ export const createDriveFolder = (baseUrl: string, account: DriveAccount): Cloud
     status: () => account.status(),
 
     async list() {
-      const query = new URLSearchParams({ spaces: 'appDataFolder', fields: 'nextPageToken,files(id)' });
-      const files: CloudFile[] = [];
+      const query = new URLSearchParams({ spaces: 'appDataFolder', fields: 'nextPageToken,files(id,size)' });
+      const files: ListedFile[] = [];
       // A page may be empty before the end.
       for (;;) {
         const page: FilePage = JSON.parse((await requestDrive(account, `${filesUrl}?${query}`)).text);
-        files.push(...(page.files ?? []).map(({ id }) => ({ id })));
+        files.push(...(page.files ?? []).map(({ id, size }) => ({ id, bytes: Number(size ?? 0) })));
         if (!page.nextPageToken) return files;
         query.set('pageToken', page.nextPageToken);
       }

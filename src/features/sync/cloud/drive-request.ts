@@ -14,7 +14,8 @@ const CALL_TIMEOUT = 30 * SECOND;
 const TRANSFER_TIMEOUT = 5 * MINUTE;
 
 const send = async (url: string, token: string, { method, body, carriesFile }: DriveRequest): Promise<DriveReply> => {
-  const headers: Record<string, string> = { Authorization: `Bearer ${token}` };
+  // Android's HTTP client has a disk cache, which only this header keeps the notes out of.
+  const headers: Record<string, string> = { Authorization: `Bearer ${token}`, 'Cache-Control': 'no-store' };
   if (body !== undefined) headers['Content-Type'] = 'application/json; charset=UTF-8';
   const deadline = new AbortController();
   const timer = setTimeout(() => deadline.abort(), carriesFile ? TRANSFER_TIMEOUT : CALL_TIMEOUT);

@@ -1,5 +1,5 @@
 import type * as GoogleLibrary from '@react-native-google-signin/google-signin';
-import { messageOf } from '@/lib/errors';
+import { ExplainedError, messageOf } from '@/lib/errors';
 import { CloudFailure, type PersonalCloud } from './cloud.types';
 import type { DriveAccount } from './drive-folder';
 
@@ -7,6 +7,13 @@ const APP_DATA_SCOPE = 'https://www.googleapis.com/auth/drive.appdata';
 
 // The library gives every token failure one code, so only its message tells these from a lost connection.
 const NEEDS_THE_PERSON = /recovery|AccountNotPresent|BadAuthentication/i;
+
+const NO_PLAY_SERVICES = 'Google Drive needs Google Play services. Install or update them, then try again.';
+const NO_SIGN_IN = 'Google did not sign you in. Check the connection, then try again.';
+
+const failWith = (reason: string) => (cause: unknown) => {
+  throw new ExplainedError(`${reason} Your notes are safe on this device.`, { cause });
+};
 
 const google = () => {
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- loaded on first use: it throws where it is not linked
@@ -39,10 +46,10 @@ export const createGoogleAccount = (): DriveAccount & NonNullable<PersonalCloud[
     discard: async (token) => void (await google().clearCachedAccessToken(token)),
 
     async connect() {
-      await google().hasPlayServices({ showPlayServicesUpdateDialog: true });
+      await google().hasPlayServices({ showPlayServicesUpdateDialog: true }).catch(failWith(NO_PLAY_SERVICES));
       // Without this, Google reuses the last account and its grants, and offers no choice.
       await google().signOut();
-      const { type } = await google().signIn();
+      const { type } = await google().signIn().catch(failWith(NO_SIGN_IN));
       declined = false;
       return type === 'success';
     },

@@ -1,6 +1,6 @@
-import type { CloudFile, CloudFolder } from './cloud.types';
+import type { CloudFolder, ListedFile } from './cloud.types';
 
-type ICloudItem = { name: string; uploaded: boolean; overQuota: boolean };
+type ICloudItem = { name: string; bytes: number; uploaded: boolean; overQuota: boolean };
 
 /** The functions of `modules/icloud-notes`. */
 export type ICloudNotesModule = {
@@ -11,8 +11,8 @@ export type ICloudNotesModule = {
   remove(name: string): Promise<void>;
 };
 
-const fileOf = ({ name, uploaded, overQuota }: ICloudItem): CloudFile =>
-  uploaded ? { id: name } : { id: name, heldBack: overQuota ? 'storage-full' : 'uploading' };
+const fileOf = ({ name, bytes, uploaded, overQuota }: ICloudItem): ListedFile =>
+  uploaded ? { id: name, bytes } : { id: name, bytes, heldBack: overQuota ? 'storage-full' : 'uploading' };
 
 export const createICloudFolder = (native: ICloudNotesModule): CloudFolder => ({
   status: async () => ({ account: (await native.account()) ?? null }),
