@@ -40,7 +40,7 @@ export const dayLabelFaults = (chart) => {
   const { frame, labels, timeLabels, dots, markers, runs } = chart;
   return faultsOf(
     frame,
-    inView(chart, [...labels, ...timeLabels.map((label) => ({ ...label, top: frame.bottom + label.top }))]),
+    inView(chart, [...labels, ...timeLabels]),
     [
       ...inView(chart, markers),
       ...inView(chart, dots).map(({ x, y }) => ({
