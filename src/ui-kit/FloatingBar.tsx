@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Glyph, type GlyphName } from '@/components/Glyph';
 import { Tappable } from '@/components/Tappable';
 import { useTextScale, Words } from '@/components/Words';
+import { clamp } from '@/lib/clamp';
 import { corners, gaps, metrics, palette, shadows } from '@/styles/tokens';
 
 const BAR_HEIGHT = 56;
