@@ -9,7 +9,7 @@ import type { ChartLabel } from '@/ui-kit/chart/chart.types';
 import type { Pinned } from '@/ui-kit/chart/curve/curve.types';
 import type { Frame } from '../../../plot/frame';
 import { extremeMarks, type labelRoom, type ValueMark } from '../../../plot/label-room';
-import { labelAt, lineHeightOf } from '../../../plot/labels';
+import { keepBetween, labelAt, lineHeightOf } from '../../../plot/labels';
 import { timeLabels, type timeTicks } from '../../../plot/time-axis';
 import type { TimeScale } from '../../../plot/time-scale';
 import type { DayMarker } from './markers';
@@ -38,10 +38,20 @@ export const valueLabels = (frame: Frame, scale: TimeScale, trace: Trace, { stat
   return labels.map(({ mark, ...label }) => pinned(label, mark.reading.time, scale));
 };
 
-export const captionLabels = ({ fontSize }: Frame, scale: TimeScale, markers: DayMarker[], room: Room) =>
+export const captionLabels = ({ fontSize }: Frame, scale: TimeScale, drawn: Span, markers: DayMarker[], room: Room) =>
   markers.flatMap(({ caption, time, x, top, height }) =>
     room
-      .take(caption ? [labelAt(caption, x, top + height + 1, fontSize, 'plain')] : [])
+      .take(
+        caption
+          ? [
+              keepBetween(
+                labelAt(caption, x, top + height + 1, fontSize, 'plain'),
+                scale.x(drawn.from),
+                scale.x(drawn.to),
+              ),
+            ]
+          : [],
+      )
       .map((label) => pinned(label, time, scale)),
   );
 
