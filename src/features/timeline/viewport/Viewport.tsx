@@ -40,7 +40,7 @@ export const Viewport = ({ view, shown, size, reach, children }: ViewportProps) 
   const touches = useRef<Touches>(null);
   const [restedOn, setRestedOn] = useState<Span>();
   const [pinchedScene, setPinchedScene] = useState<number>();
-  const [draft, setDraft] = useState<{ of: Span; span: Span }>();
+  const [draft, setDraft] = useState<{ scene: number; of: Span; span: Span }>();
 
   useEffect(() => {
     const timer = setTimeout(() => startTransition(() => setRestedOn(period)), NEIGHBOURS_AFTER_MS);
@@ -48,12 +48,13 @@ export const Viewport = ({ view, shown, size, reach, children }: ViewportProps) 
   }, [period]);
 
   const followLens = (event: LensEvent, moved: Lens) => {
+    if (event === 'resting') setDraft(undefined);
     if (moved.scene !== timeline().scene) return;
     const from = Math.round(moved.from);
     const visible = { from, to: from + Math.round(moved.length) };
     if (event === 'gripped') setPinchedScene(moved.scene);
     else if (event === 'moving') timeline().setFocus(null);
-    else if (event === 'outgrown') setDraft({ of: span, span: visible });
+    else if (event === 'outgrown') setDraft({ scene, of: timeline().zoom ?? period, span: visible });
     else timeline().followGesture(visible);
   };
   const bounds = { from: reach.from, to: Math.min(reach.to, dayOf(today).to) };
@@ -79,7 +80,7 @@ export const Viewport = ({ view, shown, size, reach, children }: ViewportProps) 
   const placeOf = (offset: number) => ({ index: pager.page + offset, position: pager.position, width });
   const drawPage = (page: Period | null, index: number) => {
     const isCurrent = page === period;
-    const drawn = draft?.of === span ? draft.span : span;
+    const drawn = draft?.scene === scene && draft.of === span ? draft.span : span;
     return (
       page && (
         <SlidingPage key={pager.page + index} aria-hidden={!isCurrent} {...placeOf(index - 1)}>
