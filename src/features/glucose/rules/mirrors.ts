@@ -1,4 +1,4 @@
-import type { Span } from '@/lib/time/span';
+import { spanHolds, type Span } from '@/lib/time/span';
 import { localDayAround } from './local-clock';
 import { findPartners, mayHavePartners, NO_PARTNER } from './partners';
 import type { GlucoseSample } from './reading';
@@ -103,10 +103,13 @@ const judgeDays = (matched: Match) => {
 /** Names the sensor whose readings a source holds at a time. Sources that mirror each other that day get one name. */
 export type SensorOf = (source: string, time: number) => string;
 
+/** A day on which one source's readings went to another's line. */
+type Handover = Span & { source: string; heir: string };
+
 /** Every source's sensor readings as one list, in which the partners of sources that mirror each other count once. */
 export const mergeSensors = (sources: GlucoseSample[][]) => {
   const sensors = sources.filter(({ length }) => length).map((samples) => ({ name: samples[0].source, samples }));
-  const handovers = new Map<string, (Span & { heir: string })[]>();
+  const handovers = new Map<string, Handover[]>();
 
   // Each source takes over the days of later ones that mirror it, along with whatever those have taken over themselves.
   for (let index = sensors.length - 2; index >= 0; index--) {
@@ -119,7 +122,7 @@ export const mergeSensors = (sources: GlucoseSample[][]) => {
       if (!mirrored.length) continue;
       sensor.samples = absorb(matched, mirrored);
       other.samples = days.flatMap(({ first, end, mirrors }) => (mirrors ? [] : matched.incoming.slice(first, end)));
-      const handed = mirrored.map(({ day: { from, to } }) => ({ from, to, heir: sensor.name }));
+      const handed = mirrored.map(({ day: { from, to } }) => ({ from, to, source: other.name, heir: sensor.name }));
       handovers.set(
         other.name,
         [...(handovers.get(other.name) ?? []), ...handed].sort((a, b) => a.from - b.from),
@@ -127,9 +130,13 @@ export const mergeSensors = (sources: GlucoseSample[][]) => {
     }
   }
 
+  // Lines are joined in time order, so the last answer mostly still holds.
+  let last: Handover | undefined;
   const sensorOf: SensorOf = (source, time) => {
-    const handover = touching(handovers.get(source) ?? [], { from: time, to: time + 1 }).at(0);
-    return handover ? sensorOf(handover.heir, time) : source;
+    const days = handovers.get(source);
+    if (!days) return source;
+    if (last?.source !== source || !spanHolds(last, time)) last = touching(days, { from: time, to: time + 1 }).at(0);
+    return last ? sensorOf(last.heir, time) : source;
   };
   return { sensor: sensors.map(({ samples }) => samples).reduce(interleave, []), sensorOf };
 };
