@@ -3,7 +3,7 @@ import { usePhoneLocale } from '@/lib/locale/locale.store';
 import { usePreference } from '@/lib/preferences';
 import { glucoseDisplay, type GlucoseUnit } from './display';
 
-export const useGlucoseUnit = () => usePreference<GlucoseUnit>('glucoseUnit', 'mg/dL');
+export const useGlucoseUnit = () => usePreference<GlucoseUnit>('glucoseUnit', 'mg/dL', ['mg/dL', 'mmol/L']);
 
 export const useGlucoseDisplay = () => {
   const [unit] = useGlucoseUnit();
