@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { ActionButton } from '@/components/ActionButton';
+import { useMayBeHidden } from '@/features/health/access.vm';
 import { useGlucoseExtent } from '@/features/timeline/reads/reads.vm';
 import type { Shown } from '@/features/timeline/shown.vm';
 import { timeline } from '@/features/timeline/timeline.store';
@@ -23,8 +24,9 @@ export const LoadingPlot = () => (
 
 export const EmptyPlot = ({ shown: { zoom, period } }: { shown: Shown }) => {
   const last = useGlucoseExtent(!zoom).data?.last;
+  const mayBeHidden = useMayBeHidden(period) && !zoom;
   return (
-    <PlotNote words={NO_DATA}>
+    <PlotNote words={NO_DATA} aside={mayBeHidden ? 'Past data may not be allowed: see below.' : undefined}>
       {!zoom && last !== undefined && !spanHolds(period, last) && (
         <ActionButton
           testID="go-to-latest"

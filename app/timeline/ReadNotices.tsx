@@ -1,5 +1,4 @@
 import { AmberNotice } from '@/components/AmberNotice';
-import { HistoryHint } from '@/features/health/HistoryHint';
 import { useGlucoseIn } from '@/features/timeline/glucose.vm';
 import { useDayOverlays } from '@/features/timeline/reads/overlays.vm';
 import type { Shown } from '@/features/timeline/shown.vm';
@@ -24,7 +23,6 @@ export const ReadNotices = ({ shown: { unit, period }, onImport }: { shown: Show
     <>
       {unit === 'day' && <OverlayFailure day={period} />}
       {!figures && <GetStarted onImport={onImport} />}
-      {!figures && <HistoryHint span={period} />}
     </>
   );
 };

@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { HistoryHint } from '@/features/health/HistoryHint';
 import { useGlucoseIn, useReadAround } from '@/features/timeline/glucose.vm';
 import { useDayOverlays } from '@/features/timeline/reads/overlays.vm';
 import type { PartProps } from '@/features/timeline/view.types';
@@ -19,11 +20,12 @@ const Preload = ({ period }: { period: Period }) => {
 
 /** All that can wait until the chart has been drawn. */
 export const UnderTheChart = memo(function UnderTheChart({ shown, width }: PartProps) {
-  const { data, leftOut } = useGlucoseIn(shown.period, shown.span);
+  const { data, figures, leftOut } = useGlucoseIn(shown.period, shown.span);
   const { List } = viewFor(shown);
   return (
     <>
       {leftOut && leftOut.length > 0 && <LeftOutReadings samples={leftOut} />}
+      {data && !figures && !shown.zoom && <HistoryHint span={shown.period} />}
       <List shown={shown} width={width} />
       {data && [shown.previous, shown.next].map((period, index) => period && <Preload key={index} period={period} />)}
     </>

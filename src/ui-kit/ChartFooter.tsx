@@ -5,12 +5,12 @@ import { useAnnouncement } from '@/lib/announcement';
 import { gaps, metrics, palette } from '@/styles/tokens';
 import { OnScreenContext, useHandle } from './handles';
 
-type ChartFooterProps = { name: string; title: string; detail: string; children: ReactNode };
+type ChartFooterProps = { name: string; title: string; detail: string; announcement?: string; children: ReactNode };
 
 /** What is selected on the chart, in a line. Its children are buttons, which a picture leaves out. */
-export const ChartFooter = ({ name, title, detail, children }: ChartFooterProps) => (
+export const ChartFooter = ({ name, title, detail, announcement = '', children }: ChartFooterProps) => (
   <View testID={useHandle()(name)} style={styles.footer}>
-    <View accessible style={styles.words} {...useAnnouncement(`${title}, ${detail}`)}>
+    <View accessible style={styles.words} {...useAnnouncement(announcement)}>
       <Words size="caption" weight="medium">
         {detail ? `${title} · ` : title}
       </Words>

@@ -26,11 +26,12 @@ export const FocusMarks = ({
   selection,
   underline,
   name = 'chart-readout',
-}: FocusLayout & { name?: string }) => {
+  alsoSaid = [],
+}: FocusLayout & { name?: string; alsoSaid?: string[] }) => {
   const handle = useHandle();
   const { lines, fontSize, ...bubble } = readout ?? {};
   return (
-    <View {...useAnnouncement(lines?.join('. ') ?? '')} style={styles.layer}>
+    <View {...useAnnouncement(lines?.concat(alsoSaid).join('. ') ?? '')} style={styles.layer}>
       {selection && <View testID={handle('chart-selection')} style={[styles.selection, selection]} />}
       {underline && <View testID={handle('chart-selection')} style={[styles.cursor, underline]} />}
       {cursor?.map((part, index) => (

@@ -4,13 +4,18 @@ import { Words } from '@/components/Words';
 import { corners, gaps, metrics, palette } from '@/styles/tokens';
 
 /** Says why a plot is bare. Touches pass through all but its children. */
-export const PlotNote = ({ words, children }: { words?: string; children?: ReactNode }) => (
+export const PlotNote = ({ words, aside, children }: { words?: string; aside?: string; children?: ReactNode }) => (
   <View style={styles.over}>
     {words !== undefined && (
       <View style={styles.ground}>
         <Words weight="medium" centered>
           {words}
         </Words>
+        {aside !== undefined && (
+          <Words size="caption" color={palette.quiet} centered>
+            {aside}
+          </Words>
+        )}
       </View>
     )}
     {children}

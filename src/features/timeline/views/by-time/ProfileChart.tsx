@@ -19,7 +19,7 @@ import { itemBeside, steppingActions } from '../../viewport/stepping';
 import { useTouches } from '../../viewport/touches';
 import { describeChart } from '../../wording/period-wording';
 import { highestMark, layoutProfile, xAtMinute } from './profile-layout';
-import { describeProfile, halfHourLines, NEEDS_DAYS } from './profile-wording';
+import { describeDaysOutside, describeProfile, halfHourLines, NEEDS_DAYS } from './profile-wording';
 import { halfHourAt, hasCurve, useChosenHalfHour, useProfile } from './profile.vm';
 
 const ProfileFocus = ({ frame, profile }: { frame: Frame; profile: Profile }) => {
@@ -42,6 +42,7 @@ const ProfileFocus = ({ frame, profile }: { frame: Frame; profile: Profile }) =>
     );
   return (
     <FocusMarks
+      alsoSaid={chosen && chosen === held ? [describeDaysOutside(chosen, frame.display, locale)] : []}
       selection={chosen && upright(chosen.minute, xAtMinute(frame, HALF_HOUR_MINUTES) - frame.left)}
       cursor={held && [upright(held.minute, 1)]}
       readout={

@@ -25,9 +25,10 @@ export const ChosenDay = ({ shown: { period }, width }: PartProps) => {
       .map(({ text }) => text)
       .join('–');
   const detail = day ? listed(range, averageLabel(day, display), partialNote(day)) : listed(data && 'no readings');
+  const title = dayName(dayOf(date), period, usePhoneLocale());
   const hasArrows = width / period.days.length < NARROWEST_PICKED;
   return (
-    <ChartFooter name="selected-day" title={dayName(dayOf(date), period, usePhoneLocale())} detail={detail}>
+    <ChartFooter name="selected-day" title={title} announcement={`${title}, ${detail}`} detail={detail}>
       {hasArrows && (
         <>
           <GlyphButton
