@@ -28,6 +28,27 @@ test('the timeline moves to the newest glucose day, even if Done is not pressed'
   await expect(page.getByTestId('period-title')).toContainText('22 Jan');
 });
 
+test('a Clarity file replaces the sample, which asks about its meals', async ({ page }) => {
+  await page.getByTestId('try-sample').click();
+  await page.getByTestId('add-meal').click();
+  await page.getByTestId('meal-note').fill('Toast');
+  await page.getByTestId('meal-save').click();
+  await expect(page.getByTestId('meal-marker')).toHaveCount(1);
+  const lines = [
+    'Index,Time,Type,,,,,Glucose (mg/dL),,,,Rate (mg/dL/min),Transmitter Time,Transmitter ID',
+    ...['Low', 100, 'High'].map((value, at) => `1,2024-01-22T10:${10 + at * 5}:00,EGV,,,,,${value},,,,,${at * 300},A`),
+    ...[10, 15, 20].map((minute) => `1,2024-01-22T15:${minute}:00,Calibration,,,,,${80 + minute},,,,,,A`),
+  ];
+  await importCsv(page, { name: 'clarity.csv', mimeType: 'text/csv', buffer: Buffer.from(lines.join('\n')) });
+  await page.getByRole('button', { name: 'Delete 1 meal' }).click();
+  await expect(page.getByTestId('stat-low')).toHaveText('<40');
+  await expect(page.getByTestId('stat-high')).toHaveText('>400');
+  await expect(page.getByTestId('meter-dot')).toHaveCount(3);
+  await page.getByTestId('period-today').click();
+  await page.getByText('No glucose data in this period.').first().waitFor();
+  await expect(page.getByTestId('meal-marker')).toHaveCount(0);
+});
+
 const HEADER = 'type,start,end,value,unit,workout_type,source\n';
 for (const [name, content, cause] of [
   ['an empty file', () => Buffer.alloc(0), 'The file is empty.'],

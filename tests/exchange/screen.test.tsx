@@ -247,6 +247,17 @@ describe('an import that stopped', () => {
     expect(screen.queryByTestId('import-unfinished')).toBeNull();
   });
 
+  test("is not finished in another zone, where a vendor's rows would land at other times", async () => {
+    const store = createMemoryHealthStore();
+    await open(store);
+    setTimeZone('Europe/Berlin');
+    await stopAfterOneRow(store, CLARITY_DAY);
+    setTimeZone('UTC');
+    await pick(CLARITY_DAY);
+    expect(await find('import-error')).toHaveTextContent(/partly imported in another time zone/);
+    expect(screen.getByText('Dismiss')).toBeOnTheScreen();
+  });
+
   test('under release 1.0.0 is still reported, until a file of that name is imported', async () => {
     const note = JSON.stringify({ fileName: 'records.csv', rowsWritten: 500, rowsNew: 1200 });
     await open(createMemoryHealthStore(), null, { 'unfinishedImport.v1': note });

@@ -4,6 +4,7 @@ import type { DateReadings } from './csv/formats/date-order';
 import type { CsvContent } from './csv/reader';
 import type { Remedy } from './failure';
 import { summaryOf, type PlanSummary } from './import-plan.service';
+import type { ImportedFile } from './unfinished-import';
 
 export type ImportJob = Omit<CsvContent, 'entries' | 'format'> &
   PlanSummary & {
@@ -50,4 +51,11 @@ export const newJob = (fileName: string): ImportJob => ({
   newest: null,
   problems: [],
   unknownWorkouts: 0,
+});
+
+/** What may be stored of a job's file. */
+export const importedFileOf = ({ fingerprint, dates, format, fileName }: ImportJob): ImportedFile => ({
+  fingerprint,
+  dates,
+  title: format?.isVendors ? `a ${format.name} file` : fileName,
 });

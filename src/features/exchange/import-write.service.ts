@@ -8,7 +8,7 @@ import { batchEnd } from './duplicates';
 import { newRecordOf, type Entry } from './entry';
 import type { TypePlan } from './import-plan.service';
 import { linesOf } from './line-set';
-import type { UnfinishedImport, UnfinishedImports } from './unfinished-import';
+import type { ImportedFile, UnfinishedImports } from './unfinished-import';
 
 const NOTE_INTERVAL = SECOND;
 
@@ -63,14 +63,14 @@ type WriteSurroundings = { store: HealthStore; unfinished: UnfinishedImports; ch
 /** Writes the plans' rows, and keeps the file listed as unfinished from before the first until after the last. */
 export const writeResumably = async (
   plans: TypePlan[],
-  file: Omit<UnfinishedImport, 'rowsWritten' | 'rowsNew'>,
+  file: ImportedFile,
   { store, unfinished, checkpoint }: WriteSurroundings,
 ) => {
   const groups = plans.map(({ fresh }) => fresh).filter((entries) => entries.length);
   const rowsBefore = sum(plans, ({ done }) => done.length);
   const rowsNew = sum(groups, (entries) => entries.length);
   const noteAt = (rows: number) => ({ ...file, rowsWritten: rowsBefore + rows, rowsNew: rowsBefore + rowsNew });
-  const isResumed = unfinished.lists(noteAt(0));
+  const isResumed = unfinished.noteOn(file) !== undefined;
   let notedAt = performance.now();
   const outcome = await writeImport(groups, store, async (rowsWritten) => {
     await checkpoint(rowsWritten / rowsNew);

@@ -9,7 +9,7 @@ import { DateOrderUnknown } from './csv/formats/date-order';
 import type { DateOrder } from './csv/formats/format.types';
 import { readCsv } from './csv/reader';
 import { failureOf, UnusableFile } from './failure';
-import { newJob, type ImportJob } from './import-job';
+import { importedFileOf, newJob, type ImportJob } from './import-job';
 import { planImport, summaryOf, type TypePlan } from './import-plan.service';
 import { writeResumably } from './import-write.service';
 import { waitingOutQuotas } from './quota';
@@ -26,6 +26,8 @@ type ImportSurroundings = {
 const READING_SHARE = 0.5;
 
 const NOT_OPENED = 'The file could not be opened. If it is in cloud storage, download it first.';
+const BEGUN_OTHERWISE =
+  'This file was partly imported in another time zone or order of day and month, so its readings would double. Finish it as it began, or dismiss that import first.';
 
 /** One import at a time, from picking a file to its result. */
 export const createImporter = ({ health, unfinished, onWritten }: ImportSurroundings) => {
@@ -65,8 +67,11 @@ export const createImporter = ({ health, unfinished, onWritten }: ImportSurround
       const onCompared = (share: number) => checkpoint(READING_SHARE + share * (1 - READING_SHARE));
       const planned = await planImport(entries, store, onCompared, unfinished.linesOf(fingerprint));
       if (signal.aborted) return;
+      const summary = { ...summaryOf(planned), fingerprint };
+      const begun = unfinished.noteOn(importedFileOf({ ...job, ...summary }))?.dates;
+      if (begun && begun.from !== summary.dates?.from) throw new UnusableFile(BEGUN_OTHERWISE);
       plans = planned;
-      update({ ...summaryOf(plans), fingerprint, rowsNew: countNew([]), state: 'preview' });
+      update({ ...summary, rowsNew: countNew([]), state: 'preview' });
     } catch (error) {
       if (error instanceof DateOrderUnknown) update({ state: 'preview', dateReadings: error.readings });
       else update({ state: 'failed', ...failureOf(error) });
@@ -76,9 +81,7 @@ export const createImporter = ({ health, unfinished, onWritten }: ImportSurround
   const write = async (job: ImportJob) => {
     const { update, checkpoint, store } = toolsFor(job);
     update({ state: 'writing', progress: 0 });
-    const { fingerprint, dates, format, fileName } = job;
-    const file = { fingerprint, dates, title: format?.isVendors ? `a ${format.name} file` : fileName };
-    const writing = writeResumably(included(job.emptyTypes), file, { store, unfinished, checkpoint });
+    const writing = writeResumably(included(job.emptyTypes), importedFileOf(job), { store, unfinished, checkpoint });
     plans = [];
     const { failure, ...written } = await writing;
     if (written.newest !== null) onWritten(written.newest);

@@ -26,6 +26,8 @@ const firstNoteSchema = z.object({ fileName: z.string(), ...counts });
 /** Stored while rows are being written, so that an import that is killed can be reported and finished. */
 export type UnfinishedImport = z.infer<typeof noteSchema>;
 
+export type ImportedFile = Omit<UnfinishedImport, keyof typeof counts>;
+
 type Values = ReturnType<Preferences['values']['getState']>;
 
 const decoded = <Stored>(json: Values[string], schema: z.ZodType<Stored>) => {
@@ -45,7 +47,7 @@ const notesIn = (values: Values): UnfinishedImport[] => {
   ];
 };
 
-const isAbout = (note: UnfinishedImport, { fingerprint, title }: UnfinishedImport) =>
+const isAbout = (note: UnfinishedImport, { fingerprint, title }: ImportedFile) =>
   note.fingerprint ? note.fingerprint === fingerprint : note.title === title;
 
 /** Every import that began and has been neither finished nor dismissed. */
@@ -63,7 +65,7 @@ export const unfinishedImportsIn = ({ values, set }: Preferences) => {
   };
 
   return {
-    lists: (file: UnfinishedImport) => notesIn(values.getState()).some((note) => isAbout(note, file)),
+    noteOn: (file: ImportedFile) => notesIn(values.getState()).find((note) => isAbout(note, file)),
     /** The lines that earlier runs of the file set out to write. */
     linesOf: (fingerprint: string): LineSet => allLines()[fingerprint] ?? [],
     async begin(note: UnfinishedImport, lines: LineSet) {

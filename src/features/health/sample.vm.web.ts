@@ -17,7 +17,7 @@ export const useSampleData = (): SampleData => {
       await setTo(Date.now());
       await setShown(false);
     },
-    wasShown: shown || from === null ? null : { from, to },
+    wasShown: !shown && from !== null && from < to ? { from, to } : null,
     forget: () => setFrom(null),
   };
 };

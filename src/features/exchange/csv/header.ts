@@ -12,7 +12,7 @@ const FORMATS = [ownFormat, clarityFormat, libreViewFormat];
 const DELIMITERS = [',', ';', '\t'];
 const MAX_TITLE_LINES = 100;
 
-const NO_HEADER = `The file has no header row that this app knows. It reads CSV exports from Dexcom Clarity and LibreView, and files with these columns: ${COLUMNS.join(', ')}.`;
+const NO_HEADER = `The file has no header row that this app knows. It reads CSV exports from Dexcom Clarity and LibreView whose columns are unchanged, and files with these columns: ${COLUMNS.join(', ')}.`;
 
 const headerOn = (text: string, line: number): Header | undefined => {
   for (const delimiter of DELIMITERS) {

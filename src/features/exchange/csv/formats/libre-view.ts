@@ -3,7 +3,7 @@ import { toAsciiDigits } from '@/lib/locale/digits';
 import { MINUTE } from '@/lib/time/span';
 import { UnusableFile } from '../../failure';
 import { LIBRE_SOURCES } from '../../vendor-sources';
-import { hasDigit, holdsTime, isFilled } from '../cells';
+import { holdsTime, isFilled } from '../cells';
 import { cellFault } from '../fault';
 import { createLocalClock } from '../local-clock';
 import { remembering } from '../remember';
@@ -61,7 +61,7 @@ export const libreViewFormat: FileFormat = {
   open(header, { add, refuse, notGlucose }, { now, dateOrder }) {
     const { place, placeRepeated } = createPlacer(add);
     const readStamp = createStampReader();
-    const readColumn = remembering((type) => VALUE_COLUMNS[parseFloat(toAsciiDigits(type))] ?? null);
+    const readType = remembering((cell) => (isFilled(cell) ? Number(toAsciiDigits(cell)) : NaN));
     let unit = unitIn(header[AT.historic])!;
     let order = dateOrder;
     let exported: Stamp | null = null;
@@ -86,15 +86,16 @@ export const libreViewFormat: FileFormat = {
       readTitle,
 
       kindOf(cells) {
-        if (!hasDigit(cells[AT.type]) || !holdsTime(cells[AT.time])) return null;
-        return readColumn(cells[AT.type]) ? 'record' : 'other';
+        const type = readType(cells[AT.type] ?? '');
+        if (!Number.isInteger(type) || !holdsTime(cells[AT.time])) return null;
+        return VALUE_COLUMNS[type] ? 'record' : 'other';
       },
 
       read(cells, line) {
         const type = cells[AT.type] ?? '';
-        const column = readColumn(type);
+        const column = VALUE_COLUMNS[readType(type)];
         if (!column) {
-          if (hasDigit(type)) return notGlucose();
+          if (Number.isInteger(readType(type))) return notGlucose();
           const isTitle = EXPORT_MARK.test(cells[AT.time] ?? '') || !holdsTime(cells.join());
           return isTitle ? readTitle(cells) : refuse(line, cellFault('Record type', type, 'is not a number'));
         }
