@@ -1,121 +1,135 @@
-import { healthConnect } from '../health/fakes/health-connect';
-import { healthKit } from '../health/fakes/healthkit';
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { figure, install, launch, marks, NOW, press, pressButton, returnToApp, today } from './support/app';
+import { screen } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
-import { AppState, Platform } from 'react-native';
-import { MINUTE } from '@/lib/time/span';
-import { GlucoseApp } from '../../app/GlucoseApp';
+import { Platform } from 'react-native';
+import { openHealthStore } from '@/features/health/health.platform';
+import { DAY, MINUTE } from '@/lib/time/span';
+import { health } from './support/health';
+import { phoneFaults } from './support/phone-faults';
 
-// The whole app, through the real adapter and library, down to a fake of the native module.
-
-jest.mock('expo-linking', () => ({ openSettings: jest.fn(), openURL: jest.fn() }));
-
-const MIDNIGHT = new Date().setUTCHours(0, 0, 0, 0);
-const PATIENT = { timeout: 20_000 };
-
-const phone = {
-  ios: {
-    native: healthKit,
-    addReading: (time, value) => healthKit.add('BloodGlucose', time, { value }),
-    settingsOpened: () => Linking.openSettings.mock.calls.length,
-    allowGlucose: () => (healthKit.refuses = (permission) => permission !== 'read BloodGlucose'),
-    failReads: (locked) => (healthKit.locked = locked),
-    removeStore: () => (healthKit.available = false),
-    refusal: /Either Apple Health holds no glucose yet, or this app is not allowed/,
-  },
-  android: {
-    native: healthConnect,
-    addReading: (time, mgdl) => healthConnect.add('BloodGlucose', time, { mgdl }),
-    settingsOpened: () => healthConnect.settingsOpened,
-    allowGlucose: () => healthConnect.granted.add('read BloodGlucose'),
-    failReads: (spent) => (healthConnect.quota = spent ? 0 : Infinity),
-    removeStore: () => (healthConnect.sdkStatus = 1),
-    refusal: /not allowed to read glucose from Health Connect/,
-  },
+const WORDS = {
+  ios: { refusal: /Either Apple Health holds no glucose yet, or this app is not allowed/, history: /full history/ },
+  android: { refusal: /not allowed to read glucose from Health Connect/, history: /allow past data/ },
 }[Platform.OS];
 
-const appStateListeners = new Set();
-const returnToApp = () => act(async () => appStateListeners.forEach((listener) => listener('active')));
-
-const launch = async () => {
-  render(<GlucoseApp />);
-  const button = await screen.findByTestId('onboarding-continue', {}, PATIENT);
-  expect(screen.getByText(/not a medical device/)).toBeVisible();
-  fireEvent.press(button);
-  await screen.findByTestId('period-title', {}, PATIENT);
-};
-
-const expectCurve = async () => {
-  expect(await screen.findAllByTestId('curve-run', { includeHiddenElements: true }, PATIENT)).toHaveLength(1);
-  expect(screen.getByTestId('stat-average', { includeHiddenElements: true })).toHaveTextContent('120');
-  expect(screen.queryByTestId('access-state')).toBeNull();
+const expectCurve = () => {
+  expect(marks('curve-run')).toHaveLength(1);
+  expect(figure('average')).toHaveTextContent('120');
+  expect(screen.queryByTestId('access-state')).not.toBeOnTheScreen();
 };
 
 beforeEach(() => {
-  jest.useFakeTimers({ now: MIDNIGHT + 12 * 60 * MINUTE, advanceTimers: true });
-  jest.clearAllMocks();
-  jest.spyOn(AppState, 'addEventListener').mockImplementation((event, listener) => {
-    if (event === 'change') appStateListeners.add(listener);
-    return { remove: () => appStateListeners.delete(listener) };
-  });
-  phone.native.reset();
-  [100, 110, 120, 130, 140].forEach((mgdl, index) => phone.addReading(MIDNIGHT + (480 + 5 * index) * MINUTE, mgdl));
+  [100, 110, 120, 130, 140].forEach((mgdl, index) => health.addReading(today('08:00') + 5 * index * MINUTE, mgdl));
 });
 
 test('onboarding leads to a timeline drawn from the health store', async () => {
-  await launch();
-  await expectCurve();
+  await install();
+  expect(screen.getByText(/not a medical device/)).toBeVisible();
+  await press('onboarding-continue');
+  expectCurve();
 });
 
-test('Acceptance 1: denied access shows the access state, whose button opens the system settings', async () => {
-  phone.native.refuses = () => true;
+test('Acceptance 1: denied access shows the access state, which leads to the settings and back to a curve', async () => {
+  health.native.refuses = () => true;
   await launch();
-  expect(await screen.findByTestId('access-state', {}, PATIENT)).toHaveTextContent(phone.refusal);
-  expect(screen.queryByTestId('curve-run', { includeHiddenElements: true })).toBeNull();
-  fireEvent.press(screen.getByRole('button', { name: 'Open settings' }));
-  await waitFor(() => expect(phone.settingsOpened()).toBe(1));
-});
-
-test('access that is allowed in the settings draws the curve on return', async () => {
-  phone.native.refuses = () => true;
-  await launch();
-  await screen.findByTestId('access-state', {}, PATIENT);
-  phone.allowGlucose();
+  expect(screen.getByTestId('access-state')).toHaveTextContent(WORDS.refusal);
+  expect(marks('curve-run')).toHaveLength(0);
+  expect(phoneFaults()).toEqual([]);
+  await pressButton('Open settings');
+  expect(health.settingsOpened()).toBe(1);
+  health.allowGlucose();
   await returnToApp();
-  await expectCurve();
+  expectCurve();
 });
 
 test('refusing steps, workouts and every write leaves the curve', async () => {
-  phone.native.refuses = (permission) => permission !== 'read BloodGlucose';
+  health.native.refuses = (permission) => permission !== 'read BloodGlucose';
   await launch();
-  await expectCurve();
+  expectCurve();
 });
 
-test('a failed read offers Retry, and is never shown as no data', async () => {
-  phone.failReads(true);
+test('a locked phone or a spent quota offers Retry, and is never shown as no data', async () => {
+  health.failReads(true);
   await launch();
-  await screen.findByText('Glucose could not be read', {}, PATIENT);
-  expect(screen.queryByText(/No glucose/)).toBeNull();
-  phone.failReads(false);
-  fireEvent.press(screen.getAllByRole('button', { name: 'Retry' })[0]);
-  await expectCurve();
+  expect(screen.getByText('Glucose could not be read')).toBeVisible();
+  expect(screen.queryByText(/No glucose/)).not.toBeOnTheScreen();
+  expect(phoneFaults()).toEqual([]);
+  health.failReads(false);
+  await pressButton('Retry');
+  expectCurve();
 });
 
 test('a device without a health store says so', async () => {
-  phone.removeStore();
+  health.removeStore();
   await launch();
-  expect(await screen.findByText('No health store on this device', {}, PATIENT)).toBeVisible();
+  expect(screen.getByText('No health store on this device')).toBeVisible();
+});
+
+describe('where history can be limited', () => {
+  const IN_NOVEMBER = NOW - 70 * DAY;
+  const hint = () => screen.queryByTestId('history-hint');
+  const goToDecember = async () => {
+    await press('view-month');
+    await press('period-previous');
+    expect(screen.getByText('No glucose data in this period.')).toBeVisible();
+  };
+  beforeEach(() => health.shareHistory(false));
+
+  test('an empty old period says so, until an older reading proves it to be empty', async () => {
+    health.addReading(IN_NOVEMBER, 150);
+    await launch();
+    await press('period-previous');
+    expect(hint()).not.toBeOnTheScreen();
+    await goToDecember();
+    expect(hint()).toHaveTextContent(WORDS.history);
+    await pressButton('Open settings');
+    expect(health.settingsOpened()).toBe(1);
+
+    health.shareHistory(true);
+    await returnToApp();
+    expect(hint()).not.toBeOnTheScreen();
+    await press('period-previous');
+    expect(figure('average')).toHaveTextContent('150');
+  });
+
+  test('an older reading that this app imported proves nothing', async () => {
+    const store = await openHealthStore();
+    await store.requestAccess();
+    await store.writeBatch([{ type: 'glucose', time: IN_NOVEMBER, mgdl: 150, source: 'Meter' }]);
+    await launch();
+    await goToDecember();
+    expect(hint()).toBeOnTheScreen();
+  });
+
+  if (Platform.OS === 'ios') {
+    test('iOS before 27 gives no hint', async () => {
+      health.native.iosVersion = '26.4';
+      await launch();
+      await goToDecember();
+      expect(hint()).not.toBeOnTheScreen();
+    });
+  }
 });
 
 if (Platform.OS === 'android') {
   test('a missing Health Connect is fetched, then asked for access', async () => {
-    healthConnect.sdkStatus = 2;
+    health.native.sdkStatus = 2;
     await launch();
-    fireEvent.press(await screen.findByRole('button', { name: 'Get Health Connect' }, PATIENT));
-    await waitFor(() => expect(Linking.openURL).toHaveBeenCalledWith(expect.stringMatching(/^market:/)));
-    healthConnect.sdkStatus = 3;
+    await pressButton('Get Health Connect');
+    expect(Linking.openURL).toHaveBeenCalledWith(expect.stringMatching(/^market:/));
+    health.native.sdkStatus = 3;
     await returnToApp();
-    fireEvent.press(await screen.findByRole('button', { name: 'Ask again' }, PATIENT));
-    await expectCurve();
+    await pressButton('Ask again');
+    expectCurve();
+  });
+
+  test('a step record of no length and unreadable calories leave the steps and the workout on screen', async () => {
+    health.addSteps(today('08:00'), today('08:30'), 4321);
+    health.addSteps(today('08:40'), today('08:40'), 5);
+    health.addRun(today('08:00'), today('08:30'));
+    health.native.broken = ['readRecords ActiveCaloriesBurned'];
+    await launch();
+    expect(screen.getByText(/4,321/)).toBeVisible();
+    expect(marks('workout-band')).toHaveLength(1);
   });
 }

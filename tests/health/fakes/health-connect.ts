@@ -5,7 +5,7 @@ import { NativeModules } from 'react-native';
 // Import this before the library, which takes its native module once.
 
 const OWN_PACKAGE = 'com.example.glucosetimeline';
-const HISTORY = 'read ReadHealthDataHistory';
+export const HISTORY = 'read ReadHealthDataHistory';
 const DAY = 86_400_000;
 const THIRTY_DAYS = 30 * DAY;
 

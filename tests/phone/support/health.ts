@@ -1,4 +1,4 @@
-import { healthConnect } from '../../health/fakes/health-connect';
+import { healthConnect, HISTORY } from '../../health/fakes/health-connect';
 import { healthKit } from '../../health/fakes/healthkit';
 import * as Linking from 'expo-linking';
 import { Platform } from 'react-native';
@@ -14,6 +14,7 @@ export const health = {
     addRun: (start, end) => healthKit.add('Workout', start, { end, activity: 'Running' }),
     settingsOpened: () => Linking.openSettings.mock.calls.length,
     allowGlucose: () => (healthKit.refuses = (permission) => permission !== 'read BloodGlucose'),
+    shareHistory: (all) => void Object.assign(healthKit, { iosVersion: '27.0', recentOnly: !all }),
     failReads: (locked) => (healthKit.locked = locked),
     removeStore: () => (healthKit.available = false),
   },
@@ -24,6 +25,10 @@ export const health = {
     addRun: (start, end) => healthConnect.add('ExerciseSession', start, { end, exerciseType: 56 }),
     settingsOpened: () => healthConnect.settingsOpened,
     allowGlucose: () => healthConnect.granted.add('read BloodGlucose'),
+    shareHistory(all) {
+      if (all) healthConnect.granted.add(HISTORY);
+      else healthConnect.refuses = (permission) => permission === HISTORY;
+    },
     failReads: (spent) => (healthConnect.quota = spent ? 0 : Infinity),
     removeStore: () => (healthConnect.sdkStatus = 1),
   },

@@ -57,7 +57,7 @@ const toWorkout = (record: Stored<'workout'>): HealthRecords['workout'] => ({
   id: record.metadata?.id ?? '',
   ...intervalOf(record),
   type: WORKOUT_TYPES.find((type) => ExerciseType[healthConnectExercise(type)] === record.exerciseType) ?? 'other',
-  activeMs: lengthOf(record) - pausedTime(record),
+  ...(pausedTime(record) > 0 && { activeMs: lengthOf(record) - pausedTime(record) }),
   energyKcal: null,
 });
 
