@@ -8,11 +8,22 @@ import { health } from './support/health';
 import { phoneFaults } from './support/phone-faults';
 
 const MIDNIGHT = today('00:00');
+const FIRST = MIDNIGHT - 5 * DAY;
 const DATA = {
-  sensor: range(MIDNIGHT - 2 * DAY, NOW, 5 * MINUTE),
-  'meter-only': range(MIDNIGHT - 2 * DAY, NOW, 7 * HOUR),
-  partial: [0, 1, 2].flatMap((back) => range(0, 2 * HOUR, 5 * MINUTE).map((time) => MIDNIGHT - back * DAY + time)),
+  sensor: range(FIRST, NOW, 15 * MINUTE),
+  'meter-only': range(FIRST, NOW, 7 * HOUR),
+  // Each day has a short line and a lone reading.
+  partial: range(FIRST, NOW, DAY).flatMap((day) => [0, 5, 10, 15, 20, 180].map((minute) => day + minute * MINUTE)),
   no: [],
+};
+
+// What is pressed, in order, and the marks that it must bring.
+const VIEWS = {
+  'view-day': /curve-run|meter-dot/,
+  'zoom-night': /curve-run|meter-dot/,
+  'view-week': /week-whisker/,
+  'view-month': /month-bar/,
+  'chart-by-time': /profile-outer|meter-dot/,
 };
 
 test.each(Object.keys(DATA))('each view is sound with %s data', async (kind) => {
@@ -20,9 +31,9 @@ test.each(Object.keys(DATA))('each view is sound with %s data', async (kind) => 
   health.addRun(today('01:00'), today('01:30'));
   health.addSteps(today('01:00'), today('01:30'), 4000);
   await launch();
-  for (const [view, mark] of Object.entries({ day: /curve-run|meter-dot/, week: /week-whisker/, month: /month-bar/ })) {
-    await press(`view-${view}`);
-    expect(marks(mark).length > 0).toBe(kind !== 'no');
+  for (const [control, mark] of Object.entries(VIEWS)) {
+    await press(control);
+    expect([control, marks(mark).length > 0]).toEqual([control, kind !== 'no']);
     expect(phoneFaults()).toEqual([]);
   }
 });
