@@ -132,9 +132,14 @@ test("a tap on a marker's rim opens that meal, and not the reading beneath it", 
   const toMeal = ['open-gallery', 'open-bulk-add', 'bulk-choose', 'photo-option', 'photo-grid-confirm', 'bulk-confirm'];
   for (const testID of [...toMeal, 'page-back']) await press(testID);
 
-  const rim = { x: 4, y: 22 };
+  // Just outside the badge, measured from its corner and then from the corner of each view around it.
+  const rim = { x: -8, y: 11 };
   for (let view = marks('meal-marker')[0]; view.type !== GestureDetector; view = view.parent) {
-    const { left = 0, top = 0, transform } = (view.type === 'View' && StyleSheet.flatten(view.props.style)) || {};
+    const {
+      left = 0,
+      top = 0,
+      transform,
+    } = (typeof view.type === 'string' && StyleSheet.flatten(view.props.style)) || {};
     rim.x += left + (transform?.[0].translateX ?? 0);
     rim.y += top;
   }
