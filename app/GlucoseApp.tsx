@@ -20,12 +20,10 @@ export const GlucoseApp = () => {
     <GestureHandlerRootView style={styles.ground}>
       <SafeAreaProvider>
         <StatusBar style="dark" />
-        <CrashGuard>
-          <AppProviders>
-            {/* The inner guard restarts the screens and keeps the database open. */}
-            <CrashGuard>{(fontsLoaded || fontError) && <AppNavigator />}</CrashGuard>
-          </AppProviders>
-        </CrashGuard>
+        <AppProviders>
+          {/* This guard restarts the screens and keeps the database open. */}
+          <CrashGuard>{(fontsLoaded || fontError) && <AppNavigator />}</CrashGuard>
+        </AppProviders>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

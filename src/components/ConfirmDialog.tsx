@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import { Alert } from 'react-native';
-import type { ConfirmDialogProps } from './confirm-dialog.types';
+import { DEAF_MS, type ConfirmDialogProps } from './confirm-dialog';
 
 /**
  * Asks before an action, once, in the words that it is mounted with. It uses the system's alert, because React
@@ -23,8 +23,9 @@ export const ConfirmDialog = (props: ConfirmDialogProps) => {
   useEffect(() => {
     // An alert cannot be taken back, so one that outlives its question does nothing.
     let stillAsked = true;
-    ask((confirmed) => stillAsked && answer(confirmed));
+    const timer = setTimeout(() => ask((confirmed) => stillAsked && answer(confirmed)), DEAF_MS.phone);
     return () => {
+      clearTimeout(timer);
       stillAsked = false;
     };
   }, []);

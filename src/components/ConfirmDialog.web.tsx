@@ -2,12 +2,9 @@ import { useEffect, useState } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { gaps, palette } from '@/styles/tokens';
 import { ActionButton } from './ActionButton';
-import type { ConfirmDialogProps } from './confirm-dialog.types';
+import { DEAF_MS, type ConfirmDialogProps } from './confirm-dialog';
 import { Panel } from './Panel';
 import { Words } from './Words';
-
-/** The second half of a double tap must not answer the question that the first half raised. */
-const DEAF_MS = 500;
 
 /** Asks before an action. It shows for as long as it is mounted. */
 export const ConfirmDialog = ({
@@ -21,7 +18,7 @@ export const ConfirmDialog = ({
 }: ConfirmDialogProps) => {
   const [listening, setListening] = useState(false);
   useEffect(() => {
-    const timer = setTimeout(() => setListening(true), DEAF_MS);
+    const timer = setTimeout(() => setListening(true), DEAF_MS.browser);
     return () => clearTimeout(timer);
   }, []);
   return (

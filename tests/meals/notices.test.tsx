@@ -1,4 +1,5 @@
 import { act, fireEvent, waitFor } from '@testing-library/react-native';
+import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { MINUTE } from '@/lib/time/span';
 import { phone } from '../photos/fake-media-library';
 import { answerAlert, openAlert } from '../support/alerts';
@@ -66,7 +67,7 @@ describe('closing the editor after Save', () => {
     await saveTea(app);
     await app.findByText('Saving…');
     await app.press('Close');
-    expect(openAlert()).toBeUndefined();
+    expect(app.UNSAFE_queryAllByType(ConfirmDialog)).toHaveLength(0);
     beforeItEnds(app);
     await act(async () => free());
     return app;
@@ -95,7 +96,7 @@ test('a failed delete has its own banner, which leads to the permissions and can
   await answerAlert('Delete');
   await app.findByText('Deleted carbs are still in Health');
   await app.press('Permissions');
-  expect(openAlert().detail).toContain('Carbohydrates');
+  await waitFor(() => expect(openAlert()?.detail).toContain('Carbohydrates'));
   await answerAlert('Open settings');
   await app.press('Dismiss');
   await gone(app, 'carbs-notice');

@@ -1,6 +1,9 @@
 import { install, launch, marks, NOW, press, pressButton, today } from './support/app';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { range } from 'd3-array';
+import { readAllMeals } from '@/features/meals/meals.repository';
+import { keepEdits } from '@/features/sync/conflicts.repository';
+import * as storage from '@/lib/database/open';
 import { DAY, HOUR, MINUTE } from '@/lib/time/span';
 import { phone as photoLibrary } from '../photos/fake-media-library';
 import { answerAlert } from '../support/alerts';
@@ -49,6 +52,7 @@ test('every screen and question is sound', async () => {
   };
   health.addReading(today('12:00'), 120);
   photoLibrary.reset({ access: 'limited' }).add(today('12:00'));
+  const opening = jest.spyOn(storage, 'openAppDatabase');
   await install();
   expect(phoneFaults()).toEqual([]);
   await press('onboarding-continue');
@@ -72,7 +76,11 @@ test('every screen and question is sound', async () => {
   await visit('gallery-meal', 'Edit meal');
   await visit('meal-delete', 'Edit meal');
   await answerAlert('Cancel');
-  await press('page-back');
+  const database = await opening.mock.results[0].value;
+  const [meal] = await readAllMeals(database);
+  await keepEdits(database, [{ ...meal, note: 'With pudding' }]);
+  fireEvent.changeText(screen.getByTestId('meal-note'), 'Lunch');
+  await press('meal-save');
   await visit('open-bulk-add', 'Add photos');
   await visit('bulk-choose', 'Choose photos');
   for (let screens = 3; screens > 0; screens--) await press('page-back');
@@ -80,5 +88,8 @@ test('every screen and question is sound', async () => {
   await visit('open-exchange', 'Export/Import');
   await press('page-back');
   await visit('open-settings', 'Settings');
+  await visit('open-conflicts', /edits/i);
+  expect(marks('conflict')).toHaveLength(1);
+  await press('page-back');
   await visit('open-about', 'About');
 });

@@ -7,3 +7,6 @@ export type ConfirmDialogProps = {
   onConfirm: () => void;
   onCancel: () => void;
 };
+
+/** The second half of a double tap must not answer the question that the first half raised. */
+export const DEAF_MS = { phone: 300, browser: 500 };
