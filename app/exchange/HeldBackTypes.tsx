@@ -15,14 +15,14 @@ export const HeldBackTypes = ({ job, onEmpty }: { job: ImportJob; onEmpty: Impor
   return (
     <>
       <Words>
-        Where none were found at any date, reading may be switched off, and an import could double your records. Those
-        rows are left out until you confirm:
+        None of these were found in the health store, so reading may be switched off. To avoid doubles, they are left
+        out until you confirm:
       </Words>
       {job.heldBack.map(({ type, rows }) => (
         <CheckRow
           key={type}
           testID={`import-has-none-${type}`}
-          label={`My health store has no ${TYPE_LABELS[type].toLowerCase()}. Add ${countOf(rows, 'row', locale)}.`}
+          label={`It has no ${TYPE_LABELS[type].toLowerCase()}. Add ${countOf(rows, 'row', locale)}.`}
           checked={job.emptyTypes.includes(type)}
           onChange={(checked) => onEmpty(type, checked)}
         />

@@ -34,7 +34,7 @@ export const ImportPreview = ({ job, disabled, onConfirm, onEmpty }: ImportPrevi
           Unknown workout types are kept as “other”. This file has {countOf(job.unknownWorkouts, 'such row', locale)}.
         </Words>
       )}
-      {job.findings.length > 0 && (
+      {job.findings.length > job.heldBack.length && (
         <>
           <Words color={palette.quiet}>
             The health store showed these records for the file’s dates. If it holds more, allow this app to read them

@@ -50,6 +50,8 @@ describe('a file as people save it', () => {
     ['reordered columns', eachRow((cells) => cells.reverse())],
     ['extra columns', eachRow((cells) => ['id', ...cells, 'note', ''])],
     ['a note of several lines', CLEAN.replace('source', 'source,note').replace('Zoë', 'Zoë,"Before\n\n""lunch"""')],
+    ['a list in a note', CLEAN.replace('source', 'source,note').replace('Zoë', 'Zoë,"Ate\nrice, 2 eggs, tea, 1 fig"')],
+    ['titles that are like rows', `Glucose,,,,,,\nExported,2024-01-23 09:00,Rows,3,,,\n${CLEAN}`],
     ['its header sorted in among the rows', CLEAN.split('\n').sort().join('\n')],
     ['Arabic digits', CLEAN.replace(/\d/g, (digit) => '٠١٢٣٤٥٦٧٨٩'[digit]).replaceAll('.', '٫')],
     ['a space for T', CLEAN.replaceAll('T', ' ')],

@@ -1,5 +1,5 @@
 import { UnusableFile } from '../../failure';
-import { hasDigit, isBlank } from '../cells';
+import { hasDigit, holdsTime, isBlank, isFilled } from '../cells';
 import { cellFault } from '../fault';
 import { COLUMNS, readTextCell, recordTypeNamed } from '../format';
 import { readTime, timeFault } from '../read-time';
@@ -48,8 +48,10 @@ export const ownFormat: FileFormat = {
 
     return {
       kindOf(cells) {
-        const signs = [readType(cells[at.type] ?? ''), hasDigit(cells[at.start]), hasDigit(cells[at.value])];
-        return signs.filter(Boolean).length > 1 ? 'record' : null;
+        const isRow = readType(cells[at.type] ?? '')
+          ? hasDigit(cells[at.start]) || hasDigit(cells[at.value])
+          : holdsTime(cells[at.start] ?? '') && hasDigit(cells[at.value]) && isFilled(cells[at.unit]);
+        return isRow ? 'record' : null;
       },
 
       read(cells, line) {
