@@ -40,12 +40,10 @@ export const ChartCard = ({ room, unreadable, ...part }: ChartCardProps) => {
         />
       ) : (
         <>
-          <View>
-            <Viewport key={[shown.unit, shown.days, view.chart].join()} {...{ view, shown, size, reach }}>
-              {!figures && !unreadable && (data ? <EmptyPlot shown={shown} /> : <LoadingPlot />)}
-            </Viewport>
-            <KeyOnDemand {...part} above={timeAxisHeight(size) - gaps.xs} />
-          </View>
+          <Viewport key={[shown.unit, shown.days, view.chart].join()} {...{ view, shown, size, reach }}>
+            {!figures && !unreadable && (data ? <EmptyPlot shown={shown} /> : <LoadingPlot />)}
+            <KeyOnDemand {...part} above={timeAxisHeight(size) - gaps.sm} />
+          </Viewport>
           {Footer && <Footer {...part} />}
         </>
       )}

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { GlyphButton } from '@/components/GlyphButton';
 import { Panel } from '@/components/Panel';
 import type { PartProps } from '@/features/timeline/view.types';
@@ -21,7 +21,9 @@ export const KeyOnDemand = ({ above, ...part }: PartProps & { above: number }) =
       />
       {isOpen && (
         <Panel flush testID="key-panel" style={styles.key}>
-          <FullKey {...part} />
+          <ScrollView nestedScrollEnabled tabIndex={0} contentContainerStyle={styles.entries}>
+            <FullKey {...part} />
+          </ScrollView>
         </Panel>
       )}
     </View>
@@ -39,5 +41,6 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   button: { alignSelf: 'flex-end', width: metrics.touch, paddingLeft: gaps.xs, backgroundColor: palette.touchStop },
-  key: { flex: 1, padding: gaps.md, gap: gaps.sm, boxShadow: shadows.floating },
+  entries: { padding: gaps.md, gap: gaps.sm },
+  key: { flex: 1, maxHeight: '100%', boxShadow: shadows.floating },
 });

@@ -2,8 +2,7 @@ import * as fc from 'fast-check';
 import { MGDL_PER_MMOL } from '@/features/glucose/rules/reading';
 import { buildTrace, TRACE_MARGIN, within } from '@/features/glucose/rules/trace';
 import { joinDays, prepareDay } from '@/features/timeline/reads/period-data';
-import { dayOf } from '@/lib/time/calendar';
-import { DAY, MINUTE, widenSpan } from '@/lib/time/span';
+import { MINUTE, widenSpan } from '@/lib/time/span';
 
 export const BRITISH = {
   languageTag: 'en-GB',
@@ -41,12 +40,7 @@ export const valuesOf = (readings) => readings.map(({ mgdl }) => mgdl);
 export const linesOf = (trace) => trace.runs().map(valuesOf);
 
 /** So many local days from a date on. */
-export const daysFrom = (date, count) => {
-  const days = Array.from({ length: count }, (_, index) =>
-    dayOf(new Date(Date.parse(date) + index * DAY).toISOString().slice(0, 10)),
-  );
-  return { days, from: days[0].from, to: days.at(-1).to };
-};
+export { daysFrom } from '@/lib/time/calendar';
 
 /** What a read of the period gives, from samples in time order. */
 export const periodDataOf = (samples, period, now = Infinity) => {

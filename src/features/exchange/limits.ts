@@ -1,3 +1,4 @@
+import { POSSIBLE_MGDL } from '@/features/glucose/rules/reading';
 import type { RecordType } from '@/features/health/health.types';
 import { DAY } from '@/lib/time/span';
 import type { Entry } from './entry';
@@ -7,7 +8,7 @@ import type { Entry } from './entry';
 const LONGEST_SPAN = 7 * DAY;
 
 export const AMOUNTS: Record<RecordType, { least: number; most: number; range: string }> = {
-  glucose: { least: 10, most: 700, range: '10–700 mg/dL' },
+  glucose: { ...POSSIBLE_MGDL, range: `${POSSIBLE_MGDL.least}–${POSSIBLE_MGDL.most} mg/dL` },
   steps: { least: 0, most: 1_000_000, range: '0 to a million steps' },
   workout: { least: 0, most: 50_000, range: '0–50,000 kcal' },
 };

@@ -3,7 +3,7 @@ import { figuresOf } from '@/features/glucose/rules/figures';
 import { within } from '@/features/glucose/rules/time-order';
 import { daysFrom, shiftDate, type Period } from '@/lib/time/calendar';
 import { useClock } from '@/lib/time/clock.store';
-import type { Span } from '@/lib/time/span';
+import { spanHolds, type Span } from '@/lib/time/span';
 import { usePeriodRead } from './reads/reads.vm';
 
 const isOneDay = ({ days }: Period) => days.length === 1;
@@ -23,12 +23,11 @@ export const useReadAround = (period: Period) => {
 export const useGlucoseIn = (period: Period, span: Span = period) => {
   const { read, reach, now } = useReadAround(period);
   const { data } = read;
-  const inSpan = useMemo(
-    () =>
-      data && isOneDay(period)
-        ? { figures: figuresOf(data.trace, span, now), leftOut: within(data.leftOut, span) }
-        : data,
-    [data, period, span, now],
-  );
+  const inSpan = useMemo(() => {
+    if (!data || !isOneDay(period)) return data;
+    // No later day can be opened, so today also tells of readings dated after it.
+    const leftOut = within(data.leftOut, spanHolds(span, now) ? { from: span.from, to: Infinity } : span);
+    return { figures: figuresOf(data.trace, span, now), leftOut };
+  }, [data, period, span, now]);
   return { read, reach, now, data, figures: inSpan?.figures ?? null, leftOut: inSpan?.leftOut };
 };

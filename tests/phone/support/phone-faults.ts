@@ -63,6 +63,8 @@ const RULES = {
     'modal without its own safe-area provider': (node, above) =>
       node.type === 'RNCSafeAreaView' &&
       above.findLastIndex(isNativeModal) >= above.findLastIndex(({ type }) => type === SafeAreaProvider),
+    // RCTParagraphComponentView.mm: what VoiceOver meets in a text's place has its label, but none of its actions.
+    'screen-reader action on text': ({ type, props }) => type === 'Text' && props.accessibilityActions?.length > 0,
     'multiline field that stays under the keyboard': ({ type, props }) =>
       type === 'TextInput' && props.multiline && props.scrollEnabled !== false,
   },

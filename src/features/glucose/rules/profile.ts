@@ -31,7 +31,7 @@ export type HalfHour = {
   readonly dates: Record<Side | 'any', DateKey[]>;
 };
 
-export type Profile = { halfHours: HalfHour[]; dots: ClockDot[] };
+export type DayProfile = { halfHours: HalfHour[]; dots: ClockDot[] };
 
 const percentilesOf = (values: Float64Array): Percentiles => {
   // A typed array sorts natively. d3 takes one, though its types do not say so.
@@ -83,7 +83,7 @@ const datesByHalfHour = (summaries: DaySummary[]) => {
 };
 
 /** Days laid over one another by the local clock. Both passes of a repeated hour share its half hours. */
-export const profileOf = (summaries: DaySummary[]): Profile => {
+export const profileOf = (summaries: DaySummary[]): DayProfile => {
   const dates = once(() => datesByHalfHour(summaries));
   return {
     halfHours: valuesByHalfHour(summaries).map(({ values, count, days }, index) => ({

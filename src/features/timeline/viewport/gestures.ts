@@ -1,4 +1,4 @@
-import { Gesture } from 'react-native-gesture-handler';
+import { Gesture, State } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { Point } from '@/ui-kit/chart/chart.types';
@@ -27,7 +27,6 @@ export const useGestures = ({ lens, pager, zooms, axisHeight, onTouch }: Gesture
   const { isZoomed, panBy, takeGrip, pinchTo, settle } = lens;
   const { pullBy, release } = pager;
   const startX = useSharedValue(0);
-  const isPinching = useSharedValue(false);
   const fingers = useSharedValue(0);
 
   const report = (kind: keyof Touches, { x, y }: Point) => {
@@ -39,17 +38,13 @@ export const useGestures = ({ lens, pager, zooms, axisHeight, onTouch }: Gesture
     .withTestId('pinch')
     .enabled(zooms)
     .onTouchesDown(({ allTouches }) => takeGrip(allTouches))
-    .onStart(() => {
-      isPinching.set(true);
-      release(0, false);
+    .onStart(() => release(0, false))
+    .onTouchesMove(({ allTouches, state }, manager) => {
+      // Android starts a pinch only after 24 dp, by when the page has taken a slanting one for a scroll.
+      if (allTouches.length === 2 && state !== State.ACTIVE) manager.activate();
+      pinchTo(allTouches);
     })
-    .onTouchesMove(({ allTouches }) => {
-      if (isPinching.get()) pinchTo(allTouches);
-    })
-    .onEnd(() => {
-      isPinching.set(false);
-      settle();
-    });
+    .onFinalize(() => settle());
 
   const pan = Gesture.Pan()
     .withTestId('pan')

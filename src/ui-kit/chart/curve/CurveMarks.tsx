@@ -17,7 +17,9 @@ const FILL_PAINT = { inks: ZONE_INKS, opacity: { below: 0.32, in: 0, above: 0.32
 /** The day from back to front: hours, walking, workouts, then the curve. */
 export const CurveMarks = ({ frame, layout }: { frame: PlotFrame; layout: CurveLayout }) => {
   const { top, bottom } = frame;
-  const { left, width } = layout.canvas;
+  const { left } = layout.canvas;
+  // On a phone the library cuts a size to a whole number, and would scale the drawing to fit.
+  const width = Math.ceil(layout.canvas.width);
   const line = useSidePaint(frame, LINE_PAINT);
   const fill = useSidePaint(frame, FILL_PAINT);
   const handle = useHandle();

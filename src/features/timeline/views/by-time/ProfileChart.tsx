@@ -1,5 +1,5 @@
 import { memo, useMemo } from 'react';
-import { HALF_HOUR_MINUTES, type Profile } from '@/features/glucose/rules/profile';
+import { HALF_HOUR_MINUTES, type DayProfile } from '@/features/glucose/rules/profile';
 import { useGlucoseDisplay } from '@/features/glucose/unit.vm';
 import { usePhoneLocale } from '@/lib/locale/locale.store';
 import type { Box, Point } from '@/ui-kit/chart/chart.types';
@@ -22,7 +22,7 @@ import { highestMark, layoutProfile, xAtMinute } from './profile-layout';
 import { describeDaysOutside, describeProfile, halfHourLines, NEEDS_DAYS } from './profile-wording';
 import { halfHourAt, hasCurve, useChosenHalfHour, useProfile } from './profile.vm';
 
-const ProfileFocus = ({ frame, profile }: { frame: Frame; profile: Profile }) => {
+const ProfileFocus = ({ frame, profile }: { frame: Frame; profile: DayProfile }) => {
   const locale = usePhoneLocale();
   const chosen = useChosenHalfHour(profile);
   const held = halfHourAt(

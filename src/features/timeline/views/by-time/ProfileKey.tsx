@@ -1,4 +1,4 @@
-import type { Profile } from '@/features/glucose/rules/profile';
+import type { DayProfile } from '@/features/glucose/rules/profile';
 import { useGlucoseDisplay } from '@/features/glucose/unit.vm';
 import { ChartKey, type KeyEntries } from '@/ui-kit/chart/ChartKey';
 import type { PartProps } from '../../view.types';
@@ -8,7 +8,7 @@ import { hasCurve, useChosenHalfHour, useProfile } from './profile.vm';
 const DOT = 'Meter or single reading';
 
 /** What stands under the chart while nothing is selected. */
-export const briefKey = (profile: Profile): KeyEntries =>
+export const briefKey = (profile: DayProfile): KeyEntries =>
   hasCurve(profile)
     ? { median: 'Median', inner: 'Half of readings', outer: '9 in 10 readings' }
     : { dot: profile.dots.length > 0 && DOT };

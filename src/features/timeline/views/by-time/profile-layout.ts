@@ -1,7 +1,7 @@
 import { max, range } from 'd3-array';
 import { area, curveMonotoneX, line } from 'd3-shape';
 import { sideOf } from '@/features/glucose/rules/band';
-import { HALF_HOUR_MINUTES, type Percentiles, type Profile } from '@/features/glucose/rules/profile';
+import { HALF_HOUR_MINUTES, type Percentiles, type DayProfile } from '@/features/glucose/rules/profile';
 import type { PhoneLocale } from '@/lib/locale/locale.types';
 import { timeOfDayTick } from '@/lib/time/labels';
 import { DAY, MINUTE } from '@/lib/time/span';
@@ -13,13 +13,13 @@ import { consecutive } from '../../reads/consecutive';
 
 export const xAtMinute = ({ left, right }: Frame, minute: number) => left + ((right - left) * minute * MINUTE) / DAY;
 
-export const highestMark = ({ halfHours, dots }: Profile) =>
+export const highestMark = ({ halfHours, dots }: DayProfile) =>
   max([...halfHours.map(({ percentiles }) => percentiles?.p95 ?? 0), ...dots.map(({ reading }) => reading.mgdl)]);
 
 type Station = Percentiles & { x: number };
 
 /** Each unbroken run of half hours, at their middles. One that stands alone takes its own width, or it would not show. */
-const stationRuns = (frame: Frame, { halfHours }: Profile): Station[][] =>
+const stationRuns = (frame: Frame, { halfHours }: DayProfile): Station[][] =>
   consecutive(halfHours, ({ percentiles }) => percentiles !== null).map((run) =>
     run.flatMap(({ minute, percentiles }) =>
       (run.length > 1 ? [0.5] : [0.1, 0.9]).flatMap((share) =>
@@ -28,7 +28,7 @@ const stationRuns = (frame: Frame, { halfHours }: Profile): Station[][] =>
     ),
   );
 
-export const layoutProfile = (frame: Frame, profile: Profile, locale: PhoneLocale): ProfileLayout => {
+export const layoutProfile = (frame: Frame, profile: DayProfile, locale: PhoneLocale): ProfileLayout => {
   const runs = stationRuns(frame, profile);
   const xOf = ({ x }: Station) => x;
   const yOf = (percentile: keyof Percentiles) => (station: Station) => frame.y(station[percentile]);

@@ -1,7 +1,7 @@
 import { greatest, least } from 'd3-array';
 import type { GlucoseDisplay } from '@/features/glucose/display';
 import { BAND } from '@/features/glucose/rules/band';
-import { HALF_HOUR_MINUTES, type HalfHour, type Profile } from '@/features/glucose/rules/profile';
+import { HALF_HOUR_MINUTES, type HalfHour, type DayProfile } from '@/features/glucose/rules/profile';
 import type { PhoneLocale } from '@/lib/locale/locale.types';
 import { countOf } from '@/lib/locale/numbers';
 import { timeOfDayLabel } from '@/lib/time/labels';
@@ -13,7 +13,12 @@ export const halfHourLabel = ({ minute }: HalfHour, locale: PhoneLocale) =>
   `${timeOfDayLabel(minute, locale)}–${timeOfDayLabel(minute + HALF_HOUR_MINUTES, locale)}`;
 
 /** A half hour's figures, a line each. */
-export const halfHourLines = (halfHour: HalfHour, { dots }: Profile, display: GlucoseDisplay, locale: PhoneLocale) => {
+export const halfHourLines = (
+  halfHour: HalfHour,
+  { dots }: DayProfile,
+  display: GlucoseDisplay,
+  locale: PhoneLocale,
+) => {
   const { minute, percentiles: at } = halfHour;
   const range = (low: number, high: number) => [...new Set([low, high].map(display.figure))].join('–');
   const singles = dots
@@ -35,7 +40,7 @@ export const describeDaysOutside = ({ dates }: HalfHour, { figure }: GlucoseDisp
     : 'no readings';
 
 /** What a screen reader hears of the pattern. */
-export const describeProfile = ({ halfHours }: Profile, display: GlucoseDisplay, locale: PhoneLocale) => {
+export const describeProfile = ({ halfHours }: DayProfile, display: GlucoseDisplay, locale: PhoneLocale) => {
   const medians = halfHours.flatMap(({ minute, percentiles }) =>
     percentiles ? { minute, mgdl: percentiles.p50 } : [],
   );
