@@ -14,6 +14,7 @@ export type ChartLabel = Box & {
 
 export type Dot = Point & { side: SideInk };
 
+export type SidePath = { side: SideInk; path: string };
 export type ZonePath = { zone: ZoneInk; path: string };
 
 export type PlotFrame = {

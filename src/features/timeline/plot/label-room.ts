@@ -10,7 +10,7 @@ import { boxesTouch } from './shapes';
 /** From a mark to its printed value: clear of a dot. */
 const GAP = 6;
 /** Places around a mark, in lines and half widths, the nearest first. */
-const OUTWARD = sort(cross(range(2.5, -2.6, -0.25), range(3, -3.1, -0.5)), (place) => Math.hypot(...place));
+const OUTWARD = sort(cross(range(2.5, -4.1, -0.25), range(3, -3.1, -0.5)), (place) => Math.hypot(...place));
 
 /** A value to print, by preference on one side of its mark. */
 export type ValueMark = { reading: GlucoseReading; x: number; prefers: 'over' | 'under' };

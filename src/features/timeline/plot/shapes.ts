@@ -1,4 +1,5 @@
-import type { Box, Point } from '@/ui-kit/chart/chart.types';
+import { rollups } from 'd3-array';
+import type { Box, Point, SidePath } from '@/ui-kit/chart/chart.types';
 
 const hundredths = (value: number) => Math.round(value * 100) / 100;
 
@@ -10,6 +11,14 @@ export const circlePath = (x: number, y: number, radius: number) =>
 
 export const uprightsPath = (xs: number[], top: number, bottom: number) =>
   xs.map((x) => `M${hundredths(x)} ${top}V${bottom}`).join('');
+
+/** One path for each side, so that many marks are few shapes. */
+export const pathsBySide = (marks: SidePath[]): SidePath[] =>
+  rollups(
+    marks,
+    (alike) => alike.map(({ path }) => path).join(''),
+    ({ side }) => side,
+  ).map(([side, path]) => ({ side, path }));
 
 export const squareAround = ({ x, y }: Point, size: number): Box => ({
   left: x - size / 2,

@@ -1,4 +1,4 @@
-import { Gesture, State } from 'react-native-gesture-handler';
+import { Gesture, State, type GestureTouchEvent } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { Point } from '@/ui-kit/chart/chart.types';
@@ -28,21 +28,31 @@ export const useGestures = ({ lens, pager, zooms, axisHeight, onTouch }: Gesture
   const { pullBy, release } = pager;
   const startX = useSharedValue(0);
   const fingers = useSharedValue(0);
+  const places = useSharedValue<Record<number, Point>>({});
 
   const report = (kind: keyof Touches, { x, y }: Point) => {
     'worklet';
     scheduleOnRN(onTouch, kind, { x, y }, startX.get());
   };
 
+  // A browser's pinch does not follow a lone finger, so each finger's place is taken from whichever gesture saw it last.
+  const locate = ({ allTouches, changedTouches }: GestureTouchEvent) => {
+    'worklet';
+    const known = { ...places.get() };
+    for (const { id, x, y } of changedTouches) known[id] = { x, y };
+    places.set(known);
+    return allTouches.map((touch) => known[touch.id] ?? touch);
+  };
+
   const pinch = Gesture.Pinch()
     .withTestId('pinch')
     .enabled(zooms)
-    .onTouchesDown(({ allTouches }) => takeGrip(allTouches))
+    .onTouchesDown((event) => takeGrip(locate(event)))
     .onStart(() => release(0, false))
-    .onTouchesMove(({ allTouches, state }, manager) => {
+    .onTouchesMove((event, manager) => {
       // Android starts a pinch only after 24 dp, by when the page has taken a slanting one for a scroll.
-      if (allTouches.length === 2 && state !== State.ACTIVE) manager.activate();
-      pinchTo(allTouches);
+      if (event.allTouches.length === 2 && event.state !== State.ACTIVE) manager.activate();
+      pinchTo(locate(event));
     })
     .onFinalize(() => settle());
 
@@ -50,6 +60,7 @@ export const useGestures = ({ lens, pager, zooms, axisHeight, onTouch }: Gesture
     .withTestId('pan')
     .activeOffsetX([-DRAG_SLOP, DRAG_SLOP])
     .failOffsetY([-DRAG_SLOP, DRAG_SLOP])
+    .onTouchesMove((event) => locate(event))
     .onStart(({ numberOfPointers }) => fingers.set(numberOfPointers))
     .onChange(({ changeX, numberOfPointers }) => {
       // The move in which a second finger lifts can leap from between the two to the one that is left.

@@ -1,8 +1,7 @@
-import type { TouchData } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { spanLength, type Span } from '@/lib/time/span';
-import type { Column } from '@/ui-kit/chart/chart.types';
+import type { Column, Point } from '@/ui-kit/chart/chart.types';
 import { latestLens, type Lens } from '@/ui-kit/chart/ruler';
 import { panned, pinched, type Grip } from './lens-moves';
 
@@ -86,16 +85,16 @@ export const useLens = (
     moveTo(panned(visible(), points / plot.width, bounds));
   };
   // The fingers are read directly: the pinch's own focal point is in page coordinates in a browser.
-  const measure = ([a, b]: TouchData[]) => {
+  const measure = ([a, b]: Point[]) => {
     'worklet';
     return { share: ((a.x + b.x) / 2 - plot.left) / plot.width, spread: Math.max(1, Math.hypot(a.x - b.x, a.y - b.y)) };
   };
-  const takeGrip = (touches: TouchData[]) => {
+  const takeGrip = (touches: Point[]) => {
     'worklet';
     grip.set(touches.length === 2 ? { ...measure(touches), lens: visible(), home } : null);
     if (touches.length === 2) scheduleOnRN(onLens, 'gripped', visible());
   };
-  const pinchTo = (touches: TouchData[]) => {
+  const pinchTo = (touches: Point[]) => {
     'worklet';
     const held = grip.get();
     if (held && touches.length === 2) moveTo(pinched(held, measure(touches), bounds));

@@ -56,7 +56,9 @@ export const CurveMarks = ({ frame, layout }: { frame: PlotFrame; layout: CurveL
       {layout.runs.map(({ path, isInView }, index) => (
         <Shape key={index} testID={handle('curve-run', isInView)} d={path} stroke={line.url} {...LINE} />
       ))}
-      <Shape d={layout.pointsPath} fill={line.url} />
+      {layout.points.map(({ side, path }) => (
+        <Shape key={side} d={path} fill={SIDE_INKS[side]} />
+      ))}
       {layout.rims.map(({ side, path }) => (
         <Shape key={side} d={path} stroke={SIDE_INKS[side]} {...LINE} />
       ))}

@@ -1,7 +1,6 @@
 import type { GlyphName } from '@/components/Glyph';
 import type { Span } from '@/lib/time/span';
-import type { SideInk } from '../../inks';
-import type { Box, ChartLabel, Column, Dot } from '../chart.types';
+import type { Box, ChartLabel, Column, Dot, SidePath } from '../chart.types';
 
 export const CURVE_WIDTH = 2.5;
 export const DOT_SIZE = 11;
@@ -30,9 +29,9 @@ export type CurveLayout = {
   /** From the curve to the band, wherever it is outside. */
   outsidePath: string;
   /** Where the curve runs outside the band by less than its own width. */
-  rims: { side: SideInk; path: string }[];
+  rims: SidePath[];
   /** Single sensor readings. */
-  pointsPath: string;
+  points: SidePath[];
   hoursPath: string;
   midnightPath: string;
   gapsPath: string;

@@ -1,5 +1,5 @@
 import type { SideInk } from '../../inks';
-import type { Box, ChartLabel, ZonePath } from '../chart.types';
+import type { Box, ChartLabel, SidePath, ZonePath } from '../chart.types';
 
 /** One day from its low to its high. `side` is set where all of it lies on one. */
 export type RangeShape = Box & { date: string; side: SideInk | null; partial: boolean };
@@ -16,7 +16,7 @@ export type RangesLayout = {
 export type BarsLayout = RangesLayout & { middlesPath: string; averagesPath: string; outlinesPath: string };
 
 export type WhiskersLayout = RangesLayout & {
-  caps: { side: SideInk; path: string }[];
+  caps: SidePath[];
   averageLinePath: string;
   averagePointsPath: string;
   shares: ZonePath[];

@@ -1,6 +1,6 @@
 import { sum } from 'd3-array';
 import { line } from 'd3-shape';
-import { sideOf, SIDES, ZONES, type Zone } from '@/features/glucose/rules/band';
+import { sideOf, ZONES, type Zone } from '@/features/glucose/rules/band';
 import { textWidth } from '@/lib/text-width';
 import { dayOfMonth } from '@/lib/time/calendar';
 import { weekdayLabel } from '@/lib/time/labels';
@@ -9,7 +9,7 @@ import type { WhiskersLayout } from '@/ui-kit/chart/ranges/ranges.types';
 import type { Frame } from '../../plot/frame';
 import { labelRoom } from '../../plot/label-room';
 import { BREATHING_ROOM, keepBetween, labelAt, lineHeightOf } from '../../plot/labels';
-import { boxPath, circlePath, squareAround } from '../../plot/shapes';
+import { boxPath, circlePath, pathsBySide, squareAround } from '../../plot/shapes';
 import { lineTouches } from '../../plot/line-room';
 import {
   extremesOver,
@@ -99,13 +99,7 @@ export const layoutWeek = (days: SlottedDays): WhiskersLayout => {
 
   return {
     ranges,
-    caps: SIDES.map((side) => ({
-      side,
-      path: caps
-        .filter((cap) => cap.side === side)
-        .map(boxPath)
-        .join(''),
-    })),
+    caps: pathsBySide(caps.map((cap) => ({ side: cap.side, path: boxPath(cap) }))),
     averageLinePath: averageLine(slots) ?? '',
     averagePointsPath: averages.map((point) => circlePath(point.x, point.y, POINT_RADIUS)).join(''),
     shares: ZONES.map((zone) => ({

@@ -11,7 +11,7 @@ import { DOT_SIZE, type CurveLayout } from '@/ui-kit/chart/curve/curve.types';
 import type { Frame } from '../../../plot/frame';
 import { labelRoom } from '../../../plot/label-room';
 import { lineTouches } from '../../../plot/line-room';
-import { boxesTouch, boxPath, circlePath, squareAround, uprightsPath } from '../../../plot/shapes';
+import { boxesTouch, boxPath, circlePath, pathsBySide, squareAround, uprightsPath } from '../../../plot/shapes';
 import { tickStep, timeTicks } from '../../../plot/time-axis';
 import { timeScale, type TimeScale } from '../../../plot/time-scale';
 import { CLOSE_UP } from '../../../zoom';
@@ -33,7 +33,7 @@ const layoutWalking = ({ top, bottom }: Frame, { column }: TimeScale, drawn: Spa
     ({ strength }) => Math.round(strength * 10) / 10,
   ).map(([strength, path]) => ({ strength, path }));
 
-const pointsPath = ({ y }: Frame, { span, x, perPoint }: TimeScale, runs: GlucoseReading[][]) =>
+const layoutPoints = ({ y }: Frame, { span, x, perPoint }: TimeScale, runs: GlucoseReading[][]) =>
   runs
     .filter((run) => run.length === 1 || spanLength(span) <= CLOSE_UP)
     .flatMap((run) => {
@@ -41,9 +41,10 @@ const pointsPath = ({ y }: Frame, { span, x, perPoint }: TimeScale, runs: Glucos
         run.length > 1 ? (run[run.length - 1].time - run[0].time) / (run.length - 1) / perPoint : Infinity;
       const radius = clamp(Math.round(spacing / 1.5) / 2, 0, 3);
       // Any smaller, and the line would hide them.
-      return radius < 2 ? [] : run.map(({ time, mgdl }) => circlePath(x(time), y(mgdl), radius));
-    })
-    .join('');
+      return radius < 2
+        ? []
+        : run.map(({ time, mgdl }) => ({ side: sideOf(mgdl), path: circlePath(x(time), y(mgdl), radius) }));
+    });
 
 const layoutDots = ({ y }: Frame, { x }: TimeScale, drawn: Span, { day, trace, now }: DayContent) => {
   const latest = spanHolds(day, now)
@@ -99,7 +100,7 @@ export const layoutDay = (frame: Frame, span: Span, drawn: Span, content: DayCon
       { side: 'below', path: lines.map((points) => rimPath(points, frame.bandBottom, 1)).join('') },
       { side: 'above', path: lines.map((points) => rimPath(points, frame.bandTop, -1)).join('') },
     ],
-    pointsPath: pointsPath(frame, scale, runs),
+    points: pathsBySide(layoutPoints(frame, scale, runs)),
     hoursPath: uprightsPath(uprights, top, bottom),
     midnightPath: uprightsPath(midnights, top, bottom),
     gapsPath: gaps
