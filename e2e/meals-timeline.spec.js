@@ -1,26 +1,22 @@
 const { expect, test } = require('@playwright/test');
-const { csvFile, importCsv, openApp } = require('./support/app');
+const { openApp } = require('./support/app');
 const { storedRows } = require('./support/database-file');
 const { choosePhotos, photoFiles } = require('./support/photos');
+const { at, middleOf, openWith, sensorRows } = require('./support/timeline');
+const { fingersOn } = require('./support/touch');
 
 const DAY = '?view=day&date=2024-01-22';
-const MIDNIGHT = Date.parse('2024-01-22T00:00Z');
-const NOON = Date.parse('2024-01-22T12:00Z');
+const NOON = at('12:00');
 
 const carbSamples = (page) => storedRows(page, 'SELECT time, grams FROM health_carbs');
 
 // The chart finds what was tapped from its geometry, so taps go to a point rather than to an element.
-const tapMiddleOf = async (page, testId) => {
-  const { x, y, width, height } = await page.getByTestId(testId).boundingBox();
-  await page.touchscreen.tap(x + width / 2, y + height / 2);
-};
+const tapMiddleOf = async (page, testId) => (await fingersOn(page)).tap(await middleOf(page.getByTestId(testId)));
 
 /** A level curve with a reading every 15 minutes, and a meal added at the one at noon. */
 const addMealAtNoon = async (page) => {
-  const times = Array.from({ length: 95 }, (_, index) => new Date(MIDNIGHT + (index + 1) * 900_000).toISOString());
-  await openApp(page);
-  await importCsv(page, csvFile(times.map((time) => `glucose,${time},${time},135,mg/dL,,Sensor`)));
-  await openApp(page, DAY);
+  const rows = sensorRows(at('00:15'), 23.75, () => 135, 15);
+  await openWith(page, rows, 'day', '2024-01-22');
   await expect(page.getByTestId('stat-count')).toHaveText('95');
   await expect(page.getByTestId('meal-marker')).toHaveCount(0);
   await tapMiddleOf(page, 'curve-run');
@@ -35,13 +31,15 @@ const addMealAtNoon = async (page) => {
 
 test('Acceptance 6: a meal saved at a reading has a marker and a 45 g sample at that time', async ({ page }) => {
   await addMealAtNoon(page);
+  await page.getByTestId('meal-row').click();
+  await expect(page.getByTestId('framed-meal').locator('img')).toBeInViewport({ ratio: 1 });
   await openApp(page, DAY);
   await tapMiddleOf(page, 'meal-marker');
   await expect(page.getByTestId('meal-reading')).toHaveText('135 mg/dLReading of Mon 22 Jan 2024, 12:00');
   await expect(page.getByTestId('meal-note')).toHaveValue('Pasta');
   await expect(page.getByTestId('meal-carbs')).toHaveValue('45');
   await expect(page.getByRole('img', { name: 'Photo of the meal' })).toHaveJSProperty('naturalWidth', 1024);
-  expect(await carbSamples(page)).toEqual([[NOON, 45]]);
+  await expect.poll(() => carbSamples(page)).toEqual([[NOON, 45]]);
 });
 
 test('Acceptance 7: deleting the meal removes its marker and its sample', async ({ page }) => {
@@ -49,7 +47,7 @@ test('Acceptance 7: deleting the meal removes its marker and its sample', async 
   await tapMiddleOf(page, 'meal-marker');
   await page.getByTestId('meal-delete').click();
   await page.getByTestId('dialog-cancel').click();
-  expect(await carbSamples(page)).toEqual([[NOON, 45]]);
+  await expect.poll(() => carbSamples(page)).toEqual([[NOON, 45]]);
   await page.getByTestId('meal-delete').click();
   await page.getByTestId('dialog-confirm').click();
   await expect(page.getByTestId('period-title')).toBeVisible();
@@ -57,5 +55,5 @@ test('Acceptance 7: deleting the meal removes its marker and its sample', async 
   await openApp(page, DAY);
   await expect(page.getByTestId('stat-count')).toHaveText('95');
   await expect(page.getByTestId('meal-marker')).toHaveCount(0);
-  expect(await carbSamples(page)).toEqual([]);
+  await expect.poll(() => carbSamples(page)).toEqual([]);
 });

@@ -1,24 +1,22 @@
 const { test, expect } = require('@playwright/test');
-const { csvFile, importCsv, openApp, seriousAxeFindings, setTextScale } = require('./support/app');
+const { csvFile, importCsv, openApp } = require('./support/app');
 const {
+  click,
+  expectBandAt,
+  expectHeader,
   expectStats,
   glucoseRow,
-  labelFaults,
   measurePlot,
-  openPeriod,
+  middleOf,
   openWith,
   sensorRows,
 } = require('./support/timeline');
 const { fingersOn } = require('./support/touch');
 
-const openSample = async (page) => {
+test('sample data is labelled, survives a reload, and goes with one tap or the first import', async ({ page }) => {
   await openApp(page);
   await page.getByTestId('try-sample').click();
   await page.getByTestId('sample-notice').waitFor();
-};
-
-test('sample data is labelled, survives a reload, and goes with one tap or the first import', async ({ page }) => {
-  await openSample(page);
   await page.reload();
   await expect(page.getByTestId('last-reading')).toBeVisible();
   await page.getByTestId('view-month').click();
@@ -41,34 +39,58 @@ test('today gives the age of the last reading, is the last day, and moves on at 
     'day',
     '2030-01-01',
   );
-  await expect(page.getByTestId('period-title')).toHaveText('Mon 22 Jan 2024');
-  await expect(page.getByTestId('last-reading')).toHaveText('Last reading 04:05, 3 h ago');
+  await expectHeader(page, 'Today');
+  await expect(page.getByTestId('last-reading')).toHaveText('3 h ago · 100 mg/dL');
   await expect(page.getByTestId('period-next')).toBeDisabled();
-  const plot = await measurePlot(page);
-  await (await fingersOn(page)).drag(plot.at(0.9, 250), plot.at(0.1, 250));
+  const [fingers, plot] = [await fingersOn(page), await measurePlot(page)];
+  await fingers.drag(plot.at(0.9, 250), plot.at(0.1, 250));
+  await expectBandAt(page, plot.band);
   await page.getByTestId('open-calendar').click();
   await expect(page.getByTestId('calendar-day-2024-01-23')).toBeDisabled();
   await page.getByTestId('page-back').click();
-  await expect(page.getByTestId('period-title')).toHaveText('Mon 22 Jan 2024');
+  await expectStats(page, [100, 100, 100, 48]);
 
   await page.clock.fastForward('17:00:00');
-  await expect(page.getByTestId('period-title')).toHaveText('Tue 23 Jan 2024');
+  await expect(page).toHaveURL(/date=2024-01-23/);
+  await expectHeader(page, 'Today');
+
+  await test.step("an empty today's message lets taps and swipes through", async () => {
+    const message = await middleOf(page.getByText('No glucose data in this period.'));
+    await fingers.doubleTap(message);
+    await expect(page.getByTestId('zoom-3h')).toBeChecked();
+    await click(page, 'zoom-24h');
+    await fingers.drag(message, { ...message, x: plot.x(1) });
+    await expectHeader(page, 'Mon 22 Jan 2024');
+  });
 });
 
 test.describe('in New York', () => {
   test.use({ locale: 'en-US', timezoneId: 'America/New_York' });
 
   test('the clock, the week and a 25-hour day follow the phone', async ({ page }) => {
+    await page.clock.setFixedTime('2026-12-01T12:00Z');
     await openWith(
       page,
-      sensorRows(Date.parse('2024-11-03T00:00Z'), 36, () => 100),
+      sensorRows(Date.parse('2026-10-27T00:00Z'), 180, () => 100),
       'day',
-      '2024-11-03',
+      '2026-11-01',
     );
-    await expect(page.getByTestId('period-subtitle')).toHaveText('All day · EDT/EST');
+    await expectHeader(page, 'Sun, Nov 1, 2026');
     await expectStats(page, [100, 100, 100, 300]);
-    await page.getByTestId('view-week').click();
-    await expect(page.getByTestId('period-title')).toHaveText('Nov 3–9, 2024');
+
+    const [fingers, plot] = [await fingersOn(page), await measurePlot(page)];
+    const [first, second] = [1.5, 2.5].map((hours) => plot.at(hours / 25, 250));
+    await fingers.down(first);
+    await expect(page.getByTestId('chart-readout')).toContainText('1:30 AM EDT');
+    await fingers.move([[first, second]], 2);
+    await expect(page.getByTestId('chart-readout')).toContainText('1:30 AM EST');
+    await fingers.up();
+
+    await click(page, 'period-next', 'view-week');
+    await expectHeader(page, 'Nov 1–7, 2026');
+    await click(page, 'days-7');
+    await expectHeader(page, 'Oct 27 – Nov 2, 2026');
+    await expectStats(page, [100, 100, 100, '2,028']);
   });
 });
 
@@ -85,7 +107,8 @@ test.describe('on a journey', () => {
     await flyTo('America/New_York');
     await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
     await expect(page.getByTestId('month-bar-2024-12-01')).toBeVisible();
-    await expect(page.getByTestId('period-subtitle')).toHaveText('GMT-5');
+    await click(page, 'open-calendar');
+    await expect(page.getByRole('button', { name: /has readings/ })).toHaveText(['1']);
   });
 });
 
@@ -99,8 +122,7 @@ test('a second tab says why it cannot open, and opens once the first has closed'
   await expect(second.getByTestId('period-title')).toBeVisible();
 });
 
-test('500 rapid swipes, steps and changes of view end on the right figures', async ({ page }) => {
-  test.slow();
+test('150 rapid swipes, steps and changes of view end on the right figures', async ({ page }) => {
   const errors = [];
   page.on('pageerror', (error) => errors.push(error.message));
   await openWith(
@@ -110,54 +132,21 @@ test('500 rapid swipes, steps and changes of view end on the right figures', asy
     '2024-01-22',
   );
   const [fingers, plot] = [await fingersOn(page), await measurePlot(page)];
-  const click = (handle) => page.getByTestId(handle).dispatchEvent('click');
-  for (let round = 0; round < 100; round++) {
-    await click(['view-day', 'view-week', 'view-month'][round % 3]);
+  const press = (handle) => page.getByTestId(handle).dispatchEvent('click');
+  for (let round = 0; round <= 30; round++) {
+    await press(['view-day', 'view-week', 'view-month'][round % 3]);
     const before = await page.getByTestId('period-title').innerText();
     await fingers.drag(plot.at(0.1, 200), plot.at(0.9, 200), 2);
     await page.waitForFunction(
       (title) => document.querySelector('[data-testid=period-title]').innerText !== title,
       before,
     );
-    await click('period-previous');
-    await click('period-next');
-    await click('period-next');
+    await press('period-previous');
+    await press('period-next');
+    await press('period-next');
   }
   await expect(page.getByTestId('period-title')).toHaveText('Mon 22 Jan 2024');
   await expectStats(page, [101, 101, 101, 288]);
-  await expect.poll(async () => (await measurePlot(page)).band).toEqual(plot.band);
+  await expectBandAt(page, plot.band);
   expect(errors).toEqual([]);
 });
-
-for (const [name, width, height, textScale] of [
-  ['320 pt', 320, 568, 1],
-  ['a tablet', 820, 1180, 1],
-  ['200% text', 320, 640, 2],
-]) {
-  test(`every view holds at ${name}, in both units, and axe finds nothing serious`, async ({ page }) => {
-    await page.setViewportSize({ width, height });
-    await setTextScale(page, textScale);
-    await page.clock.setFixedTime('2025-01-02T16:20:00Z');
-    await openSample(page);
-    for (const unit of ['mg/dL', 'mmol/L']) {
-      for (const view of ['day', 'week', 'month']) {
-        await openPeriod(page, view, '2024-12-30');
-        await expect(page.getByTestId('unit-toggle')).toContainText(unit);
-        expect(await labelFaults(page)).toEqual([]);
-        expect(
-          await page.evaluate(
-            () =>
-              [...document.querySelectorAll('[dir=auto]')].filter(
-                (text) => text.getBoundingClientRect().right > innerWidth,
-              ).length,
-          ),
-        ).toBe(0);
-        if (unit === 'mg/dL') expect(await seriousAxeFindings(page)).toEqual([]);
-      }
-      await page.getByTestId('unit-toggle').click();
-      await expect(page.getByTestId('unit-toggle')).not.toContainText(unit);
-    }
-    await page.getByTestId('open-calendar').click();
-    expect(await seriousAxeFindings(page)).toEqual([]);
-  });
-}

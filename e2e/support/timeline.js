@@ -1,36 +1,80 @@
 const { expect } = require('@playwright/test');
 const { csvFile, importCsv, openApp } = require('./app');
+const { editDatabaseFile } = require('./database-file');
 
 const MINUTE = 60_000;
 const iso = (time) => new Date(time).toISOString();
+
+/** A time in UTC, on 22 January 2024 unless a date is given. */
+exports.at = (clock, date = '2024-01-22') => Date.parse(`${date}T${clock}:00Z`);
 
 const glucoseRow = (time, mgdl, source = 'Sensor') => `glucose,${iso(time)},${iso(time)},${mgdl},mg/dL,,${source}`;
 exports.glucoseRow = glucoseRow;
 exports.stepsRow = (start, end, count, source = 'Phone') => `steps,${iso(start)},${iso(end)},${count},count,,${source}`;
 exports.workoutRow = (start, end, kcal) => `workout,${iso(start)},${iso(end)},${kcal},kcal,walking,Watch`;
 
-/** A reading every 5 minutes. `valueAt` gets the minutes since `from`, and gives null for a gap. */
-exports.sensorRows = (from, hours, valueAt) =>
-  Array.from({ length: hours * 12 }, (_, index) => [from + index * 5 * MINUTE, valueAt(index * 5)])
+/** A reading `every` so many minutes. `valueAt` gets the minutes since `from`, and gives null for a gap. */
+exports.sensorRows = (from, hours, valueAt, every = 5) =>
+  Array.from({ length: (hours * 60) / every }, (_, index) => [from + index * every * MINUTE, valueAt(index * every)])
     .filter(([, mgdl]) => mgdl !== null)
     .map(([time, mgdl]) => glucoseRow(time, mgdl));
 
-/** Imports rows into a new profile, then opens a period and waits for its figures. */
-exports.openWith = async (page, rows, view, date) => {
+/** Closes the app and stores meals, each `[time, note, carbs]`. */
+exports.storeMeals = (page, meals) =>
+  editDatabaseFile(
+    page,
+    `INSERT INTO meals (id, time, note, carbsG, createdAt, updatedAt, deleted, syncState)
+     SELECT 'meal-' || key, value ->> 0, value ->> 1, value ->> 2, value ->> 0, value ->> 0, 0, 'pending'
+     FROM json_each('${JSON.stringify(meals)}')`,
+  );
+
+/** Imports rows, or the file at a path, into a new profile. Then opens a period and waits for its figures. */
+exports.openWith = async (page, rows, view, date, { days, meals } = {}) => {
   await openApp(page);
-  await importCsv(page, csvFile(rows));
-  await exports.openPeriod(page, view, date);
+  await importCsv(page, Array.isArray(rows) ? csvFile(rows) : rows);
+  if (meals) await exports.storeMeals(page, meals);
+  await exports.openPeriod(page, view, date, days);
 };
 
-exports.openPeriod = async (page, view, date) => {
-  await openApp(page, `?view=${view}&date=${date}`);
-  await expect(page.getByTestId('stat-count')).not.toHaveText('…');
+exports.figuresRead = (page) => expect(page.getByTestId('stat-count')).not.toHaveText('…');
+
+exports.openPeriod = async (page, view, date, days) => {
+  await openApp(page, `?view=${view}&date=${date}${days ? `&days=${days}` : ''}`);
+  await exports.figuresRead(page);
 };
+
+exports.click = async (page, ...handles) => {
+  for (const handle of handles) await page.getByTestId(handle).click();
+};
+
+/** The banner's dates and, on a zoomed day only, its hours. */
+exports.expectHeader = (page, ...lines) => expect(page.getByTestId(/^period-(sub)?title$/)).toHaveText(lines);
 
 exports.expectStats = (page, figures) =>
   expect(page.getByTestId(/^stat-(average|low|high|count)$/)).toHaveText(figures.map(String));
 
-/** Places on the chart, worked out from the band's rectangle alone. */
+/** Each element's lines of text, without its icons, joined by ` | `. */
+exports.expectLines = (elements, expected) =>
+  expect
+    .poll(async () =>
+      (await elements.allInnerTexts()).map((text) =>
+        text
+          .replace(/\p{Private_Use}/gu, '')
+          .replaceAll('\u00a0', ' ')
+          .trim()
+          .replace(/\s*\n\s*/g, ' | '),
+      ),
+    )
+    .toEqual(expected);
+
+exports.middleOf = async (element) => {
+  const { x, y, width, height } = await element.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+};
+
+exports.scrolled = (page) => page.getByTestId('timeline-page').evaluate(({ scrollTop }) => Math.round(scrollTop));
+
+/** Places on the chart, worked out from the band's rectangle alone. On the Day view they hold up to 300 mg/dL. */
 exports.measurePlot = async (page) => {
   const band = await page.getByTestId('reference-band').boundingBox();
   const y = (mgdl) => band.y + (band.height * (180 - mgdl)) / 110;
@@ -38,29 +82,5 @@ exports.measurePlot = async (page) => {
   return { band, x, y, at: (share, mgdl) => ({ x: x(share), y: y(mgdl) }) };
 };
 
-/** Each pair of drawn labels or markers on the chart that overlap, and each that leaves the chart. */
-exports.labelFaults = (page) =>
-  page.evaluate(() => {
-    const chart = document.querySelector('[data-testid=reference-band]').closest('[role=img]');
-    const bounds = chart.getBoundingClientRect();
-    const inkOf = (label) => {
-      const { left, right, top, bottom, height } = label.getBoundingClientRect();
-      return { name: label.textContent, left, right, top: top + height / 8, bottom: bottom - height / 8 };
-    };
-    const marks = '[data-testid$=-marker] > div, [data-testid=meter-dot], [data-testid=chart-readout]';
-    const labels = [...chart.querySelectorAll(':scope > div')].map(inkOf);
-    const all = [...labels, ...[...document.querySelectorAll(marks)].map(inkOf)];
-    const overlaps = (a, b) => a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
-    const leaves = ({ left, right, top, bottom }) =>
-      left < bounds.left || right > bounds.right || top < bounds.top || bottom > bounds.bottom;
-    if (labels.length < 2) return ['the chart has no labels'];
-    return [
-      ...labels.flatMap((a, index) =>
-        all
-          .slice(index + 1)
-          .filter((b) => overlaps(a, b))
-          .map((b) => `${a.name} covers ${b.name}`),
-      ),
-      ...all.filter(leaves).map(({ name }) => `${name} leaves the chart`),
-    ];
-  });
+exports.expectBandAt = (page, band) =>
+  expect.poll(() => page.getByTestId('reference-band').boundingBox()).toEqual(band);

@@ -1,0 +1,162 @@
+const { test, expect } = require('@playwright/test');
+const { chartParts } = require('./support/layout');
+const { COLORS, extentOf, screenPixels } = require('./support/pixels');
+const { openThreeDays } = require('./support/three-days');
+const { click, expectBandAt, expectHeader, measurePlot, middleOf, scrolled } = require('./support/timeline');
+
+const DATE = 'Mon 22 Jan 2024';
+
+test('a double-tap and a pinch zoom, a swipe turns the day, and an upright drag scrolls', async ({ page }) => {
+  const { fingers, plot } = await openThreeDays(page);
+  const count = page.getByTestId('stat-count');
+
+  await test.step('a double-tap zooms to 3 hours there and back, and opens no meal', async () => {
+    await fingers.doubleTap(plot.at(0.5, 100));
+    await expectHeader(page, DATE, /^10:(29|3[01])–13:(29|3[01])/);
+    await expect(count).toHaveText('36');
+    await fingers.doubleTap(plot.at(0.5, 100));
+    await expectHeader(page, DATE);
+  });
+
+  await test.step('a pinch zooms about the fingers, down to 15 minutes, and out to the day', async () => {
+    await fingers.pinch(plot.at(0.25, 250), 40, 160);
+    await expectHeader(page, DATE, /^04:(2[89]|3[012])–10:(2[89]|3[012])/);
+    for (let times = 0; times < 2; times++) await fingers.pinch(plot.at(0.5, 250), 30, 280);
+    await expect(count).toHaveText('3');
+    for (let times = 0; times < 3; times++) await fingers.pinch(plot.at(0.5, 250), 280, 40);
+    await expectHeader(page, DATE);
+  });
+
+  await test.step('after a wide pinch, 24 h draws the whole day again', async () => {
+    await fingers.pinch(plot.at(0.5, 250), 30, 280);
+    await expect(page.getByTestId('zoom-24h')).not.toBeChecked();
+    await click(page, 'zoom-24h');
+    await expectHeader(page, DATE);
+    expect((await middleOf(page.getByTestId('workout-band').first())).x).toBeCloseTo(plot.x(17.25 / 24), 0);
+  });
+
+  await test.step('a swipe follows the finger to the day before, and a short one springs back', async () => {
+    await fingers.pull(plot.at(0.2, 250), plot.at(0.8, 250));
+    await expect.poll(async () => (await measurePlot(page)).band.x).toBeGreaterThan(plot.x(0.5));
+    await expect(page.getByTestId('reference-band')).toHaveCount(1);
+    await fingers.up();
+    await expectHeader(page, 'Sun 21 Jan 2024');
+    await expect(page.getByTestId('meter-dot')).toHaveCount(1);
+    await expectBandAt(page, plot.band);
+
+    await fingers.drag(plot.at(0.5, 250), plot.at(0.4, 250), 20);
+    await expectBandAt(page, plot.band);
+    await expectHeader(page, 'Sun 21 Jan 2024');
+  });
+
+  await test.step('a swipe that cuts into the last one turns a second page', async () => {
+    for (let times = 0; times < 2; times++) await fingers.drag(plot.at(0.9, 250), plot.at(0.2, 250), 2);
+    await expectHeader(page, 'Tue 23 Jan 2024');
+    await expectBandAt(page, plot.band);
+  });
+
+  await test.step('an upright drag scrolls the page', async () => {
+    await page.getByTestId('stretch-above').getByText(/450/).waitFor();
+    await fingers.drag(plot.at(0.3, 60), plot.at(0.3, 280));
+    await expect.poll(() => scrolled(page)).toBeGreaterThan(50);
+    await expectHeader(page, 'Tue 23 Jan 2024');
+    await expect(page.getByTestId('meal-save')).toHaveCount(0);
+  });
+});
+
+// The page's clock is stopped, so that a finger rests only when the test lets time pass.
+test('under the fingers nothing stretches, goes blank or jumps, and the figures follow when they rest', async ({
+  page,
+}) => {
+  await page.clock.install({ time: '2024-01-23T23:00Z' });
+  const { fingers, plot } = await openThreeDays(page);
+  await page.clock.pauseAt('2024-01-23T23:30Z');
+  const [drawFrames, rest] = [50, 200].map((time) => () => page.clock.runFor(time));
+  const over = (share) => plot.at(share, 250);
+  const [walk, marker] = ['workout-band', 'workout-marker'].map((handle) => page.getByTestId(handle).first());
+  const expectWalkAt = async (share, hoursShown) => {
+    expect((await walk.boundingBox()).width).toBeCloseTo(plot.band.width / hoursShown / 2, 0);
+    for (const part of [walk, marker]) expect(Math.abs((await middleOf(part)).x - plot.x(share))).toBeLessThan(1.5);
+  };
+  /** Leaves the finger down. The first 20 pt only start the pan. */
+  const panBy = async (from, share) => {
+    await fingers.pull(over(from), { ...over(from), x: plot.x(from + share) + 20 * Math.sign(share) }, 3);
+    await drawFrames();
+  };
+
+  await test.step('in a pinch, text and markers keep their size', async () => {
+    const sizes = async () => {
+      const { labels, marks } = await chartParts(page);
+      const parts = [marks[0], ...labels.filter(({ text }) => ['200', '18:00'].includes(text))];
+      return parts.map(({ width, height }) => [width, height].map(Math.round));
+    };
+    const before = await sizes();
+    await fingers.down(over(0.65), over(0.85));
+    await fingers.move([
+      [over(0.65), over(0.55)],
+      [over(0.85), over(0.95)],
+    ]);
+    await drawFrames();
+    await expectHeader(page, DATE);
+    await expectWalkAt(8.25 / 12, 12);
+    expect(before).toHaveLength(3);
+    expect(await sizes()).toEqual(before);
+  });
+
+  await test.step('on release, the new drawing takes the place of the old', async () => {
+    await fingers.up();
+    await expectHeader(page, DATE, '09:00–21:00');
+    await expectWalkAt(8.25 / 12, 12);
+    await rest();
+    await expectWalkAt(8.25 / 12, 12);
+  });
+
+  await test.step('a pan becomes a pinch when a second finger lands', async () => {
+    await panBy(0.75, -0.1875);
+    await expectWalkAt(0.5, 12);
+    const first = { ...over(0), x: plot.x(0.5625) - 20 };
+    const spread = (point) => ({ ...point, x: plot.x(0.5) + 2 * (point.x - plot.x(0.5)) });
+    const second = over(0.3);
+    await fingers.down(first, second);
+    await fingers.move([first, second].map((point) => [point, spread(point)]));
+    await drawFrames();
+    await expectWalkAt(0.5, 6);
+    await fingers.up();
+    await expectHeader(page, DATE, '14:15–20:15');
+  });
+
+  await test.step('a pan across midnight shows no blank edge, and the band stays', async () => {
+    await panBy(0.95, -0.875);
+    await expectHeader(page, DATE, '14:15–20:15');
+    const pixels = await screenPixels(page, { ...plot.band, y: plot.y(105), height: plot.y(85) - plot.y(105) });
+    const line = extentOf(pixels, COLORS.in);
+    expect(line.right - line.left).toBeGreaterThan(plot.band.width - 3);
+
+    await rest();
+    await expectHeader(page, '22–23 Jan 2024', '19:30–01:30');
+    await expect(page.getByTestId('stat-high')).toHaveText('450');
+    await expectBandAt(page, plot.band);
+    await fingers.up();
+  });
+
+  await test.step('a pan stops at the end of today', async () => {
+    for (let times = 0; times < 5; times++) {
+      await panBy(0.95, -0.875);
+      await fingers.up();
+    }
+    await expectHeader(page, 'Today', '18:00–24:00');
+    await click(page, 'zoom-24h');
+    await expectHeader(page, 'Today');
+  });
+
+  await test.step('a tap far from the curve opens no meal, and one on it does', async () => {
+    for (const [mgdl, editors] of [
+      [250, 0],
+      [90, 1],
+    ]) {
+      await fingers.tap(plot.at(0.5, mgdl));
+      await page.clock.runFor(600);
+      await expect(page.getByTestId('meal-save')).toHaveCount(editors);
+    }
+  });
+});
