@@ -49,7 +49,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['*.js', 'scripts/**', 'plugins/**', 'bench/**', 'e2e/**', 'tests/**'],
+    files: ['*.js', 'scripts/**', 'bench/**', 'e2e/**', 'tests/**'],
     languageOptions: { globals: globals.node },
   },
   { files: ['tests/**'], languageOptions: { globals: globals.jest } },

@@ -33,7 +33,7 @@ export const palette = {
   scrim: 'rgba(17, 24, 39, 0.5)',
 } as const;
 
-export const gaps = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 28 } as const;
+export const gaps = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20 } as const;
 
 export const corners = { sm: 8, md: 12, card: 16, bar: 20, banner: 24 } as const;
 

@@ -1,6 +1,6 @@
 import { READ_SPAN } from '@/features/exchange/access';
 import { PermissionDenied, QuotaReached } from '@/features/health/health.errors';
-import { forEveryType } from '@/features/health/records';
+import { forEveryType } from '@/features/health/permissions';
 import { createMemoryHealthStore } from '../support/memory-health-store';
 import {
   csv,

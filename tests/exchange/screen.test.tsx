@@ -4,7 +4,7 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { HEALTH_QUERIES, HealthContext } from '@/features/health/health.context';
 import { HealthFailure, stoppedAfter } from '@/features/health/health.errors';
-import { forEveryType } from '@/features/health/records';
+import { forEveryType } from '@/features/health/permissions';
 import { useSampleData } from '@/features/health/sample.vm';
 import { useTimelineStore } from '@/features/timeline/timeline.store';
 import { createDatabase } from '@/lib/database/database';

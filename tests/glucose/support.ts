@@ -1,7 +1,8 @@
 import * as fc from 'fast-check';
 import { MGDL_PER_MMOL } from '@/features/glucose/rules/reading';
-import { buildTrace, TRACE_MARGIN, within } from '@/features/glucose/rules/trace';
+import { buildTrace, TRACE_MARGIN } from '@/features/glucose/rules/trace';
 import { joinDays, prepareDay } from '@/features/timeline/reads/period-data';
+import { within } from '@/lib/time/search';
 import { MINUTE, widenSpan } from '@/lib/time/span';
 
 export const BRITISH = {

@@ -1,6 +1,8 @@
 import { findCarbsIn } from '@/features/health/find-carbs';
 import { PermissionDenied } from '@/features/health/health.errors';
-import { checkBatchSize, forEveryType, startOf } from '@/features/health/records';
+import { forEveryType } from '@/features/health/permissions';
+import { startOf } from '@/features/health/time-range';
+import { checkBatchSize } from '@/features/health/write.validation';
 
 const PAGE_SIZE = 1000;
 

@@ -13,10 +13,10 @@ export const DateTimeInput = (props: DateTimeFieldProps) => {
       mode: part,
       value: new Date(start),
       is24Hour: !hour12,
-      maximumDate: maximum === undefined ? undefined : new Date(maximum),
+      maximumDate: new Date(maximum),
       onValueChange: (_, date) =>
         part === 'date' && mode === 'datetime' ? ask('time', date.getTime()) : onChange(date.getTime()),
     });
 
-  return <PickerButton {...props} onPress={() => ask(mode === 'time' ? mode : 'date', value ?? Date.now())} />;
+  return <PickerButton {...props} onPress={() => ask('date', value ?? Date.now())} />;
 };

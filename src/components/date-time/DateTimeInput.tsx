@@ -7,7 +7,7 @@ import { PickerButton } from './PickerButton';
 /** iOS's compact picker. It cannot be empty, so a button stands in until there is a value. */
 export const DateTimeInput = (props: DateTimeFieldProps) => {
   const { label, mode, value, maximum, testID, onChange } = props;
-  if (value === null) return <PickerButton {...props} onPress={() => onChange(maximum ?? Date.now())} />;
+  if (value === null) return <PickerButton {...props} onPress={() => onChange(maximum)} />;
   return (
     <DateTimePicker
       accessibilityLabel={label}
@@ -17,7 +17,7 @@ export const DateTimeInput = (props: DateTimeFieldProps) => {
       themeVariant="light"
       accentColor={palette.teal}
       value={new Date(value)}
-      maximumDate={maximum === undefined ? undefined : new Date(maximum)}
+      maximumDate={new Date(maximum)}
       onValueChange={(_, date) => onChange(date.getTime())}
       style={styles.picker}
     />

@@ -1,12 +1,10 @@
 import moment from 'moment';
 import { useState } from 'react';
-import { dateKeyAt } from '@/lib/time/calendar';
 import { fieldBox, useFieldText } from '../FieldFrame';
 import type { DateTimeFieldProps } from './date-time.types';
 
 const INPUTS = {
   date: { type: 'date', format: 'YYYY-MM-DD' },
-  time: { type: 'time', format: 'HH:mm' },
   datetime: { type: 'datetime-local', format: 'YYYY-MM-DDTHH:mm' },
 };
 
@@ -18,7 +16,7 @@ export const DateTimeInput = ({ label, mode, value, maximum, error, testID, onCh
 
   const take = (text: string) => {
     setTyped(text);
-    const chosen = moment(mode === 'time' ? `${dateKeyAt(value ?? Date.now())}T${text}` : text, moment.ISO_8601);
+    const chosen = moment(text, moment.ISO_8601);
     // A year is typed a digit at a time.
     if (chosen.isValid() && chosen.year() >= 1000) onChange(chosen.valueOf());
   };
@@ -30,7 +28,7 @@ export const DateTimeInput = ({ label, mode, value, maximum, error, testID, onCh
       aria-invalid={Boolean(error)}
       data-testid={testID}
       value={typed ?? (value === null ? '' : moment(value).format(format))}
-      max={maximum === undefined || mode === 'time' ? undefined : moment(maximum).format(format)}
+      max={moment(maximum).format(format)}
       onChange={(event) => take(event.target.value)}
       onBlur={() => setTyped(null)}
       // The input cannot wrap, so large text gives way to the screen's width.

@@ -1,11 +1,11 @@
 import { usePhoneLocale } from '@/lib/locale/locale.store';
-import { clockLabel, dateLabel, dateTimeLabel } from '@/lib/time/labels';
+import { dateLabel, dateTimeLabel } from '@/lib/time/labels';
 import { fieldBox } from '../FieldFrame';
 import { Tappable } from '../Tappable';
 import { Words } from '../Words';
 import type { DateTimeFieldProps } from './date-time.types';
 
-const VALUE_LABELS = { date: dateLabel, time: clockLabel, datetime: dateTimeLabel };
+const VALUE_LABELS = { date: dateLabel, datetime: dateTimeLabel };
 
 type PickerButtonProps = DateTimeFieldProps & { onPress: () => void };
 

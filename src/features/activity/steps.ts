@@ -1,5 +1,6 @@
 import { group, max, rollups, sum } from 'd3-array';
-import { putInOrder, touching, within } from '@/features/glucose/rules/time-order';
+import { putInOrder } from '@/lib/arrays';
+import { touching, within } from '@/lib/time/search';
 import { HOUR, MINUTE, overlapWith, type Span } from '@/lib/time/span';
 import type { StepSample } from './activity.types';
 import { createStepLedger } from './step-ledger';

@@ -1,5 +1,6 @@
 import { bisector, max, min, sum } from 'd3-array';
 import type { HealthStore, RecordType } from '@/features/health/health.types';
+import { concatAll, putInOrder } from '@/lib/arrays';
 import type { Span } from '@/lib/time/span';
 import { checkAccess, READ_SPAN } from './access';
 import type { Checkpoint } from './checkpoint';
@@ -33,14 +34,7 @@ const inStretches = (entries: FileEntry[]) => {
   return stretches.filter(Boolean);
 };
 
-const oldestFirst = (entries: FileEntry[]) =>
-  entries.every((entry, index) => index === 0 || entries[index - 1].start <= entry.start)
-    ? entries
-    : entries.sort((a, b) => a.start - b.start);
-
 const byStart = bisector(({ start }: Entry) => start);
-
-const joined = (stretches: FileEntry[][]) => ([] as FileEntry[]).concat(...stretches);
 
 const planType = async (
   store: HealthStore,
@@ -55,7 +49,7 @@ const planType = async (
   const [fresh, done]: FileEntry[][][] = [[], []];
   for (const stretch of inStretches(rows)) {
     // Each stretch is sorted apart, since one sort of a whole file would freeze the screen.
-    const entries = oldestFirst(stretch);
+    const entries = putInOrder(stretch, (a, b) => a.start - b.start);
     const countedUntil = dates.to + DUPLICATE_WINDOW;
     dates.from = Math.min(dates.from, entries[0].start);
     dates.to = entries[entries.length - 1].start + 1;
@@ -77,7 +71,7 @@ const planType = async (
     skips.existing += distinct.length - unwritten.length;
     await onDone(entries.length);
   }
-  return { type, fresh: joined(fresh), done: joined(done), skips, dates, finding };
+  return { type, fresh: concatAll(fresh), done: concatAll(done), skips, dates, finding };
 };
 
 /**

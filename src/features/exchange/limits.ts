@@ -1,11 +1,9 @@
+import { LONGEST_WORKOUT } from '@/features/activity/workouts';
 import { POSSIBLE_MGDL } from '@/features/glucose/rules/reading';
 import type { RecordType } from '@/features/health/health.types';
-import { DAY } from '@/lib/time/span';
 import type { Entry } from './entry';
 
 // What import takes. Each fault is a reason, or null where all is well.
-
-const LONGEST_SPAN = 7 * DAY;
 
 export const AMOUNTS: Record<RecordType, { least: number; most: number; range: string }> = {
   glucose: { ...POSSIBLE_MGDL, range: `${POSSIBLE_MGDL.least}–${POSSIBLE_MGDL.most} mg/dL` },
@@ -18,7 +16,7 @@ export const spanFault = (start: number, end: number, now: number) => {
   if (end < start) return 'End is before start';
   if (start < 0) return 'The time is before 1970';
   if (start > now) return 'The time is in the future';
-  return end - start > LONGEST_SPAN ? 'End is more than seven days after start' : null;
+  return end - start > LONGEST_WORKOUT ? 'End is more than seven days after start' : null;
 };
 
 export const amountFault = (type: RecordType, value: number) => {

@@ -1,17 +1,13 @@
 import { spanHolds, type Span } from '@/lib/time/span';
 import type { HealthRecords, RecordType } from './health.types';
-import { startOf } from './records';
 
 /** Every time that a phone's store is asked about. */
 export const ALL_TIME: Span = { from: 0, to: Date.UTC(2200, 0) };
 
-export const clampSpan = (span: Span, limits: Span): Span => ({
-  from: Math.max(span.from, limits.from),
-  to: Math.min(span.to, limits.to),
-});
-
 /** Always with milliseconds, without which react-native-health reads no date at all. */
 export const isoTime = (time: number) => new Date(time).toISOString();
+
+export const startOf = (record: HealthRecords[RecordType]) => ('time' in record ? record.time : record.start);
 
 /** The records that start in the span, oldest first. */
 export const startingIn = <Found extends HealthRecords[RecordType]>(span: Span, records: Found[]) =>

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { figuresOf } from '@/features/glucose/rules/figures';
-import { within } from '@/features/glucose/rules/time-order';
 import { daysFrom, shiftDate, type Period } from '@/lib/time/calendar';
 import { useClock } from '@/lib/time/clock.store';
+import { within } from '@/lib/time/search';
 import { spanHolds, type Span } from '@/lib/time/span';
 import { usePeriodRead } from './reads/reads.vm';
 

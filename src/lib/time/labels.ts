@@ -1,25 +1,22 @@
 import moment from 'moment';
 import type { PhoneLocale } from '@/lib/locale/locale.types';
+import { remembered } from '@/lib/remembered';
+import { offsetAt } from './local-clock';
 import { HOUR, MINUTE, type Span } from './span';
 
-const zoneFormats = new Map<string, Intl.DateTimeFormat>();
+// The app is in English, but the region decides between `BST` and `GMT+1`.
+const zoneFormatFor = remembered(({ languageTag }: PhoneLocale) => {
+  const region = /-[A-Z]{2}\b/.exec(languageTag)?.[0] ?? '';
+  return new Intl.DateTimeFormat(`en${region}`, { year: 'numeric', timeZoneName: 'short' });
+});
 
-const zoneNameAt = (time: number, { languageTag, zone }: PhoneLocale) => {
-  // The app is in English, but the region decides between `BST` and `GMT+1`.
-  const tag = `en${/-[A-Z]{2}\b/.exec(languageTag)?.[0] ?? ''}`;
-  const format =
-    zoneFormats.get(tag + zone) ?? new Intl.DateTimeFormat(tag, { year: 'numeric', timeZoneName: 'short' });
-  zoneFormats.set(tag + zone, format);
-  return format.format(time).split(/\s/).pop();
-};
+const zoneNameAt = (time: number, locale: PhoneLocale) => zoneFormatFor(locale).format(time).split(/\s/).pop();
 
 /** `GMT`, or `BST/GMT` across a clock change. */
 export const zoneLabel = ({ from, to }: Span, locale: PhoneLocale) =>
   [...new Set([zoneNameAt(from, locale), zoneNameAt(to - 1, locale)])].join('/');
 
-const offsetAt = (time: number) => new Date(time).getTimezoneOffset() * MINUTE;
-
-const clocksGoBackWithin = (reach: number, time: number) => offsetAt(time + reach) - offsetAt(time - reach);
+const clocksGoBackWithin = (reach: number, time: number) => (offsetAt(time - reach) - offsetAt(time + reach)) * MINUTE;
 
 /** A time that the clock shows twice names its zone, which tells the two passes apart. */
 const clockAs = (format: string, time: number, locale: PhoneLocale) => {
@@ -64,7 +61,7 @@ export const dateTimeLabel = (time: number, locale: PhoneLocale) =>
 
 /** `45 min`, `3 h`, `1 h 5 min`. */
 export const durationLabel = (milliseconds: number) => {
-  const minutes = Math.round(milliseconds / 60_000);
+  const minutes = Math.round(milliseconds / MINUTE);
   const hours = Math.floor(minutes / 60);
   if (!hours) return `${minutes} min`;
   return minutes % 60 ? `${hours} h ${minutes % 60} min` : `${hours} h`;

@@ -1,3 +1,5 @@
+import { clamp } from '@/lib/clamp';
+
 export const SECOND = 1000;
 export const MINUTE = 60 * SECOND;
 export const HOUR = 60 * MINUTE;
@@ -28,3 +30,13 @@ export const unionOf = (...spans: Span[]): Span => ({
 /** Whether any of `part`, which may be an instant, lies in the span. */
 export const spanMeets = (span: Span, part: Span) =>
   part.from < span.to && (part.to > span.from || part.from === span.from);
+
+/** The part of an item that lies in a span. */
+export const clippedTo = <Item extends Span>(item: Item, { from, to }: Span): Item => ({
+  ...item,
+  from: Math.max(item.from, from),
+  to: Math.min(item.to, to),
+});
+
+/** The part of a span that has passed. */
+export const soFar = ({ from, to }: Span, now: number): Span => ({ from, to: clamp(now, from, to) });

@@ -1,5 +1,5 @@
 import { toAsciiDigits } from '@/lib/locale/digits';
-import { remembering } from './remember';
+import { rememberedByValue } from '@/lib/remembered';
 
 /** The form that every JavaScript engine parses alike. */
 const STANDARD =
@@ -39,8 +39,8 @@ export const timeFault = (text: string) => {
 /** Reads an ISO 8601 time without an offset, as if it were UTC. Null for any other text. */
 export const createWallTimeReader = () => {
   // `2025-01-15T06` recurs row after row, and `:01:10` hour after hour.
-  const readHour = remembering((text) => readTime(`${text}:00:00Z`));
-  const readRest = remembering((text) => (/^:\d\d:\d\d$/.test(text) ? readTime(`1970-01-01T00${text}Z`) : NaN));
+  const readHour = rememberedByValue((text) => readTime(`${text}:00:00Z`));
+  const readRest = rememberedByValue((text) => (/^:\d\d:\d\d$/.test(text) ? readTime(`1970-01-01T00${text}Z`) : NaN));
   return (text: string) => readHour(text.slice(0, 13)) + readRest(text.slice(13)) || readTime(`${text}Z`) || null;
 };
 

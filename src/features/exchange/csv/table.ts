@@ -4,7 +4,7 @@ import type { LineReader } from './lines';
 
 const MAX_LINES_IN_ROW = 50;
 
-const countOf = (mark: string, text: string) => text.split(mark).length - 1;
+const occurrences = (mark: string, text: string) => text.split(mark).length - 1;
 
 /** Cuts a file's lines into rows of cells for its format's reader. */
 export const createTableReader = (header: Header, reader: RowReader, sink: RowSink): LineReader => {
@@ -33,7 +33,7 @@ export const createTableReader = (header: Header, reader: RowReader, sink: RowSi
   const closingLine = (lines: string[], first: number) => {
     const limit = Math.min(lines.length, first + MAX_LINES_IN_ROW);
     for (let last = first + 1; last < limit && !kindOfLine(lines[last]); last++) {
-      if (countOf('"', lines[last]) % 2) return last;
+      if (occurrences('"', lines[last]) % 2) return last;
     }
     return first;
   };
@@ -59,7 +59,7 @@ export const createTableReader = (header: Header, reader: RowReader, sink: RowSi
     add(piece, isLast) {
       const text = held.length ? [...held.splice(0), piece].join('\n') : piece;
       const rows = parseRows(text, delimiter);
-      const isRowPerLine = rows?.length && (!text.includes('"') || rows.length === countOf('\n', text) + 1);
+      const isRowPerLine = rows?.length && (!text.includes('"') || rows.length === occurrences('\n', text) + 1);
       if (!isRowPerLine) return readLineByLine(text.split('\n'), isLast);
       const takeRow = linesRead < headerLine ? take : read;
       for (let index = 0; index < rows.length; index++) takeRow(rows[index], ++linesRead);

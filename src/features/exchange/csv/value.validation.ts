@@ -1,9 +1,9 @@
 import { MGDL_PER_MMOL } from '@/features/glucose/rules/reading';
 import type { RecordType } from '@/features/health/health.types';
 import { toAsciiDigits } from '@/lib/locale/digits';
+import { rememberedByValue } from '@/lib/remembered';
 import { amountFault, AMOUNTS } from '../limits';
 import { cellFault } from './fault';
-import { remembering } from './remember';
 
 const unitsOf = (hint: string, factors: Record<string, number>) => ({
   hint,
@@ -59,8 +59,8 @@ export const createValueReader = (delimiter: string) => {
     return fault ? cellFault('Value', cell, fault) : value;
   };
 
-  const byTypeAndUnit = remembering((type: RecordType) =>
-    remembering((unit) => remembering((cell) => readValue(type, cell, unit))),
+  const byTypeAndUnit = rememberedByValue((type: RecordType) =>
+    rememberedByValue((unit) => rememberedByValue((cell) => readValue(type, cell, unit))),
   );
   let current: { type: RecordType; unit: string; read: (cell: string) => Value } | undefined;
 

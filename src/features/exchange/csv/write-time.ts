@@ -1,5 +1,5 @@
+import { offsetAt } from '@/lib/time/local-clock';
 import { DAY, MINUTE, SECOND } from '@/lib/time/span';
-import { offsetAt } from './local-clock';
 
 const padded = (value: number, digits = 2) => String(value).padStart(digits, '0');
 

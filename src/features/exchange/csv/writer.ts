@@ -1,7 +1,7 @@
 import type { RecordType } from '@/features/health/health.types';
+import { rememberedByValue } from '@/lib/remembered';
 import type { Entry } from '../entry';
 import { writeTextCell } from './format';
-import { remembering } from './remember';
 import { createTimeWriter } from './write-time';
 
 const UNITS: Record<RecordType, string> = { glucose: 'mg/dL', steps: 'count', workout: 'kcal' };
@@ -9,7 +9,7 @@ const UNITS: Record<RecordType, string> = { glucose: 'mg/dL', steps: 'count', wo
 /** Writes entries as lines of CSV. `bytes` is never less than the text's size in UTF-8. */
 export const createCsvWriter = () => {
   const writeTime = createTimeWriter();
-  const writeSource = remembering((source) => {
+  const writeSource = rememberedByValue((source) => {
     const cell = writeTextCell(source);
     return { cell, extraBytes: 2 * cell.replace(/[ -~]/g, '').length };
   });

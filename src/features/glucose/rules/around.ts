@@ -1,8 +1,8 @@
 import { greatest, least } from 'd3-array';
+import { within } from '@/lib/time/search';
 import { HOUR, MINUTE, type Span } from '@/lib/time/span';
 import { linesIn } from './lines';
 import type { GlucoseReading } from './reading';
-import { within } from './time-order';
 import type { Trace } from './trace';
 
 const NEAR = 15 * MINUTE;
@@ -46,6 +46,3 @@ export const aroundWorkout = (trace: Trace, { from, to }: Span, now: number) => 
   lowest: least(unbrokenReadings(trace, { from, to: to + AFTER_WORKOUT }, now), valueOf) ?? null,
   soFar: now < to + AFTER_WORKOUT,
 });
-
-export type AroundMeal = ReturnType<typeof aroundMeal>;
-export type AroundWorkout = ReturnType<typeof aroundWorkout>;

@@ -1,9 +1,9 @@
 import { ascending } from 'd3-array';
 import { remembered } from '@/lib/remembered';
-import { MINUTE } from '@/lib/time/span';
+import { indexAtTime, touching } from '@/lib/time/search';
+import { MINUTE, soFar } from '@/lib/time/span';
 import type { DaySummary } from './day-summary';
 import type { Line } from './lines';
-import { indexAtTime, soFar, touching } from './time-order';
 
 export const MARK_INTERVAL = 5 * MINUTE;
 

@@ -1,10 +1,11 @@
 import { remembered } from '@/lib/remembered';
+import { clockMinuteAt, clockPartsOf } from '@/lib/time/local-clock';
+import { touching, within } from '@/lib/time/search';
+import { soFar } from '@/lib/time/span';
 import { zoneOf, type Zone } from './band';
 import type { DaySummary } from './day-summary';
 import { linesIn } from './lines';
-import { clockMinuteAt, clockPartsOf } from './local-clock';
 import type { GlucoseReading } from './reading';
-import { soFar, touching, within } from './time-order';
 
 /** A meter reading at its minute of the local clock. */
 export type ClockDot = { minute: number; zone: Zone; reading: GlucoseReading };

@@ -1,9 +1,9 @@
 import type { LocalDay } from '@/lib/time/calendar';
+import { indexAtTime } from '@/lib/time/search';
 import { zoneOf, type Zone } from './band';
 import { figuresFrom, tallyOf, type Figures } from './figures';
 import type { Measured } from './reading';
 import type { PeriodStats } from './stats';
-import { indexAtTime } from './time-order';
 import type { Trace } from './trace';
 
 /** Sensor data for less of a day or a period than this does not stand for all of it. */

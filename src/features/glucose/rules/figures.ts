@@ -1,7 +1,7 @@
-import { HOUR, spanLength, type Span } from '@/lib/time/span';
+import { within } from '@/lib/time/search';
+import { HOUR, soFar, spanLength, type Span } from '@/lib/time/span';
 import { addUpZones, countByZone, timeByZone, type Shares } from './shares';
 import { joinStats, statsOf, statsOfSamples, type PeriodStats } from './stats';
-import { soFar, within } from './time-order';
 import type { Trace } from './trace';
 
 export type Figures = { stats: PeriodStats; shares: Shares };

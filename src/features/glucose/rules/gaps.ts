@@ -1,5 +1,5 @@
-import { HOUR, type Span } from '@/lib/time/span';
-import { soFar, within } from './time-order';
+import { within } from '@/lib/time/search';
+import { HOUR, soFar, type Span } from '@/lib/time/span';
 import type { Trace } from './trace';
 
 const LONG_GAP = HOUR;

@@ -1,6 +1,6 @@
+import { indexAtTime } from '@/lib/time/search';
 import { HOUR, MINUTE } from '@/lib/time/span';
 import type { GlucoseSample } from './reading';
-import { indexAtTime } from './time-order';
 
 /** 15 minutes, plus the minute by which real sensors run over. */
 const SENSOR_INTERVAL = 16 * MINUTE;

@@ -1,9 +1,10 @@
+import { concatAll } from '@/lib/arrays';
 import { once } from '@/lib/remembered';
+import { touching } from '@/lib/time/search';
 import { MINUTE, type Span } from '@/lib/time/span';
 import { ZONE_EDGES, zoneIndexOf, zoneOf, ZONES, type Zone } from './band';
 import type { SensorOf } from './mirrors';
 import type { GlucoseSample } from './reading';
-import { concatAll, touching } from './time-order';
 
 /** Sensor readings further apart than this are not joined. */
 export const LONGEST_JOIN = 20 * MINUTE;

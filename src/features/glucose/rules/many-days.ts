@@ -1,14 +1,13 @@
 import { sum } from 'd3-array';
 import { remembered } from '@/lib/remembered';
 import type { LocalDay } from '@/lib/time/calendar';
-import { HOUR, MINUTE, spanHolds, widenSpan, type Span } from '@/lib/time/span';
+import { clippedTo, HOUR, MINUTE, spanHolds, widenSpan, type Span } from '@/lib/time/span';
 import { marksOf } from './day-marks';
 import { ENOUGH_COVERAGE, type DaySummary } from './day-summary';
 import { stretchesOnSide } from './stretches';
-import { clippedTo } from './time-order';
 
-export const GMI_DAYS = 14;
-export const LONG_STRETCH = 15 * MINUTE;
+const GMI_DAYS = 14;
+const LONG_STRETCH = 15 * MINUTE;
 /** A stretch is followed this far over midnight, which is well inside what a day's trace holds. */
 const OVER_MIDNIGHT = 12 * HOUR;
 

@@ -1,8 +1,9 @@
+import { localDayAround } from '@/lib/time/local-clock';
+import { indexAtTime, touching } from '@/lib/time/search';
 import { spanHolds, type Span } from '@/lib/time/span';
-import { localDayAround } from './local-clock';
 import { findPartners, mayHavePartners, NO_PARTNER } from './partners';
 import type { GlucoseSample } from './reading';
-import { indexAtTime, interleave, touching } from './time-order';
+import { interleave } from './time-order';
 
 /** One source's readings set against those already counted. */
 type Match = { counted: GlucoseSample[]; incoming: GlucoseSample[]; partners: Int32Array };

@@ -1,16 +1,16 @@
 import { quantileSorted, range } from 'd3-array';
 import { once } from '@/lib/remembered';
 import type { DateKey } from '@/lib/time/calendar';
+import { clockPartsOf } from '@/lib/time/local-clock';
 import { MINUTE } from '@/lib/time/span';
 import { SIDE_OF_ZONE, type Side } from './band';
 import { MARK_INTERVAL, marksOf } from './day-marks';
 import { clockDotsOf, stripOf, type ClockDot } from './day-strip';
 import type { DaySummary } from './day-summary';
-import { clockPartsOf } from './local-clock';
 
 export const HALF_HOUR_MINUTES = 30;
 /** A half hour with sensor data on fewer days has no percentiles. */
-export const PROFILE_DAYS = 5;
+const PROFILE_DAYS = 5;
 
 const HALF_HOURS = 48;
 const MARK_MINUTES = MARK_INTERVAL / MINUTE;

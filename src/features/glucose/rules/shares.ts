@@ -1,9 +1,9 @@
 import { range, sum } from 'd3-array';
+import { touching } from '@/lib/time/search';
 import type { Span } from '@/lib/time/span';
 import { SIDE_OF_ZONE, SIDES, zoneOf, ZONES, type Side, type Zone } from './band';
 import type { Cover } from './lines';
 import type { Measured } from './reading';
-import { touching } from './time-order';
 
 export type ZoneAmounts = Record<Zone, number>;
 

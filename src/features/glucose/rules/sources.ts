@@ -1,7 +1,8 @@
 import { ascending, group } from 'd3-array';
+import { putInOrder } from '@/lib/arrays';
 import { MINUTE, SECOND } from '@/lib/time/span';
 import { POSSIBLE_MGDL, type GlucoseSample } from './reading';
-import { byTime, putInOrder } from './time-order';
+import { byTime } from './time-order';
 
 /** A device's clock may run this far ahead of the phone's. */
 export const CLOCK_SLACK = 5 * MINUTE;

@@ -1,6 +1,6 @@
+import { indexAtTime } from '@/lib/time/search';
 import type { Span } from '@/lib/time/span';
 import type { GlucoseReading, Measured } from './reading';
-import { indexAtTime } from './time-order';
 
 /** Values are unrounded until they are shown, so that mmol/L is not rounded twice. */
 export type PeriodStats = Span & {

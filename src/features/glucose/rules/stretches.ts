@@ -1,9 +1,9 @@
 import { ascending, greatest, sum } from 'd3-array';
-import { MINUTE, overlapWith, spanLength, widenSpan, type Span } from '@/lib/time/span';
+import { indexAtTime, touching, within } from '@/lib/time/search';
+import { clippedTo, MINUTE, overlapWith, soFar, spanLength, widenSpan, type Span } from '@/lib/time/span';
 import { SIDE_OF_ZONE, sideOf, type Side } from './band';
 import { linesIn, type Line, type Spell } from './lines';
 import type { GlucoseReading, GlucoseSample } from './reading';
-import { clippedTo, indexAtTime, soFar, touching, within } from './time-order';
 import type { Trace } from './trace';
 
 /** A stretch ends once its line has been off that side for this long. */

@@ -1,14 +1,12 @@
 import { once, remembered } from '@/lib/remembered';
+import { LONGEST_DAY } from '@/lib/time/local-clock';
 import { HOUR } from '@/lib/time/span';
 import { KIND_REACH, splitByKind } from './kinds';
 import { coverOf, joinLines, type Cover } from './lines';
-import { LONGEST_DAY } from './local-clock';
 import { mergeMeters, mergeSensors } from './mirrors';
 import { asReading, type GlucoseReading, type GlucoseSample } from './reading';
 import { sortBySource } from './sources';
 import { interleave } from './time-order';
-
-export { indexAtTime, within } from './time-order';
 
 /**
  * Read this far beyond whole days, and nothing in them depends on where the read ends. A line runs on into the next

@@ -1,7 +1,7 @@
 import * as Linking from 'expo-linking';
 import { openHealthConnectSettings, requestPermission } from 'react-native-health-connect';
 import type { HealthAccess } from '../health.types';
-import { mapTypes, withoutStore } from '../records';
+import { mapTypes, withoutStore } from '../permissions';
 import { connect, readGrants, RECORD_NAMES, toRead, toWrite } from './client';
 import { CALORIE_NAMES } from './energy';
 

@@ -1,6 +1,6 @@
 import { readRecords, type ReadRecordsOptions, type RecordResult, type RecordType } from 'react-native-health-connect';
-import type { Span } from '@/lib/time/span';
-import { ALL_TIME, clampSpan, isoTime } from '../time-range';
+import { clippedTo, type Span } from '@/lib/time/span';
+import { ALL_TIME, isoTime } from '../time-range';
 import { callHealthConnect, toRead } from './client';
 import { fenceUnreadable, isUnreadable, readableParts } from './unreadable';
 
@@ -47,7 +47,7 @@ const readAround = async <Name extends RecordType>(name: Name, span: Span, wante
 };
 
 export const readAll = <Name extends RecordType>(name: Name, span: Span) =>
-  readAround(name, clampSpan(span, ALL_TIME), Infinity, true);
+  readAround(name, clippedTo(span, ALL_TIME), Infinity, true);
 
 export const readOutermost = async <Name extends RecordType>(name: Name, end: 'first' | 'last') =>
   (await readAround(name, ALL_TIME, 1, end === 'first')).at(0);

@@ -1,5 +1,6 @@
 import type { RecordType } from 'react-native-health-connect';
 import { messageOf } from '@/lib/errors';
+import { createQueue } from '@/lib/queue';
 import { MINUTE, overlapWith, SECOND, spanLength, spanMiddle, type Span } from '@/lib/time/span';
 import { HealthFailure, QuotaReached } from '../health.errors';
 
@@ -12,7 +13,7 @@ const SEARCH_BUDGET = { calls: 600, per: 15 * MINUTE };
 
 const fences = new Map<RecordType, Span[]>();
 let probeTimes: number[] = [];
-let lastSearch: Promise<unknown> = Promise.resolve();
+const inTurn = createQueue();
 
 export const forgetUnreadable = () => {
   fences.clear();
@@ -47,8 +48,8 @@ const fails = async (read: () => Promise<unknown>) => {
 };
 
 /** Halves a span that failed until one unreadable record is fenced in. */
-export const fenceUnreadable = (name: RecordType, failed: Span, read: (span: Span) => Promise<unknown>) => {
-  const search = async () => {
+export const fenceUnreadable = (name: RecordType, failed: Span, read: (span: Span) => Promise<unknown>) =>
+  inTurn(async () => {
     // Neighbouring days are read at once and overlap, so the search before this one may have found it.
     if (fencesIn(name, failed).length) return;
     let span = failed;
@@ -57,7 +58,4 @@ export const fenceUnreadable = (name: RecordType, failed: Span, read: (span: Spa
       span = (await fails(() => read(earlier))) ? earlier : { ...span, from: earlier.to };
     }
     fences.set(name, [...(fences.get(name) ?? []), span]);
-  };
-  lastSearch = lastSearch.then(search, search);
-  return lastSearch;
-};
+  });

@@ -3,7 +3,8 @@ import type { Database } from '@/lib/database/database';
 import { migrate } from '@/lib/database/migrate';
 import { findCarbsIn } from '../find-carbs';
 import type { CarbSample, HealthAccess, HealthRecords, HealthStore, NewRecord, RecordType } from '../health.types';
-import { checkBatchSize, forEveryType } from '../records';
+import { forEveryType } from '../permissions';
+import { checkBatchSize } from '../write.validation';
 
 const SCHEMA = [
   `CREATE TABLE health_records (

@@ -3,7 +3,7 @@ import type { GlucoseSample } from '@/features/glucose/rules/reading';
 import { dateKeyAt, dayOf, shiftDate, type DateKey } from '@/lib/time/calendar';
 import { DAY, HOUR, MINUTE, spanHolds } from '@/lib/time/span';
 import type { HealthReader, HealthRecords, RecordType } from '../health.types';
-import { startOf } from '../records';
+import { startOf } from '../time-range';
 import { chance, planSampleDay, SAMPLE_SOURCE, type Swing } from './sample-day';
 
 const HISTORY = 120 * DAY;

@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 import type { HealthAccess } from '../health.types';
-import { mapTypes, withoutStore } from '../records';
+import { mapTypes, withoutStore } from '../permissions';
 import { callHealthKit } from './bridge';
 
 const TYPE_NAMES = { glucose: 'BloodGlucose', steps: 'StepCount', workout: 'Workout', carbs: 'Carbohydrates' };

@@ -1,4 +1,4 @@
-import { inBatches } from '@/lib/batches';
+import { inBatches } from '@/lib/arrays';
 import { SECOND, spanHolds, widenSpan } from '@/lib/time/span';
 import { findCarbsIn } from '../find-carbs';
 import { whenRefused } from '../health.errors';

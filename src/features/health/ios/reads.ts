@@ -1,12 +1,11 @@
 import { max, min } from 'd3-array';
 import { healthKitActivity, WORKOUT_TYPES } from '@/features/activity/workout-types';
-import { DAY, SECOND, spanLength, widenSpan, type Span } from '@/lib/time/span';
+import { clippedTo, DAY, SECOND, spanLength, widenSpan, type Span } from '@/lib/time/span';
 import { whenRefused } from '../health.errors';
 import type { HealthReader, HealthRecords, RecordType } from '../health.types';
 import { provenReach } from '../history';
 import { readImportKey } from '../record-keys';
-import { startOf } from '../records';
-import { ALL_TIME, clampSpan, isoTime, startingIn } from '../time-range';
+import { ALL_TIME, isoTime, startingIn, startOf } from '../time-range';
 import { canLimitHistory } from './access';
 import {
   callHealthKit,
@@ -87,15 +86,15 @@ const readExtent = async (type: RecordType) => {
 };
 
 const readPages = async <Type extends RecordType>(type: Type, asked: Span) => {
-  let span = clampSpan(asked, ALL_TIME);
+  let span = clippedTo(asked, ALL_TIME);
   if (spanLength(span) > LONG_RANGE) {
     const held = await readExtent(type);
     if (!held) return [];
-    span = clampSpan(span, { from: held.first, to: held.last + 1 });
+    span = clippedTo(span, { from: held.first, to: held.last + 1 });
   }
   const pages: HealthRecords[Type][][] = [];
   for (let from = span.from; from < span.to; from += PAGE_LENGTH) {
-    const page = clampSpan({ from, to: from + PAGE_LENGTH }, span);
+    const page = clippedTo({ from, to: from + PAGE_LENGTH }, span);
     pages.push(startingIn(page, await FETCH[type](queryAround(page))));
   }
   return pages.flat();

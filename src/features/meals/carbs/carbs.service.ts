@@ -1,6 +1,6 @@
 import { PermissionDenied, QuotaReached } from '@/features/health/health.errors';
 import type { HealthStore } from '@/features/health/health.types';
-import { inBatches } from '@/lib/batches';
+import { inBatches } from '@/lib/arrays';
 import type { Database } from '@/lib/database/database';
 import { NoAnswer } from '@/lib/deadline';
 import { createScheduler, type NextRun } from '@/lib/scheduler';

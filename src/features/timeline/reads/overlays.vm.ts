@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { resolveSteps, walkingSlots } from '@/features/activity/steps';
 import { distinctWorkouts, LONGEST_WORKOUT } from '@/features/activity/workouts';
-import { LONGEST_DAY } from '@/features/glucose/rules/local-clock';
 import { useShownHealth } from '@/features/health/reader.vm';
 import { useMealsBetween } from '@/features/meals/meals.vm';
+import { LONGEST_DAY } from '@/lib/time/local-clock';
 import { MINUTE, widenSpan, type Span } from '@/lib/time/span';
 import { followLateData } from './lateness';
 

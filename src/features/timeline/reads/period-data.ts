@@ -1,8 +1,9 @@
 import { summariseDay, type DaySummary } from '@/features/glucose/rules/day-summary';
 import { figuresFrom, tallyOf, type Figures, type Tally } from '@/features/glucose/rules/figures';
 import type { GlucoseSample } from '@/features/glucose/rules/reading';
-import { within, type Trace } from '@/features/glucose/rules/trace';
+import type { Trace } from '@/features/glucose/rules/trace';
 import type { LocalDay } from '@/lib/time/calendar';
+import { within } from '@/lib/time/search';
 import type { Span } from '@/lib/time/span';
 
 /** Whole local days in a row. */

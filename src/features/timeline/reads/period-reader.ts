@@ -3,14 +3,13 @@ import type { Figures } from '@/features/glucose/rules/figures';
 import { longStretchesBelow } from '@/features/glucose/rules/many-days';
 import { coveragePercent, percentages } from '@/features/glucose/rules/shares';
 import { CLOCK_SLACK } from '@/features/glucose/rules/sources';
-import { concatAll, touching } from '@/features/glucose/rules/time-order';
-import { buildTrace, indexAtTime, TRACE_MARGIN, type Trace } from '@/features/glucose/rules/trace';
+import { buildTrace, TRACE_MARGIN, type Trace } from '@/features/glucose/rules/trace';
 import type { HealthReader } from '@/features/health/health.types';
-import { once } from '@/lib/remembered';
+import { concatAll, consecutive } from '@/lib/arrays';
+import { once, recentlyUsed } from '@/lib/remembered';
+import { indexAtTime, touching } from '@/lib/time/search';
 import { HOUR, widenSpan, type Span } from '@/lib/time/span';
-import { consecutive } from './consecutive';
 import { joinDays, prepareDay, type DayRun, type PeriodData, type PreparedDay } from './period-data';
-import { recentlyUsed } from './recently-used';
 import { createSampleShelf, KEPT_DAYS, type Block, type Round } from './sample-shelf';
 
 /** The clock moves a day's figures until its last reading has run out, and a stretch over midnight has been judged. */

@@ -9,7 +9,7 @@ import type { Round } from './sample-shelf';
 
 const periodReaderFor = remembered(createPeriodReader);
 
-export const periodQuery = ({ reader, queryKey: health }: ShownHealth, period: DayRun) =>
+const periodQuery = ({ reader, queryKey: health }: ShownHealth, period: DayRun) =>
   queryOptions({
     // The days' boundaries are in the key, so a change of time zone computes afresh.
     queryKey: [...health, 'period', period.from, period.to, period.days.map(({ to }) => to).join()],

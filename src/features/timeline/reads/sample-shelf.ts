@@ -1,11 +1,11 @@
 import { range } from 'd3-array';
 import type { GlucoseSample } from '@/features/glucose/rules/reading';
-import { within } from '@/features/glucose/rules/trace';
 import type { HealthReader } from '@/features/health/health.types';
+import { consecutive } from '@/lib/arrays';
+import { recentlyUsed } from '@/lib/remembered';
+import { within } from '@/lib/time/search';
 import { DAY, HOUR, MINUTE, SECOND, type Span } from '@/lib/time/span';
-import { consecutive } from './consecutive';
 import { isStillArriving } from './lateness';
-import { recentlyUsed } from './recently-used';
 
 /** Enough for 90 days, the periods on each side of them, and their margins. */
 export const KEPT_DAYS = 280;

@@ -1,12 +1,12 @@
 import { group, least } from 'd3-array';
 import { toAsciiDigits } from '@/lib/locale/digits';
+import { rememberedByValue } from '@/lib/remembered';
 import { HOUR, SECOND } from '@/lib/time/span';
 import { CLARITY_SOURCES } from '../../vendor-sources';
 import { hasDigit, isBlank, isFilled, startsWithDigit } from '../cells';
 import { cellFault } from '../fault';
-import { createLocalClock } from '../local-clock';
 import { createWallTimeReader, readTime, wallTimeFault } from '../read-time';
-import { remembering } from '../remember';
+import { createWallClock } from '../wall-clock';
 import type { FileFormat, Row } from './format.types';
 import { movedTo, readingRow, unitIn } from './vendor';
 
@@ -55,9 +55,9 @@ export const clarityFormat: FileFormat = {
   isHeader,
 
   open(header, { add, refuse, notGlucose }) {
-    const { instantOf, secondPassOf } = createLocalClock();
+    const { instantOf, secondPassOf } = createWallClock();
     const readWallTime = createWallTimeReader();
-    const readLimit = remembering(limitNamed);
+    const readLimit = rememberedByValue(limitNamed);
     let unit = unitIn(header[AT.glucose])!;
     const inRepeatedHour: { row: Row; tick: Tick; secondPass: number }[] = [];
     const anchors: Tick[] = [];

@@ -1,6 +1,6 @@
 import { extent, pairs } from 'd3-array';
 import { DAY, MINUTE, type Span } from '@/lib/time/span';
-import { createLocalClock } from '../local-clock';
+import { createWallClock } from '../wall-clock';
 import type { DateOrder } from './format.types';
 import { wallTimeOf, type Stamp } from './libre-times';
 
@@ -17,7 +17,7 @@ export class DateOrderUnknown extends Error {
 
   constructor(stamps: Stamp[]) {
     super('Day and month cannot be told apart.');
-    const { instantOf } = createLocalClock();
+    const { instantOf } = createWallClock();
     const spanIn = (order: DateOrder) => {
       const [first = 0, last = 0] = extent(stamps, (stamp) => wallTimeOf(stamp, order));
       return { from: instantOf(first), to: instantOf(last) + 1 };

@@ -1,6 +1,6 @@
 import { toAsciiDigits } from '@/lib/locale/digits';
+import { rememberedByValue } from '@/lib/remembered';
 import { HOUR, MINUTE, SECOND } from '@/lib/time/span';
-import { remembering } from '../remember';
 import type { DateOrder } from './format.types';
 
 /** A written date as the wall time of its midnight, in each order. It is NaN in an order that gives no real date. */
@@ -40,8 +40,8 @@ const readClock = (written: string) => {
 
 /** Reads `04-15-2025 12:05 AM`, `15-04-2025 00:05` or `4/15/25 0:05`. Null for what is no date and time in any order. */
 export const createStampReader = () => {
-  const dateOf = remembering(readDate);
-  const clockOf = remembering(readClock);
+  const dateOf = rememberedByValue(readDate);
+  const clockOf = rememberedByValue(readClock);
   return (cell: string): Stamp | null => {
     const text = cell.trim();
     let gap = text.indexOf(' ');

@@ -1,12 +1,12 @@
 import { group } from 'd3-array';
 import { toAsciiDigits } from '@/lib/locale/digits';
+import { rememberedByValue } from '@/lib/remembered';
 import { MINUTE } from '@/lib/time/span';
 import { UnusableFile } from '../../failure';
 import { LIBRE_SOURCES } from '../../vendor-sources';
 import { holdsTime, isFilled } from '../cells';
 import { cellFault } from '../fault';
-import { createLocalClock } from '../local-clock';
-import { remembering } from '../remember';
+import { createWallClock } from '../wall-clock';
 import { inferDateOrder } from './date-order';
 import type { DateOrder, FileFormat, Row, RowSink } from './format.types';
 import { createStampReader, wallTimeOf, type Stamp } from './libre-times';
@@ -32,7 +32,7 @@ const isHeader = (cells: string[]) => {
 
 /** Gives readings their instants. Historic rows in autumn's repeated hour wait, to be dealt out between its passes. */
 const createPlacer = (add: RowSink['add']) => {
-  const { instantOf, secondPassOf } = createLocalClock();
+  const { instantOf, secondPassOf } = createWallClock();
   const repeated: { row: Row; serial: string; firstPass: number; secondPass: number }[] = [];
   return {
     place(row: Row, wall: number, serial: string | null) {
@@ -61,7 +61,7 @@ export const libreViewFormat: FileFormat = {
   open(header, { add, refuse, notGlucose }, { now, dateOrder }) {
     const { place, placeRepeated } = createPlacer(add);
     const readStamp = createStampReader();
-    const readType = remembering((cell) => (isFilled(cell) ? Number(toAsciiDigits(cell)) : NaN));
+    const readType = rememberedByValue((cell) => (isFilled(cell) ? Number(toAsciiDigits(cell)) : NaN));
     let unit = unitIn(header[AT.historic])!;
     let order = dateOrder;
     let exported: Stamp | null = null;

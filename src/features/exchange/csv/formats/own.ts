@@ -1,9 +1,9 @@
+import { rememberedByValue } from '@/lib/remembered';
 import { UnusableFile } from '../../failure';
 import { hasDigit, holdsTime, isBlank, isFilled } from '../cells';
 import { cellFault } from '../fault';
 import { COLUMNS, readTextCell, recordTypeNamed } from '../format';
 import { readTime, timeFault } from '../read-time';
-import { remembering } from '../remember';
 import type { FileFormat } from './format.types';
 
 /** A line with this many of the columns is taken for a header, whole or not. */
@@ -43,8 +43,8 @@ export const ownFormat: FileFormat = {
     const leastWidth = Math.max(at.type, at.start, at.end, at.value, at.unit) + 1;
     const next = at.value + 1;
     const numberMayFollow = Boolean(names[next]) && next !== at.unit && next !== at.workout_type;
-    const readType = remembering((cell) => recordTypeNamed(cell) ?? null);
-    const readSource = remembering(readTextCell);
+    const readType = rememberedByValue((cell) => recordTypeNamed(cell) ?? null);
+    const readSource = rememberedByValue(readTextCell);
 
     return {
       kindOf(cells) {

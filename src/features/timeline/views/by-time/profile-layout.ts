@@ -2,6 +2,7 @@ import { max, range } from 'd3-array';
 import { area, curveMonotoneX, line } from 'd3-shape';
 import { sideOf } from '@/features/glucose/rules/band';
 import { HALF_HOUR_MINUTES, type Percentiles, type DayProfile } from '@/features/glucose/rules/profile';
+import { consecutive } from '@/lib/arrays';
 import type { PhoneLocale } from '@/lib/locale/locale.types';
 import { timeOfDayTick } from '@/lib/time/labels';
 import { DAY, MINUTE } from '@/lib/time/span';
@@ -9,7 +10,6 @@ import type { ProfileLayout } from '@/ui-kit/chart/ProfileMarks';
 import type { Frame } from '../../plot/frame';
 import { uprightsPath } from '../../plot/shapes';
 import { tickStep, timeLabels } from '../../plot/time-axis';
-import { consecutive } from '../../reads/consecutive';
 
 export const xAtMinute = ({ left, right }: Frame, minute: number) => left + ((right - left) * minute * MINUTE) / DAY;
 

@@ -1,5 +1,5 @@
-import { within } from '@/features/glucose/rules/time-order';
 import { useGlucoseDisplay } from '@/features/glucose/unit.vm';
+import { within } from '@/lib/time/search';
 import { spanHolds, spanMeets } from '@/lib/time/span';
 import { ChartKey } from '@/ui-kit/chart/ChartKey';
 import { STEADY_TOP } from '../../plot/frame';

@@ -1,5 +1,5 @@
 import type { NamedAction } from '@/components/actions/actions.types';
-import { within } from '@/features/glucose/rules/time-order';
+import { within } from '@/lib/time/search';
 import { MINUTE, spanLength, type Span } from '@/lib/time/span';
 import type { MealToEdit } from '../../edit-meal.context';
 import { timeline } from '../../timeline.store';

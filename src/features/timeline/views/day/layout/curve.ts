@@ -1,6 +1,6 @@
 import { curveMonotoneX } from 'd3-shape';
 import type { GlucoseReading } from '@/features/glucose/rules/reading';
-import { indexAtTime } from '@/features/glucose/rules/time-order';
+import { indexAtTime } from '@/lib/time/search';
 import type { Span } from '@/lib/time/span';
 import type { PlotFrame, Point } from '@/ui-kit/chart/chart.types';
 import { CURVE_WIDTH } from '@/ui-kit/chart/curve/curve.types';

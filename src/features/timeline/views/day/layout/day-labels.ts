@@ -1,9 +1,9 @@
 import { sideOf } from '@/features/glucose/rules/band';
 import type { Figures } from '@/features/glucose/rules/figures';
-import { within } from '@/features/glucose/rules/time-order';
 import type { Trace } from '@/features/glucose/rules/trace';
 import type { PhoneLocale } from '@/lib/locale/locale.types';
 import { tickLabel, timeOfDayTick } from '@/lib/time/labels';
+import { within } from '@/lib/time/search';
 import { DAY, MINUTE, spanMeets, type Span } from '@/lib/time/span';
 import type { ChartLabel } from '@/ui-kit/chart/chart.types';
 import type { Pinned } from '@/ui-kit/chart/curve/curve.types';

@@ -1,15 +1,13 @@
+import { rememberedByValue } from '@/lib/remembered';
+import { offsetAt } from '@/lib/time/local-clock';
 import { DAY, MINUTE } from '@/lib/time/span';
-import { remembering } from './remember';
-
-/** Minutes ahead of UTC. */
-export const offsetAt = (time: number) => -Math.round(new Date(time).getTimezoneOffset());
 
 /**
  * Turns wall times, which are local dates and clocks counted as if they were UTC, into instants in the phone's zone. It
  * asks for the offset once a day, not once a row.
  */
-export const createLocalClock = () => {
-  const offsetsAround = remembering((day: number) => [day - 1, day + 2].map((at) => offsetAt(at * DAY) * MINUTE));
+export const createWallClock = () => {
+  const offsetsAround = rememberedByValue((day: number) => [day - 1, day + 2].map((at) => offsetAt(at * DAY) * MINUTE));
   let [dayStart, before, after] = [Infinity, 0, 0];
   const isSteady = (wall: number) => {
     if (wall < dayStart || wall >= dayStart + DAY) {

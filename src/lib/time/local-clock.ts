@@ -5,6 +5,9 @@ export const LONGEST_DAY = 25 * HOUR;
 /** Every clock change is a multiple of this, and falls on one. */
 const CHANGE_STEP = 15 * MINUTE;
 
+/** Minutes ahead of UTC. */
+export const offsetAt = (time: number) => -Math.round(new Date(time).getTimezoneOffset());
+
 export const localDayAround = (time: number): Span => ({
   from: new Date(time).setHours(0, 0, 0, 0),
   to: new Date(time).setHours(24, 0, 0, 0),
