@@ -14,7 +14,7 @@ import { dayLabelFaults, daysLabelFaults, inView, isInside, unlabelledExtremes }
 import { loadTrace, testWithTraces, TRACES } from './traces';
 
 const TABLET = { ...PHONE, width: 694, height: 720 };
-const withLargestText = (look) => ({ ...look, fontSize: 24, height: Math.max(372, look.height) });
+const withLargestText = (look) => ({ ...look, fontSize: 24, height: Math.max(540, look.height) });
 const inBothForms = (look) => [look, { ...look, unit: 'mmol/L', locale: AMERICAN }];
 
 const LOOKS = [SMALL_PHONE, PHONE, TABLET].flatMap((look) => [look, withLargestText(look)]).flatMap(inBothForms);

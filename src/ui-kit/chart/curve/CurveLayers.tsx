@@ -1,6 +1,6 @@
 import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated from 'react-native-reanimated';
+import { MovingLayer } from '@/components/MovingLayer';
 import { useHandle } from '../../handles';
 import type { PlotFrame } from '../chart.types';
 import { LensContext, useRuler, type LiveLens } from '../ruler';
@@ -18,23 +18,23 @@ const SceneLayers = ({ frame, layout, onMarker, live }: CurveLayersProps & { liv
   return (
     <>
       <View style={[styles.window, { left, width, height: bottom }]}>
-        <Animated.View style={[styles.fill, onScreen]}>
+        <MovingLayer style={onScreen}>
           <View style={[styles.fill, onRuler]}>
             <CurveMarks frame={frame} layout={layout} />
           </View>
-        </Animated.View>
+        </MovingLayer>
       </View>
       <View style={[styles.window, styles.seeThrough, { width: right + DOT_SIZE / 2, height }]}>
-        <Animated.View style={[styles.rail, styles.seeThrough, pinRail]}>
+        <MovingLayer style={pinRail}>
           <PinnedLabels rail={rail} labels={layout.labels} fontSize={fontSize} />
           <PinnedDots rail={rail} layout={layout} />
           <PinnedMarkers rail={rail} layout={layout} onMarker={onMarker} />
-        </Animated.View>
+        </MovingLayer>
       </View>
       <View testID={handle('time-axis')} style={[styles.axis, { left, top: bottom, width, height: height - bottom }]} />
-      <Animated.View style={[styles.rail, styles.seeThrough, pinRail]}>
+      <MovingLayer style={pinRail}>
         <PinnedLabels rail={rail} labels={layout.timeLabels} fontSize={fontSize} />
-      </Animated.View>
+      </MovingLayer>
     </>
   );
 };
@@ -48,7 +48,6 @@ export const CurveLayers = (props: CurveLayersProps) => {
 const styles = StyleSheet.create({
   window: { position: 'absolute', top: 0, overflow: 'hidden' },
   axis: { position: 'absolute' },
-  rail: { position: 'absolute', inset: 0 },
   fill: { flex: 1 },
   seeThrough: { pointerEvents: 'box-none' },
 });

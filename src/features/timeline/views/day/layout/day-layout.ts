@@ -111,7 +111,7 @@ export const layoutDay = (frame: Frame, span: Span, drawn: Span, content: DayCon
     markers,
     labels: [
       ...(figures ? valueLabels(frame, scale, trace, figures, room) : []),
-      ...captionLabels(frame, scale, drawn, markers, room),
+      ...captionLabels(frame, scale, markers, room),
       ...gapLabels(frame, scale, gaps, room),
     ],
     timeLabels: axisLabels(frame, scale, ticks, step, locale),
