@@ -73,6 +73,10 @@ const zoomedTo = (wanted: Span, keeps?: DateKey) => {
   return { ...place, zoom: spanLength(span) < spanLength(dayOf(place.date)) ? span : null };
 };
 
+const scrollToShow = (focus?: Focus): TimelineState['scroll'] => ({
+  to: focus?.kind === 'meals' ? 'under-chart' : 'chart',
+});
+
 const FRESH_VIEW = { days: null, daysBack: 0, chart: null, zoom: null, minute: null };
 
 export const useTimelineStore = create<TimelineState>((set, get) => {
@@ -112,6 +116,7 @@ export const useTimelineStore = create<TimelineState>((set, get) => {
     showMoment(time, focus) {
       get().openDay(dateKeyAt(time));
       get().zoomTo(windowAround(time, CLOSE_UP), focus);
+      set({ scroll: scrollToShow(focus) });
     },
     chooseDay(date) {
       if (date > today() || date === chosenDate(get())) return;
@@ -135,7 +140,7 @@ export const useTimelineStore = create<TimelineState>((set, get) => {
     frame(span, focus) {
       const trail = trailFromHere();
       get().zoomTo(span, focus);
-      set({ trail, scroll: { to: focus.kind === 'meals' ? 'under-chart' : 'chart' } });
+      set({ trail, scroll: scrollToShow(focus) });
     },
     followGesture: (span) => set({ ...zoomedTo(span), focus: null }),
     setFocus(focus) {

@@ -4,7 +4,7 @@ import type { Trace } from '@/features/glucose/rules/trace';
 import type { PhoneLocale } from '@/lib/locale/locale.types';
 import { tickLabel, timeOfDayTick } from '@/lib/time/labels';
 import { within } from '@/lib/time/search';
-import { DAY, MINUTE, spanMeets, type Span } from '@/lib/time/span';
+import { DAY, MINUTE, spanHolds, spanMeets, type Span } from '@/lib/time/span';
 import type { ChartLabel } from '@/ui-kit/chart/chart.types';
 import type { Pinned } from '@/ui-kit/chart/curve/curve.types';
 import type { Frame } from '../../../plot/frame';
@@ -38,22 +38,14 @@ export const valueLabels = (frame: Frame, scale: TimeScale, trace: Trace, { stat
   return labels.map(({ mark, ...label }) => pinned(label, mark.reading.time, scale));
 };
 
-export const captionLabels = ({ fontSize }: Frame, scale: TimeScale, drawn: Span, markers: DayMarker[], room: Room) =>
-  markers.flatMap(({ caption, time, x, top, height }) =>
-    room
-      .take(
-        caption
-          ? [
-              keepBetween(
-                labelAt(caption, x, top + height + 1, fontSize, 'plain'),
-                scale.x(drawn.from),
-                scale.x(drawn.to),
-              ),
-            ]
-          : [],
-      )
-      .map((label) => pinned(label, time, scale)),
-  );
+export const captionLabels = ({ fontSize, left, right }: Frame, scale: TimeScale, markers: DayMarker[], room: Room) =>
+  markers.flatMap(({ caption, time, x, top, height }) => {
+    if (!caption) return [];
+    const place = labelAt(caption, x, top + height + 1, fontSize, 'plain');
+    return room
+      .take([spanHolds(scale.span, time) ? keepBetween(place, left, right) : place])
+      .map((label) => pinned(label, time, scale));
+  });
 
 export const gapLabels = ({ bottom, fontSize }: Frame, scale: TimeScale, gaps: Span[], room: Room) =>
   gaps
