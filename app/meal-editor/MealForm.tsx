@@ -46,7 +46,9 @@ export const MealForm = ({ opened, mgdl }: MealFormProps) => {
   const footer = (
     <>
       {editor.failure && <AmberNotice testID="meal-failure" message={editor.failure} />}
-      {twin && <TwinNotice twin={twin} onOpen={(mealId) => navigation.replace('MealEditor', { mealId })} />}
+      {twin && !editor.failure && (
+        <TwinNotice twin={twin} onOpen={(mealId) => navigation.replace('MealEditor', { mealId })} />
+      )}
       <ActionButton
         testID="meal-save"
         label={editor.isSaving ? 'Saving…' : saveLabel}

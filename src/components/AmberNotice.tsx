@@ -3,7 +3,7 @@ import { useAnnouncement } from '@/lib/announcement';
 import { corners, gaps, metrics, palette } from '@/styles/tokens';
 import { GlyphButton } from './GlyphButton';
 import { Tappable } from './Tappable';
-import { Words } from './Words';
+import { useTextScale, Words } from './Words';
 
 type AmberNoticeProps = {
   message: string;
@@ -14,8 +14,14 @@ type AmberNoticeProps = {
   testID?: string;
 };
 
+const FULL = { size: 'body', maxScale: 2, narrowest: 180, padding: gaps.md } as const;
+// It cannot scroll away, so at the largest text it would leave no room for the screen itself.
+const COMPACT = { size: 'caption', maxScale: 1.5, narrowest: 130, padding: gaps.xs } as const;
+
 export const AmberNotice = ({ message, action, onDismiss, compact, testID }: AmberNoticeProps) => {
-  const size = compact ? 'caption' : 'body';
+  const { narrowest, padding, ...text } = compact ? COMPACT : FULL;
+  // Large text sends the action to a line of its own.
+  const flexBasis = narrowest * useTextScale(text.maxScale);
   return (
     <View
       {...useAnnouncement(message, 'alert')}
@@ -23,12 +29,12 @@ export const AmberNotice = ({ message, action, onDismiss, compact, testID }: Amb
       testID={testID}
     >
       <View style={styles.content}>
-        <Words size={size} weight="medium" style={[styles.message, compact && styles.compactMessage]}>
+        <Words {...text} weight="medium" style={[styles.message, { flexBasis, paddingVertical: padding }]}>
           {message}
         </Words>
         {action && (
           <Tappable onPress={action.onPress}>
-            <Words size={size} weight="bold" style={styles.action}>
+            <Words {...text} weight="bold" style={styles.action}>
               {action.label}
             </Words>
           </Tappable>
@@ -57,7 +63,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: gaps.md,
   },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 180, paddingVertical: gaps.md },
-  compactMessage: { flexBasis: 130, paddingVertical: gaps.xs },
+  message: { flexGrow: 1, flexShrink: 1 },
   action: { textDecorationLine: 'underline' },
 });

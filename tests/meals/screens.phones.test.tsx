@@ -1,20 +1,10 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { createNavigationContainerRef } from '@react-navigation/native';
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { AppState, Platform } from 'react-native';
-import { HealthContext } from '@/features/health/health.context';
-import { CarbsNotice } from '@/features/meals/CarbsNotice';
-import { PhotoGrid } from '@/features/photos/PhotoGrid';
-import { DatabaseContext } from '@/lib/database/database';
-import { openPreferences, PreferencesContext } from '@/lib/preferences';
-import { CacheProvider } from '@/providers/CacheProvider';
-import { MealsProvider } from '@/providers/MealsProvider';
-import { SyncProvider } from '@/providers/SyncProvider';
-import { BulkAddPage } from '../../app/bulk-add/BulkAddPage';
-import { GalleryPage } from '../../app/gallery/GalleryPage';
-import { MealEditorPage } from '../../app/meal-editor/MealEditorPage';
+import { openPreferences } from '@/lib/preferences';
 import { phone } from '../photos/fake-media-library';
+import { MealScreens } from './screens';
 import { content, fillStorageOnce, NOON, openDevice } from './support';
 
 // Jest has no layout, so the list is told its size.
@@ -27,7 +17,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 configure({ asyncUtilTimeout: 20_000 });
 
-const Stack = createNativeStackNavigator();
 const BANNER = 'Carbs not saved to Health — check permissions';
 
 let device;
@@ -39,29 +28,8 @@ beforeEach(async () => {
 
 const open = async (name, params) => {
   const navigation = createNavigationContainerRef();
-  render(
-    <CacheProvider>
-      <DatabaseContext value={device.database}>
-        <PreferencesContext value={await openPreferences(device.database)}>
-          <HealthContext value={device.health}>
-            <MealsProvider>
-              <SyncProvider>
-                <NavigationContainer ref={navigation}>
-                  <Stack.Navigator>
-                    <Stack.Screen name="Timeline" component={CarbsNotice} />
-                    <Stack.Screen name="MealEditor" component={MealEditorPage} />
-                    <Stack.Screen name="Gallery" component={GalleryPage} />
-                    <Stack.Screen name="BulkAdd" component={BulkAddPage} />
-                    <Stack.Screen name="PhotoGrid" component={PhotoGrid} />
-                  </Stack.Navigator>
-                </NavigationContainer>
-              </SyncProvider>
-            </MealsProvider>
-          </HealthContext>
-        </PreferencesContext>
-      </DatabaseContext>
-    </CacheProvider>,
-  );
+  const preferences = await openPreferences(device.database);
+  render(<MealScreens home="Timeline" {...{ device, preferences, navigation }} />);
   await waitFor(() => expect(navigation.isReady()).toBe(true));
   act(() => navigation.navigate(name, params));
 };

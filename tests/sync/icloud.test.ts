@@ -37,6 +37,13 @@ test('a file that is not downloaded is left alone, and read later', async () => 
   expect(await tablet.notes()).toEqual({ lunch: 'Soup' });
 });
 
+test('a file that goes before it is downloaded is no longer waited for', async () => {
+  icloud.uploaded.set('other.json', '');
+  expect(await phone.sync()).toMatchObject({ skipped: ['not-downloaded'] });
+  icloud.uploaded.delete('other.json');
+  expect(await phone.sync()).toMatchObject({ skipped: [] });
+});
+
 test('full storage is named', async () => {
   icloud.full = true;
   await phone.write('tea', 'Tea');

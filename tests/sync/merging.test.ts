@@ -274,6 +274,7 @@ describe('cloud files', () => {
 
   test.each([
     ['a text stamp', (entry) => (entry.updatedAt = 'later')],
+    ['half a character for an id', (entry) => (entry.id = '\ud800')],
     ['no history', (entry) => (entry.history = [])],
     ['an endless history', (entry) => (entry.history = Array(400_000).fill(0))],
     ['no meal', (entry) => delete entry.meal],

@@ -5,20 +5,24 @@ import { AmberNotice } from '@/components/AmberNotice';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { MessageView } from '@/components/StateViews';
 import { findPersonalCloud } from '@/features/sync/cloud/cloud.platform';
+import type { PersonalCloud } from '@/features/sync/cloud/cloud.types';
 import { useDatabase } from '@/lib/database/database';
 import { explain } from '@/lib/errors';
 import { startAfresh } from './start-afresh.service';
+
+const whatComesBack = (cloud: PersonalCloud | null) => {
+  if (!cloud) return 'There is no cloud copy to bring back.';
+  const synced = `meals that were synced come back from ${cloud.name}.`;
+  return cloud.signIn ? `If sync was connected, ${synced}` : `Sync is turned on, and ${synced}`;
+};
 
 // It also runs where no provider could open, so it uses none.
 const useFreshStart = () => {
   const [cloud] = useState(findPersonalCloud);
   const [state, setState] = useState<{ busy: boolean; failure?: string }>({ busy: false });
-  const outcome = cloud
-    ? `Meals that were synced come back from ${cloud.name}.`
-    : 'There is no cloud copy to bring back.';
   return {
     ...state,
-    detail: `Starting afresh keeps the damaged file on this device, and begins a new, empty one. ${outcome}`,
+    detail: `Starting afresh keeps the damaged file on this device, and begins a new, empty one. ${whatComesBack(cloud)}`,
     start() {
       setState({ busy: true });
       startAfresh(cloud).catch((error) =>

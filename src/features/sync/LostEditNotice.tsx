@@ -11,9 +11,9 @@ export const LostEditNotice = ({ mealId, onReview }: LostEditNoticeProps) => {
   const locale = usePhoneLocale();
   const lost = useConflicts().data?.filter(({ entry }) => !mealId || entry.id === mealId);
   if (!lost?.length) return null;
-  const message =
-    lost.length === 1
-      ? `An edit of ${mealId ? 'this' : 'a'} meal lost to a later one, and is kept: ${mealGlimpse(lost[0].entry, locale)}`
-      : `${countOf(lost.length, 'edit', locale)} of ${mealId ? 'this meal' : 'meals'} lost to later ones, and are kept`;
+  const edits = lost.length === 1 ? 'An edit' : countOf(lost.length, 'edit', locale);
+  const message = mealId
+    ? `${edits} of this meal lost to a later change. Kept: ${mealGlimpse(lost[0].entry, locale)}`
+    : `${edits} of your meals lost to a later change`;
   return <AmberNotice compact testID="lost-edit" message={message} action={{ label: 'Review', onPress: onReview }} />;
 };

@@ -20,7 +20,8 @@ const OTHER_SCHEME = /^(?!ph:|content:)[^/]*:/i;
 
 const LAST_DATE = 8.64e15;
 const instant = z.number().gte(-LAST_DATE).lte(LAST_DATE);
-const name = z.string().min(1);
+// ASCII, since SQLite alters some other text, and an altered id would be a second meal.
+const name = z.string().regex(/^[ -~]+$/);
 
 const ENVELOPE = z.object({ format: z.number().int(), entries: z.optional(z.unknown()) });
 

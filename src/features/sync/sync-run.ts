@@ -58,7 +58,9 @@ export const createSyncRun = ({ database, meals, facts, openNoteSync, isOnline, 
     if (typeof account !== 'string') return account;
     if (!(await isOnline())) return { result: 'offline' };
 
-    if ((await countPending(database, leftOut.setAside.here)) || !(await noteSync.isUnchanged())) {
+    const isWaiting =
+      leftOut.skipped.includes('not-downloaded') || (await countPending(database, leftOut.setAside.here));
+    if (isWaiting || !(await noteSync.isUnchanged())) {
       const pulled = await noteSync.pull();
       // A pull can be slow, and meanwhile the person may turn sync off or change account.
       const stillAdmitted = await admit();

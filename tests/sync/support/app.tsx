@@ -1,48 +1,12 @@
-import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { createNavigationContainerRef } from '@react-navigation/native';
 import { act, configure, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 import { AppState, View } from 'react-native';
-import { HealthContext } from '@/features/health/health.context';
 import * as platform from '@/features/sync/cloud/cloud.platform';
-import { DatabaseContext } from '@/lib/database/database';
-import { openPreferences, PreferencesContext } from '@/lib/preferences';
-import { CacheProvider } from '@/providers/CacheProvider';
-import { MealsProvider } from '@/providers/MealsProvider';
-import { SyncProvider } from '@/providers/SyncProvider';
-import { AboutPage } from '../../../app/about/AboutPage';
-import { ConflictsPage } from '../../../app/conflicts/ConflictsPage';
-import { MealEditorPage } from '../../../app/meal-editor/MealEditorPage';
-import { SettingsPage } from '../../../app/settings/SettingsPage';
-import { MealNotices } from '../../../app/timeline/MealNotices';
+import { openPreferences } from '@/lib/preferences';
+import { MealScreens } from '../../meals/screens';
 import { openDevice } from '../../meals/support';
 
 configure({ asyncUtilTimeout: 20_000 });
-
-const Stack = createNativeStackNavigator();
-
-const Instance = ({ device, preferences, navigation }) => (
-  <CacheProvider>
-    <DatabaseContext value={device.database}>
-      <PreferencesContext value={preferences}>
-        <HealthContext value={device.health}>
-          <MealsProvider>
-            <SyncProvider>
-              <NavigationContainer ref={navigation}>
-                <Stack.Navigator>
-                  <Stack.Screen name="Settings" component={SettingsPage} />
-                  <Stack.Screen name="Timeline" component={MealNotices} />
-                  <Stack.Screen name="Conflicts" component={ConflictsPage} />
-                  <Stack.Screen name="About" component={AboutPage} />
-                  <Stack.Screen name="MealEditor" component={MealEditorPage} />
-                </Stack.Navigator>
-              </NavigationContainer>
-            </SyncProvider>
-          </MealsProvider>
-        </HealthContext>
-      </PreferencesContext>
-    </DatabaseContext>
-  </CacheProvider>
-);
 
 /**
  * Opens one instance of the app for each cloud, side by side, each on Settings with a database of its own. The test
@@ -55,7 +19,7 @@ export const openApps = async (clouds, { onboardingDone = true, prepare = async 
     <View>
       {instances.map((instance, index) => (
         <View key={index} testID={`app-${index}`}>
-          <Instance {...instance} />
+          <MealScreens home="Settings" {...instance} />
         </View>
       ))}
     </View>
