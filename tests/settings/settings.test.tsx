@@ -28,6 +28,13 @@ const setConnected = (isConnected) => {
   return act(async () => NetInfo.addEventListener.mock.calls.forEach(([hear]) => hear({ isConnected })));
 };
 
+const openSynced = async (options = {}) => {
+  const app = await open(options);
+  await returnToApp();
+  await app.findByText('Synced with iCloud');
+  return app;
+};
+
 const askToDeleteAll = async (app) => {
   await app.press(/Delete all app notes/);
   await waitFor(() => expect(openAlert()).toBeDefined());
@@ -63,8 +70,7 @@ describe('sync', () => {
   });
 
   test('stops at the switch, and catches up when switched on', async () => {
-    const app = await open();
-    await app.findByText('Synced with iCloud');
+    const app = await openSynced();
     fireEvent(app.getByRole('switch'), 'valueChange', false);
     await app.findByText(SYNC_OFF);
     await app.open('MealEditor', { time: NOON });
@@ -77,8 +83,7 @@ describe('sync', () => {
   });
 
   test("waits offline, and resumes on reconnect without NetInfo's probe", async () => {
-    const app = await open();
-    await app.findByText('Synced with iCloud');
+    const app = await openSynced();
     await setConnected(false);
     cloud.files.clear();
     await app.press('Sync now');
@@ -90,8 +95,7 @@ describe('sync', () => {
   });
 
   test('asks before it uploads to a different account', async () => {
-    const app = await open();
-    await app.findByText('Synced with iCloud');
+    const app = await openSynced();
     cloud.account = 'second';
     cloud.files.clear();
     await returnToApp();
@@ -141,8 +145,7 @@ describe('conflicting edits', () => {
   });
 
   test('"Delete all app notes" gives the count, then deletes meals, kept edits, carbs and the cloud copy', async () => {
-    const app = await open({ prepare: withConflict });
-    await app.findByText('Synced with iCloud');
+    const app = await openSynced({ prepare: withConflict });
     expect((await askToDeleteAll(app)).title).toBe('Delete 1 meal and 1 kept edit?');
     await answerAlert('Delete all');
     await app.findByText('There are no notes');
@@ -154,13 +157,6 @@ describe('conflicting edits', () => {
 });
 
 describe('"Delete all app notes"', () => {
-  const openSynced = async () => {
-    const app = await open();
-    await returnToApp();
-    await app.findByText('Synced with iCloud');
-    return app;
-  };
-
   test('syncs first, so that it counts and deletes a meal which had not arrived', async () => {
     const app = await openSynced();
     const tablet = await openSyncedDevice(cloud.folder);

@@ -100,12 +100,13 @@ export const createWorld = async (clockSkews) => {
       };
       for (const phone of phones) Object.assign(phone, { isFull: false, healthHang: null });
       await syncAll();
+      const editCount = world.edits.length;
       for (const [device, { service }] of apps.entries()) {
         for (const { id } of service.progress.getState().outcome.setAside.here) {
           await world.edit({ device, meal: id, carbsG: 90 });
         }
       }
-      await syncAll();
+      if (world.edits.length > editCount) await syncAll();
       await outwait(Promise.all(apps.map(({ meals }) => meals.carbs.settle())));
       return Promise.all(
         apps.map(async ({ database, service, meals }, device) => {
