@@ -117,7 +117,7 @@ test('a photo opens its meal, and "Show on timeline" opens its day', async ({ pa
     await page.getByTestId('meal-save').click();
     await expect(page.getByTestId('gallery-meal')).toHaveText(`13:15 · ${after} g`);
   }
-  expect(await storedRows(page, 'SELECT grams FROM health_carbs')).toEqual([[35]]);
+  await expect.poll(() => storedRows(page, 'SELECT grams FROM health_carbs')).toEqual([[35]]);
   await page.getByTestId('gallery-show').click();
   await expect(page.getByTestId('period-title')).toBeVisible();
   await expect(page.getByTestId('period-title')).toContainText('21 Jan 2024');
