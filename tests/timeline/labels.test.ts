@@ -13,11 +13,12 @@ import { dayChart, daysChart, meal, PHONE, profileChart, readPeriod, SMALL_PHONE
 import { dayLabelFaults, daysLabelFaults, inView, isInside, unlabelledExtremes } from './support/label-faults';
 import { loadTrace, testWithTraces, TRACES } from './traces';
 
+const SMALLEST = { ...SMALL_PHONE, height: 216 };
 const TABLET = { ...PHONE, width: 694, height: 720 };
 const withLargestText = (look) => ({ ...look, fontSize: 24, height: Math.max(540, look.height) });
 const inBothForms = (look) => [look, { ...look, unit: 'mmol/L', locale: AMERICAN }];
 
-const LOOKS = [SMALL_PHONE, PHONE, TABLET].flatMap((look) => [look, withLargestText(look)]).flatMap(inBothForms);
+const LOOKS = [SMALLEST, PHONE, TABLET].flatMap((look) => [look, withLargestText(look)]).flatMap(inBothForms);
 // Each run lays out every look, so shrinking a failure would take minutes.
 const QUICK = { numRuns: 100, endOnFailure: true };
 
