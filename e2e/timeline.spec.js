@@ -122,7 +122,8 @@ test('a second tab says why it cannot open, and opens once the first has closed'
   await expect(second.getByTestId('period-title')).toBeVisible();
 });
 
-test('150 rapid swipes, steps and changes of view end on the right figures', async ({ page }) => {
+test('500 rapid swipes, steps and changes of view end on the right figures', async ({ page }) => {
+  test.slow();
   const errors = [];
   page.on('pageerror', (error) => errors.push(error.message));
   await openWith(
@@ -133,7 +134,7 @@ test('150 rapid swipes, steps and changes of view end on the right figures', asy
   );
   const [fingers, plot] = [await fingersOn(page), await measurePlot(page)];
   const press = (handle) => page.getByTestId(handle).dispatchEvent('click');
-  for (let round = 0; round <= 30; round++) {
+  for (let round = 0; round < 100; round++) {
     await press(['view-day', 'view-week', 'view-month'][round % 3]);
     const before = await page.getByTestId('period-title').innerText();
     await fingers.drag(plot.at(0.1, 200), plot.at(0.9, 200), 2);
