@@ -6,7 +6,7 @@ import { useSampleData } from '@/features/health/sample.vm';
 import { useClock } from '@/lib/time/clock.store';
 import { gaps, palette } from '@/styles/tokens';
 import { useGlucoseExtent } from '@/features/timeline/reads/reads.vm';
-import { useTimelineStore } from '@/features/timeline/timeline.store';
+import { timeline } from '@/features/timeline/timeline.store';
 
 /** The ways to fill a health store that holds no glucose at any date. */
 export const GetStarted = ({ onImport }: { onImport: () => void }) => {
@@ -16,7 +16,7 @@ export const GetStarted = ({ onImport }: { onImport: () => void }) => {
 
   const trySample = async () => {
     await show?.();
-    useTimelineStore.getState().showDay(useClock.getState().today);
+    timeline().showDay(useClock.getState().today);
   };
   return (
     <Panel>

@@ -39,6 +39,7 @@ const Picture = ({ width, room, onDone }: PictureProps) => {
   const { reader: sample } = useSampleData();
   const locale = usePhoneLocale();
   const subject = `Glucose${viewsOf(unit).length > 1 ? ` ${view.label.toLowerCase()}` : ''}, ${useGlucoseDisplay().unit}`;
+  const [hours, zone] = [hoursLabel(zoom, locale), zoneLabel(span, locale)];
   const picture = useRef<View>(null);
 
   const share = useEffectEvent(() => {
@@ -62,7 +63,7 @@ const Picture = ({ width, room, onDone }: PictureProps) => {
       <PeriodBanner
         width={width}
         title={datesLabel(shown, span, locale)}
-        subtitle={listed(subject, hoursLabel(zoom, locale), zoneLabel(span, locale))}
+        subtitle={listed(subject, hours, !zone.split('/').every((name) => hours.includes(name)) && zone)}
       />
       {sample && (
         <Words weight="bold" centered>

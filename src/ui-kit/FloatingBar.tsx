@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
     backgroundColor: palette.card,
     boxShadow: shadows.floating,
   },
-  stacked: { flexWrap: 'wrap' },
-  half: { minWidth: '36%' },
+  stacked: { flexWrap: 'wrap', overflow: 'hidden' },
+  half: { minWidth: '36%', borderWidth: StyleSheet.hairlineWidth, borderColor: palette.edge },
   item: { flexGrow: 1, alignItems: 'center' },
 });

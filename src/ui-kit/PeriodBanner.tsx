@@ -31,9 +31,9 @@ type PeriodBannerProps = {
 export const PeriodBanner = ({ width, title, subtitle, buttons = [], children }: PeriodBannerProps) => {
   const handle = useHandle();
   const scale = useTextScale();
-  const fullRoom = width - 2 * gaps.xs;
-  const roomBetween = Math.min(fullRoom, fullRoom - buttons.length * metrics.touch + 2 * BUTTON_RIM);
-  const isStacked = roomBetween < NARROWEST_TITLE * scale;
+  const fullRoom = width - 2 * gaps.lg;
+  const roomBetween = Math.min(fullRoom, width - buttons.length * metrics.touch + 2 * (BUTTON_RIM - gaps.xs));
+  const isStacked = !buttons.length || roomBetween < NARROWEST_TITLE * scale;
   const look = { color: palette.onDark, centered: true, fitWidth: isStacked ? fullRoom : roomBetween };
   const [first, ...rest] = buttons.map((button) => (
     <GlyphButton key={button.testID} color={palette.onDark} {...button} />
@@ -55,7 +55,7 @@ export const PeriodBanner = ({ width, title, subtitle, buttons = [], children }:
   );
   return (
     <LinearGradient colors={GRADIENT} style={styles.banner}>
-      {isStacked && heading}
+      {isStacked && <View style={styles.alone}>{heading}</View>}
       <View style={styles.row}>
         {first}
         <View style={styles.between}>{!isStacked && heading}</View>
@@ -70,6 +70,7 @@ const styles = StyleSheet.create({
   banner: { paddingHorizontal: gaps.xs, paddingVertical: 2, borderRadius: corners.banner },
   row: { flexDirection: 'row', alignItems: 'center' },
   heading: { justifyContent: 'center' },
+  alone: { paddingHorizontal: gaps.md },
   between: { flex: 1, marginHorizontal: -BUTTON_RIM, pointerEvents: 'none' },
   under: { paddingHorizontal: 2, paddingBottom: gaps.xs },
 });

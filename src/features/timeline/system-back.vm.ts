@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { BackHandler } from 'react-native';
-import { useTimelineStore } from './timeline.store';
+import { timeline, useTimelineStore } from './timeline.store';
 
 /** Android's back button retraces the trail: from a framed event to its list, and from a day to its week or month. */
 export const useSystemBack = (isOnScreen: boolean) => {
@@ -8,7 +8,7 @@ export const useSystemBack = (isOnScreen: boolean) => {
   useEffect(() => {
     if (!isOnScreen || !canGoBack) return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      useTimelineStore.getState().goBack();
+      timeline().goBack();
       return true;
     });
     return () => subscription.remove();

@@ -9,7 +9,7 @@ export const windowAround = (time: number, length: number): Span => ({
   to: time + length / 2,
 });
 
-export const movedBy = ({ from, to }: Span, by: number): Span => ({ from: from + by, to: to + by });
+const movedBy = ({ from, to }: Span, by: number): Span => ({ from: from + by, to: to + by });
 
 export const endingBy = (span: Span, limit: number) => movedBy(span, Math.min(0, limit - span.to));
 

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Words } from '@/components/Words';
+import { useTextScale, Words } from '@/components/Words';
 import { corners, gaps, metrics, palette } from '@/styles/tokens';
 
 /** Says why a plot is bare. Touches pass through all but its children. */
 export const PlotNote = ({ words, aside, children }: { words?: string; aside?: string; children?: ReactNode }) => (
-  <View style={styles.over}>
+  <View style={[styles.over, { right: metrics.touch * useTextScale() }]}>
     {words !== undefined && (
       <View style={styles.ground}>
         <Words weight="medium" centered>
@@ -27,7 +27,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: metrics.touch,
     left: gaps.md,
-    right: metrics.touch,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },

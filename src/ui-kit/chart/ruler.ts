@@ -7,8 +7,8 @@ import type { PlotFrame } from './chart.types';
 /** The time under the fingers. It holds for one scene: until something other than a gesture moves the chart. */
 export type Lens = { scene: number; from: number; length: number };
 
-/** `isPinched` from the moment that two fingers first touch the scene. */
-export type LiveLens = { scene: number; lens?: SharedValue<Lens>; isPinched?: boolean };
+/** `isReady` for a pinch once the scene has rested, or two fingers have touched it. */
+export type LiveLens = { scene: number; lens?: SharedValue<Lens>; isReady?: boolean };
 
 /** Null where a chart follows no fingers. */
 export const LensContext = createContext<LiveLens | null>(null);
@@ -20,7 +20,7 @@ export const latestLens = (resting: Lens, moved?: Lens) => {
 };
 
 /** Pins ride on a rail. Its zero is at `time`, which the layout put at `x`. `density` is in points to a millisecond. */
-export type Rail = { time: number; x: number; density: DerivedValue<number>; isPinched: boolean };
+export type Rail = { time: number; x: number; density: DerivedValue<number>; isReady: boolean };
 
 const PIXELS_PER_POINT = PixelRatio.get();
 
@@ -35,7 +35,7 @@ const shiftBy = (points: number) => {
  * different frames, so no transform is ever reset: `onScreen` maps a fixed ruler to the screen, and `onRuler`, which
  * is rendered with the drawing, places it on that ruler. The ruler is the span at mount; mount afresh for each scene.
  */
-export const useRuler = (span: Span, { left, right }: PlotFrame, { scene, lens, isPinched = false }: LiveLens) => {
+export const useRuler = (span: Span, { left, right }: PlotFrame, { scene, lens, isReady = false }: LiveLens) => {
   const width = right - left;
   const [ruler] = useState({ scene, from: span.from, length: spanLength(span) });
   const middle = ruler.from + ruler.length / 2;
@@ -59,10 +59,10 @@ export const useRuler = (span: Span, { left, right }: PlotFrame, { scene, lens, 
       // A pinch can outrun the render that lets the pins follow it. They hide, rather than stand at the wrong time.
       return {
         ...shiftBy(left + ((ruler.from - from) * width) / length),
-        opacity: isPinched || length === ruler.length ? 1 : 0,
+        opacity: isReady || length === ruler.length ? 1 : 0,
       };
     }),
-    rail: { time: ruler.from, x: left + ((ruler.from - span.from) * width) / spanLength(span), density, isPinched },
+    rail: { time: ruler.from, x: left + ((ruler.from - span.from) * width) / spanLength(span), density, isReady },
   };
 };
 

@@ -54,8 +54,16 @@ function* placesFor(frame: Frame, { reading, x, prefers }: ValueMark, reach: Rea
     edge === undefined ? usual : Math.abs(edge - y) + side * (height / 2 + 1),
   );
   if (reach === 'column')
-    yield* [near, beyond, beyond + height / 2, beyond + height].flatMap((distance) => at(distance, 0));
-  else yield* [...at(near, 0), ...at(0, 1, -1), ...at(near, 1, -1), ...at(-usual, 0), ...at(beyond, 0, 1, -1)];
+    return yield* [near, beyond, beyond + height / 2, beyond + height].flatMap((distance) => at(distance, 0));
+
+  const isBeyondEdge = ({ top }: Box) =>
+    [frame.bandTop, frame.bandBottom].some((level) => (top - level) * (y - level) < 0);
+  const close = [
+    ...at(near, 0),
+    ...[0, near, height / 2, -height / 2].flatMap((distance) => at(distance, 1, -1)),
+    ...[-usual, beyond].flatMap((distance) => at(distance, 0, 1, -1)),
+  ];
+  yield* sort(close, isBeyondEdge);
   if (reach === 'far') for (const [lines, shift] of OUTWARD) yield* at(lines * height, shift);
 }
 

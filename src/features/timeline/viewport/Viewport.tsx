@@ -18,8 +18,8 @@ import { usePager } from './pager';
 import { SlidingPage } from './SlidingPage';
 import { TouchesContext, type Touches } from './touches';
 
-/** Once a page has been on screen this long its neighbours are drawn beside it, so that a swipe starts at once. */
-const NEIGHBOURS_AFTER_MS = 250;
+/** After this long on screen, a page gets its neighbours and its pins are set free, so that no gesture waits for them. */
+const READY_AFTER_MS = 250;
 
 type ViewportProps = {
   view: TimelineView;
@@ -39,20 +39,27 @@ export const Viewport = ({ view, shown, size, reach, children }: ViewportProps) 
   const today = useClock((clock) => clock.today);
   const touches = useRef<Touches>(null);
   const [restedOn, setRestedOn] = useState<Span>();
-  const [pinchedScene, setPinchedScene] = useState<number>();
+  const [readyScene, setReadyScene] = useState<number>();
   const [draft, setDraft] = useState<{ scene: number; of: Span; span: Span }>();
 
   useEffect(() => {
-    const timer = setTimeout(() => startTransition(() => setRestedOn(period)), NEIGHBOURS_AFTER_MS);
+    const timer = setTimeout(
+      () =>
+        startTransition(() => {
+          setRestedOn(period);
+          setReadyScene(scene);
+        }),
+      READY_AFTER_MS,
+    );
     return () => clearTimeout(timer);
-  }, [period]);
+  }, [period, scene]);
 
   const followLens = (event: LensEvent, moved: Lens) => {
     if (event === 'resting') setDraft(undefined);
     if (moved.scene !== timeline().scene) return;
     const from = Math.round(moved.from);
     const visible = { from, to: from + Math.round(moved.length) };
-    if (event === 'gripped') setPinchedScene(moved.scene);
+    if (event === 'gripped') setReadyScene(moved.scene);
     else if (event === 'moving') timeline().setFocus(null);
     else if (event === 'outgrown') setDraft({ scene, of: timeline().zoom ?? period, span: visible });
     else timeline().followGesture(visible);
@@ -74,8 +81,8 @@ export const Viewport = ({ view, shown, size, reach, children }: ViewportProps) 
     onTouch: (kind, point, startX) => touches.current?.[kind]?.(point, startX),
   });
 
-  const isPinched = pinchedScene === scene;
-  const live = useMemo(() => ({ scene, lens: lens.lens, isPinched }), [scene, lens.lens, isPinched]);
+  const isReady = readyScene === scene;
+  const live = useMemo(() => ({ scene, lens: lens.lens, isReady }), [scene, lens.lens, isReady]);
   const pages = restedOn === period && !zoom ? [previous, period, next] : [null, period];
   const placeOf = (offset: number) => ({ index: pager.page + offset, position: pager.position, width });
   const drawPage = (page: Period | null, index: number) => {

@@ -11,7 +11,7 @@ const DRAG_SLOP = 12;
 /** Less than that, so that a drag along the axis wins over turning the page. */
 const AXIS_SLOP = 4;
 const HOLD_MS = 250;
-export const DOUBLE_TAP_MS = 250;
+const DOUBLE_TAP_MS = 250;
 
 type GestureParts = {
   lens: ReturnType<typeof useLens>;
@@ -24,7 +24,7 @@ type GestureParts = {
 
 /** Every touch of every chart. Vertical drags are left to the page. */
 export const useGestures = ({ lens, pager, zooms, axisHeight, onTouch }: GestureParts) => {
-  const { isZoomed, panBy, takeGrip, pinchTo, settle } = lens;
+  const { isZoomed, panBy, takeGrip, pinchTo, letGo } = lens;
   const { pullBy, release } = pager;
   const startX = useSharedValue(0);
   const fingers = useSharedValue(0);
@@ -54,7 +54,7 @@ export const useGestures = ({ lens, pager, zooms, axisHeight, onTouch }: Gesture
       if (event.allTouches.length === 2 && event.state !== State.ACTIVE) manager.activate();
       pinchTo(locate(event));
     })
-    .onFinalize(() => settle());
+    .onFinalize(() => letGo());
 
   const pan = Gesture.Pan()
     .withTestId('pan')
@@ -72,7 +72,7 @@ export const useGestures = ({ lens, pager, zooms, axisHeight, onTouch }: Gesture
     })
     .onEnd(({ velocityX }, completed) => {
       release(velocityX, completed);
-      settle();
+      letGo();
     });
 
   const slide = Gesture.Pan()

@@ -10,7 +10,6 @@ const REST_MS = 150;
 const TREMBLE = 1.5;
 /** Under fingers that never rest, the drawing is renewed no sooner than this. */
 const REDRAW_GAP_MS = 200;
-const MOST_STRETCH = 3;
 
 export type Zoomable = {
   scene: number;
@@ -37,6 +36,7 @@ export const useLens = (
   const resting = { scene, from: span.from, length: spanLength(span) };
   const lens = useSharedValue(resting);
   const grip = useSharedValue<Grip | null>(null);
+  const pinchedTo = useSharedValue<Lens | null>(null);
   const motion = useSharedValue<{ drawn: Lens; drawnAt: number } | null>(null);
   const wait = useSharedValue<{ at: Lens; timer: ReturnType<typeof setTimeout> } | null>(null);
 
@@ -58,7 +58,7 @@ export const useLens = (
     if (!motion.get()) scheduleOnRN(onLens, 'moving', next);
     const { drawn, drawnAt } = motion.get() ?? { drawn: visible(), drawnAt: 0 };
     const beyond = Math.max(drawn.from - next.from, next.from + next.length - drawn.from - drawn.length);
-    const isOutgrown = beyond > 0.9 * overscan * drawn.length || drawn.length > MOST_STRETCH * next.length;
+    const isOutgrown = beyond > 0.9 * overscan * drawn.length;
     const redraws = isOutgrown && Date.now() - drawnAt > REDRAW_GAP_MS;
     motion.set(redraws ? { drawn: next, drawnAt: Date.now() } : { drawn, drawnAt });
     if (redraws) scheduleOnRN(onLens, 'outgrown', next);
@@ -94,11 +94,25 @@ export const useLens = (
     grip.set(touches.length === 2 ? { ...measure(touches), lens: visible(), home } : null);
     if (touches.length === 2) scheduleOnRN(onLens, 'gripped', visible());
   };
+  const applyPinch = () => {
+    'worklet';
+    const next = pinchedTo.get();
+    pinchedTo.set(null);
+    if (next) moveTo(next);
+  };
+  // Each finger may report its own move, so the lens follows once a frame.
   const pinchTo = (touches: Point[]) => {
     'worklet';
     const held = grip.get();
-    if (held && touches.length === 2) moveTo(pinched(held, measure(touches), bounds));
+    if (!held || touches.length !== 2) return;
+    if (!pinchedTo.get()) requestAnimationFrame(applyPinch);
+    pinchedTo.set(pinched(held, measure(touches), bounds));
+  };
+  const letGo = () => {
+    'worklet';
+    applyPinch();
+    settle();
   };
 
-  return { lens, isZoomed, panBy, takeGrip, pinchTo, settle };
+  return { lens, isZoomed, panBy, takeGrip, pinchTo, letGo };
 };

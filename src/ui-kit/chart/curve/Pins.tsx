@@ -23,15 +23,15 @@ const FollowingView = ({ time, rail, style, ...rest }: ViewProps & OnRail) => (
   <Animated.View {...rest} style={[style, usePin(time, rail)]} />
 );
 
-// Until a pinch needs it to move by itself, a pin is a plain view, which is far quicker to draw.
+// A pin is first a plain view, which is far quicker to draw. It stays so in a neighbour, a picture or a day paged past.
 const TextPin = ({ time, rail, ...rest }: TextProps & OnRail) =>
-  rail.isPinched ? <FollowingText time={time} rail={rail} {...rest} /> : <Text {...rest} />;
+  rail.isReady ? <FollowingText time={time} rail={rail} {...rest} /> : <Text {...rest} />;
 
 const ViewPin = ({ time, rail, ...rest }: ViewProps & OnRail) =>
-  rail.isPinched ? <FollowingView time={time} rail={rail} {...rest} /> : <View {...rest} />;
+  rail.isReady ? <FollowingView time={time} rail={rail} {...rest} /> : <View {...rest} />;
 
 /** Where the `left` of a pin at `x` is measured from. */
-const originOf = (x: number, rail: Rail) => (rail.isPinched ? x : rail.x);
+const originOf = (x: number, rail: Rail) => (rail.isReady ? x : rail.x);
 
 type PinsProps = { rail: Rail; layout: CurveLayout };
 

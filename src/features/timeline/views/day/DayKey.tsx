@@ -25,7 +25,7 @@ export const DayKey = ({ shown: { period, span } }: PartProps) => {
         gap: gapsAround(content, span).some((gap) => spanMeets(span, gap)) && 'No sensor data',
         walking: slots.some((slot) => spanMeets(span, slot)) && 'Walking',
         workout: workoutsIn(workouts, span).length > 0 && 'Workout',
-        meal: within(meals, span).length > 0 && 'Meal, with any carbs in grams',
+        meal: within(meals, span).length > 0 && 'Meal, with any carbs. A number counts several.',
         strip: `Scale squeezed over ${display.figure(STEADY_TOP)}`,
       }}
     />
