@@ -59,8 +59,8 @@ export const Viewport = ({ view, shown, size, reach, children }: ViewportProps) 
     if (moved.scene !== timeline().scene) return;
     const from = Math.round(moved.from);
     const visible = { from, to: from + Math.round(moved.length) };
-    if (event === 'gripped') setReadyScene(moved.scene);
-    else if (event === 'moving') timeline().setFocus(null);
+    setReadyScene(moved.scene);
+    if (event === 'moving') timeline().setFocus(null);
     else if (event === 'outgrown') setDraft({ scene, of: timeline().zoom ?? period, span: visible });
     else timeline().followGesture(visible);
   };

@@ -22,8 +22,8 @@ export type Zoomable = {
   overscan: number;
 };
 
-/** `gripped` precedes a pinch and `moving` begins a gesture. `outgrown` asks for a drawing, `resting` for figures too. */
-export type LensEvent = 'gripped' | 'moving' | 'outgrown' | 'resting';
+/** `moving` begins a gesture, `outgrown` asks for a new drawing during one, and `resting` for figures too. */
+export type LensEvent = 'moving' | 'outgrown' | 'resting';
 
 /** Pinching and panning, as worklets. They move a ready drawing, and tell the JS thread only when it should redraw. */
 export const useLens = (
@@ -92,7 +92,6 @@ export const useLens = (
   const takeGrip = (touches: Point[]) => {
     'worklet';
     grip.set(touches.length === 2 ? { ...measure(touches), lens: visible(), home } : null);
-    if (touches.length === 2) scheduleOnRN(onLens, 'gripped', visible());
   };
   const applyPinch = () => {
     'worklet';

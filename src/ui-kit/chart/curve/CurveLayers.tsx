@@ -7,14 +7,17 @@ import { LensContext, useRuler, type LiveLens } from '../ruler';
 import { DOT_SIZE, type CurveLayout } from './curve.types';
 import { CurveMarks } from './CurveMarks';
 import { PinnedDots, PinnedLabels, PinnedMarkers } from './Pins';
+import { PinRail, StillPins } from './PinRail';
 
 type CurveLayersProps = { frame: PlotFrame; layout: CurveLayout; onMarker: (index: number) => void };
 
 const SceneLayers = ({ frame, layout, onMarker, live }: CurveLayersProps & { live: LiveLens }) => {
   const { height, left, right, bottom, fontSize } = frame;
-  const { onScreen, onRuler, pinRail, rail } = useRuler(layout.span, frame, live);
+  const { ruler, onScreen, onRuler } = useRuler(layout.span, frame, live);
   const handle = useHandle();
   const width = right - left;
+  // Still pins are far quicker to draw. A neighbour, a picture or a day that is paged past never needs more.
+  const Rail = live.isReady ? PinRail : StillPins;
   return (
     <>
       <View style={[styles.window, { left, width, height: bottom }]}>
@@ -24,17 +27,17 @@ const SceneLayers = ({ frame, layout, onMarker, live }: CurveLayersProps & { liv
           </View>
         </MovingLayer>
       </View>
+      <View testID={handle('time-axis')} style={[styles.axis, { left, top: bottom, width }]} />
       <View style={[styles.window, styles.seeThrough, { width: right + DOT_SIZE / 2, height }]}>
-        <MovingLayer style={pinRail}>
-          <PinnedLabels rail={rail} labels={layout.labels} fontSize={fontSize} />
-          <PinnedDots rail={rail} layout={layout} />
-          <PinnedMarkers rail={rail} layout={layout} onMarker={onMarker} />
-        </MovingLayer>
+        <Rail ruler={ruler}>
+          <PinnedLabels labels={layout.labels} fontSize={fontSize} />
+          <PinnedDots layout={layout} />
+          <PinnedMarkers layout={layout} onMarker={onMarker} />
+        </Rail>
       </View>
-      <View testID={handle('time-axis')} style={[styles.axis, { left, top: bottom, width, height: height - bottom }]} />
-      <MovingLayer style={pinRail}>
-        <PinnedLabels rail={rail} labels={layout.timeLabels} fontSize={fontSize} />
-      </MovingLayer>
+      <Rail ruler={ruler}>
+        <PinnedLabels labels={layout.timeLabels} fontSize={fontSize} />
+      </Rail>
     </>
   );
 };
@@ -47,7 +50,7 @@ export const CurveLayers = (props: CurveLayersProps) => {
 
 const styles = StyleSheet.create({
   window: { position: 'absolute', top: 0, overflow: 'hidden' },
-  axis: { position: 'absolute' },
+  axis: { position: 'absolute', bottom: 0 },
   fill: { flex: 1 },
   seeThrough: { pointerEvents: 'box-none' },
 });
