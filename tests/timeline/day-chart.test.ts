@@ -50,7 +50,12 @@ describe('marks', () => {
   });
 
   test('single readings appear at three hours or less, and a lone one always', () => {
-    const points = (shown, span) => shapeCount(dayChart(shown, { span }).pointsPath);
+    const points = (shown, span) =>
+      shapeCount(
+        dayChart(shown, { span })
+          .points.map(({ path }) => path)
+          .join(''),
+      );
     expect(points(LEVEL_DAY, between('00:00', '03:01'))).toBe(0);
     expect(points(LEVEL_DAY, between('00:00', '03:00'))).toBeGreaterThanOrEqual(36);
     expect(points(traceOf(sample(at('10:00'), 100, 'Sensor', 'cgm')))).toBe(1);

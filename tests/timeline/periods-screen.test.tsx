@@ -1,5 +1,6 @@
-import { launch, marks, press, pressButton } from '../phone/support/app';
+import { launch, marks, press, pressButton, rest } from '../phone/support/app';
 import { screen } from '@testing-library/react-native';
+import { NativeModules } from 'react-native';
 import { handles, header, textOf, touch, wearSensor } from './support/screen';
 
 const listedDates = () => handles(/^day-row-/).map((handle) => Number(handle.slice(-2)));
@@ -65,6 +66,22 @@ test('three days of data need five for a pattern, and the comparison says how li
 
   await press('view-week');
   expect(marks(/^week-whisker-/)).toHaveLength(3);
+});
+
+test('the chart does not wait for the period that it is compared with', async () => {
+  const answer = NativeModules.AppleHealthKit.getBloodGlucoseSamples;
+  const held = [];
+  const reads = jest.spyOn(NativeModules.AppleHealthKit, 'getBloodGlucoseSamples');
+  reads.mockImplementation((...call) => (call[0].startDate < '2023-12-20' ? held.push(call) : answer(...call)));
+  wearSensor('2024-01-22', () => 100);
+  await launch();
+  await press('view-month');
+  expect([marks(/^month-bar-/).length, textOf('compare-average')]).toEqual([3, 'Average 100 …']);
+
+  reads.mockRestore();
+  for (const call of held) answer(...call);
+  await rest();
+  expect(textOf('compare-average')).toBe('Average 100 —');
 });
 
 test('from last June, the calendar\'s "Next year" goes to this month', async () => {
