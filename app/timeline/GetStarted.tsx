@@ -1,12 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/ActionButton';
 import { Panel } from '@/components/Panel';
+import { noteFailure } from '@/components/PassingNote';
 import { Words } from '@/components/Words';
 import { useSampleData } from '@/features/health/sample.vm';
-import { useClock } from '@/lib/time/clock.store';
-import { gaps, palette } from '@/styles/tokens';
 import { useGlucoseExtent } from '@/features/timeline/reads/reads.vm';
 import { timeline } from '@/features/timeline/timeline.store';
+import { useClock } from '@/lib/time/clock.store';
+import { gaps, palette } from '@/styles/tokens';
 
 /** The ways to fill a health store that holds no glucose at any date. */
 export const GetStarted = ({ onImport }: { onImport: () => void }) => {
@@ -14,10 +15,7 @@ export const GetStarted = ({ onImport }: { onImport: () => void }) => {
   const isEmpty = useGlucoseExtent(true).data === null;
   if (!isEmpty) return null;
 
-  const trySample = async () => {
-    await show?.();
-    timeline().showDay(useClock.getState().today);
-  };
+  const trySample = () => show?.().then(() => timeline().showDay(useClock.getState().today), noteFailure);
   return (
     <Panel>
       <Words color={palette.quiet}>There are no glucose readings here yet.</Words>

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { AmberNotice } from '@/components/AmberNotice';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { noteFailure } from '@/components/PassingNote';
 import { useSampleMeals } from '@/features/exchange/sample-meals.vm';
 import { useSampleData } from '@/features/health/sample.vm';
 import { usePhoneLocale } from '@/lib/locale/locale.store';
@@ -34,6 +35,10 @@ export const SampleNotice = () => {
   const isFocused = useIsFocused();
   if (!reader) return wasShown && isFocused ? <SampleMealsQuestion wasShown={wasShown} /> : null;
   return (
-    <AmberNotice testID="sample-notice" message="This is sample data" action={{ label: 'Remove', onPress: remove }} />
+    <AmberNotice
+      testID="sample-notice"
+      message="This is sample data"
+      action={{ label: 'Remove', onPress: () => remove().catch(noteFailure) }}
+    />
   );
 };

@@ -14,7 +14,7 @@ import { datesLabel, hoursLabel, listed } from '@/features/timeline/wording/peri
 import { sharePicture } from '@/lib/files/share-picture';
 import { usePhoneLocale } from '@/lib/locale/locale.store';
 import { dateTimeLabel, zoneLabel } from '@/lib/time/labels';
-import { SECOND, spanHolds } from '@/lib/time/span';
+import { spanHolds } from '@/lib/time/span';
 import { gaps, palette } from '@/styles/tokens';
 import { PlotNote } from '@/ui-kit/chart/PlotNote';
 import { OnScreenContext } from '@/ui-kit/handles';
@@ -23,9 +23,6 @@ import { NO_DATA } from './EmptyPlot';
 import { CARD_EDGES } from './first-screen.vm';
 import { FullKey } from './FullKey';
 import { TimelineFigures } from './TimelineFigures';
-
-/** Time for a phone to draw the views before they are captured. */
-const SETTLE_MS = SECOND / 10;
 
 type PictureProps = { width: number; room: number; onDone: (error?: unknown) => void };
 
@@ -48,10 +45,7 @@ const Picture = ({ width, room, onDone }: PictureProps) => {
       onDone,
     );
   });
-  useEffect(() => {
-    const timer = setTimeout(() => share(), SETTLE_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  useEffect(() => share(), []);
 
   return (
     <View

@@ -17,7 +17,7 @@ import { gaps, palette } from '@/styles/tokens';
 import { UnfinishedImportNotice } from '../exchange/UnfinishedImportNotice';
 import type { PageProps } from '../routes';
 import { ChartCard } from './ChartCard';
-import { useFirstScreen } from './first-screen.vm';
+import { TOP_MARGIN, useFirstScreen } from './first-screen.vm';
 import { MealNotices } from './MealNotices';
 import { ReadNotices } from './ReadNotices';
 import { SampleNotice } from './SampleNotice';
@@ -91,6 +91,6 @@ export const TimelinePage = ({ navigation: { navigate } }: PageProps<'Timeline'>
 const styles = StyleSheet.create({
   window: { flex: 1, overflow: 'hidden' },
   ground: { flex: 1, backgroundColor: palette.paper },
-  pinned: { alignSelf: 'center', gap: gaps.xs },
-  head: { paddingTop: gaps.xs, gap: gaps.sm },
+  pinned: { alignSelf: 'center', paddingTop: TOP_MARGIN, gap: gaps.xs },
+  head: { paddingTop: TOP_MARGIN, gap: gaps.sm },
 });

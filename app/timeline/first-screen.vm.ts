@@ -5,8 +5,10 @@ import { gaps, metrics } from '@/styles/tokens';
 import { useBarClearance } from '@/ui-kit/FloatingBar';
 
 export const CARD_EDGES = 2;
+/** Both over and under the notices that are pinned to the top. */
+export const TOP_MARGIN = 2;
 /** The banner and the figures card at the normal text size, so that the chart is usually drawn once. */
-const USUAL_HEAD = 222;
+const USUAL_HEAD = 220;
 
 const useHeight = (estimate: number) => {
   const [height, setHeight] = useState<number>();
@@ -19,7 +21,7 @@ const useHeight = (estimate: number) => {
 export const useFirstScreen = () => {
   const window = useWindowDimensions();
   const { top, left, right } = useSafeAreaInsets();
-  const [pageHeight, onPageLayout] = useHeight(window.height - top);
+  const [pageHeight, onPageLayout] = useHeight(window.height - top - TOP_MARGIN);
   const [headHeight, onHeadLayout] = useHeight(USUAL_HEAD);
   const barClearance = useBarClearance();
   const cardWidth = Math.min(window.width - left - right, metrics.pageWidth) - 2 * gaps.md;

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { useAnnouncement } from '@/lib/announcement';
+import { explain } from '@/lib/errors';
 import { SECOND } from '@/lib/time/span';
 import { corners, gaps, palette, shadows } from '@/styles/tokens';
 import { Words } from './Words';
@@ -16,6 +17,9 @@ const useNote = create<{ text: string } | null>(() => null);
 
 /** Confirms, for a moment, something that has been done. */
 export const showPassingNote = (text: string) => useNote.setState({ text });
+
+/** For a small action that has no place of its own to fail in. */
+export const noteFailure = (error: unknown) => showPassingNote(explain(error));
 
 /** The toast. It lies over every screen, and takes no touches. */
 export const PassingNote = () => {

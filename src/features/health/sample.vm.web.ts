@@ -1,8 +1,9 @@
-import { usePreference } from '@/lib/preferences';
+import { usePreference, usePreferences } from '@/lib/preferences';
 import { sampleReader } from './browser/sample-reader';
 import type { SampleData } from './sample.types';
 
 export const useSampleData = (): SampleData => {
+  const { values } = usePreferences();
   const [shown, setShown] = usePreference<boolean>('sampleShown', false);
   const [from, setFrom] = usePreference<number | null>('sampleShownAt', null);
   const [to, setTo] = usePreference<number>('sampleRemovedAt', 0);
@@ -13,7 +14,8 @@ export const useSampleData = (): SampleData => {
       await setShown(true);
     },
     async remove() {
-      if (!shown) return;
+      // Asked now, because an import holds on to this function from before the sample may have been shown.
+      if (!values.getState().sampleShown) return;
       await setTo(Date.now());
       await setShown(false);
     },

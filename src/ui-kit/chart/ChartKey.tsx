@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import Svg, { Circle, Path, Rect } from 'react-native-svg';
+import Svg, { Circle, Path } from 'react-native-svg';
 import { Glyph } from '@/components/Glyph';
 import { Words } from '@/components/Words';
 import { gaps, palette } from '@/styles/tokens';
@@ -17,9 +17,12 @@ const drawn = (shape: ReactNode, over?: ReactNode) => (
     {over}
   </Svg>
 );
-const swatch = (fill: string, opacity = 1) =>
-  drawn(<Rect x={1} y={2} width={14} height={12} rx={3} fill={fill} fillOpacity={opacity} />);
-const column = (fill: string, opacity = 1) => drawn(<Path d="M4 0h8v16H4z" fill={fill} fillOpacity={opacity} />);
+const patch = (shape: ViewStyle) =>
+  function filled(backgroundColor: string, opacity = 1) {
+    return <View style={[shape, { backgroundColor, opacity }]} />;
+  };
+const swatch = patch({ width: 14, height: 12, marginHorizontal: 1, borderRadius: 3 });
+const column = patch({ width: 8, height: SIZE, marginHorizontal: 4 });
 const line = (d: string, stroke: string) => drawn(<Path d={d} fill="none" stroke={stroke} strokeWidth={2.2} />);
 const ring = (stroke: string) =>
   drawn(<Circle cx={8} cy={8} r={4.5} fill={palette.card} stroke={stroke} strokeWidth={2} />);

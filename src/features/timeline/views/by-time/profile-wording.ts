@@ -30,7 +30,7 @@ export const halfHourLines = (
     listed(halfHourLabel(halfHour, locale), at ? `median ${display.withUnit(at.p50)}` : tooFew),
     at && listed(`Half: ${range(at.p25, at.p75)}`, `9 in 10: ${range(at.p5, at.p95)}`),
     singles.length > 0 &&
-      `${countOf(singles.length, 'dot', locale)}: ${range(Math.min(...singles), Math.max(...singles))}`,
+      `${countOf(singles.length, 'meter or single reading', locale)}: ${range(Math.min(...singles), Math.max(...singles))}`,
   ].filter((line) => typeof line === 'string');
 };
 
