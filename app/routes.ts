@@ -1,12 +1,12 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { PhotoRoutes } from '@/features/photos/photo-grid.store';
+import type { MealToEdit } from '@/features/timeline/edit-meal.context';
 
 export type Routes = PhotoRoutes & {
   Onboarding: undefined;
   Timeline: undefined;
   Calendar: undefined;
-  /** An existing meal, or a new one at a reading, or a new one at a time that the person may change. */
-  MealEditor: { mealId: string } | { time: number; reading?: { id: string; mgdl: number } };
+  MealEditor: MealToEdit;
   Gallery: undefined;
   BulkAdd: undefined;
   Exchange: undefined;

@@ -2,8 +2,10 @@ import { useNavigation, usePreventRemove, type NavigationAction } from '@react-n
 import { useRef, useState } from 'react';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 
+type Wording = { title: string; detail: string; confirmLabel?: string; cancelLabel?: string };
+
 /** Asks before a screen with unsaved work is left in any way. Render `question`; `leave` goes back without asking. */
-export const useLeaveGuard = (unsaved: boolean, wording: { title: string; detail: string }) => {
+export const useLeaveGuard = (unsaved: boolean, wording: Wording) => {
   const navigation = useNavigation();
   const [held, setHeld] = useState<NavigationAction>();
   const finished = useRef(false);
@@ -14,10 +16,10 @@ export const useLeaveGuard = (unsaved: boolean, wording: { title: string; detail
   return {
     question: held && (
       <ConfirmDialog
-        {...wording}
         confirmLabel="Discard"
         cancelLabel="Keep editing"
         destructive
+        {...wording}
         onConfirm={() => {
           setHeld(undefined);
           navigation.dispatch(held);

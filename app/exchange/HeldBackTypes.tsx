@@ -1,17 +1,15 @@
-import { ActionButton } from '@/components/ActionButton';
 import { CheckRow } from '@/components/CheckRow';
 import { Words } from '@/components/Words';
 import { TYPE_LABELS } from '@/features/exchange/access';
 import type { ImportJob } from '@/features/exchange/import-job';
 import type { ImportModel } from '@/features/exchange/import.vm';
-import { useHealthStore } from '@/features/health/health.context';
+import { OpenStoreSettings } from '@/features/health/OpenStoreSettings';
 import { usePhoneLocale } from '@/lib/locale/locale.store';
 import { countOf } from '@/lib/locale/numbers';
 
 /** Asks about each type that the store shows none of, since that is also how a refused read looks. */
 export const HeldBackTypes = ({ job, onEmpty }: { job: ImportJob; onEmpty: ImportModel['setEmpty'] }) => {
   const locale = usePhoneLocale();
-  const health = useHealthStore();
   return (
     <>
       <Words>
@@ -27,7 +25,7 @@ export const HeldBackTypes = ({ job, onEmpty }: { job: ImportJob; onEmpty: Impor
           onChange={(checked) => onEmpty(type, checked)}
         />
       ))}
-      <ActionButton kind="link" label="Change health access" onPress={() => health.openSettings()} />
+      <OpenStoreSettings kind="link" label="Change health access" />
     </>
   );
 };

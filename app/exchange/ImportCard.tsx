@@ -12,7 +12,7 @@ import { ImportPreview } from './ImportPreview';
 import { ImportSummary } from './ImportSummary';
 import { JobFailure } from './JobFailure';
 import { JobProgress } from './JobProgress';
-import { UnfinishedImports } from './UnfinishedImportNotice';
+import { UnfinishedImportNotice } from './UnfinishedImportNotice';
 
 type ImportCardProps = { model: ImportModel; disabled: boolean; onDone: () => void };
 
@@ -23,7 +23,7 @@ export const ImportCard = ({ model, disabled, onDone }: ImportCardProps) => {
   return (
     <Panel>
       <CardHeading>Import</CardHeading>
-      <UnfinishedImports except={job?.fingerprint ?? undefined} />
+      <UnfinishedImportNotice except={job?.fingerprint ?? undefined} />
       {!job && (
         <Words color={palette.quiet}>
           Add records from a CSV file of up to 50 MB, exported by this app, Dexcom Clarity or LibreView. You see the

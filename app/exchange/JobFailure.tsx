@@ -1,18 +1,12 @@
-import { ActionButton } from '@/components/ActionButton';
 import { FailureView } from '@/components/StateViews';
 import type { Remedy } from '@/features/exchange/failure';
-import { useHealthStore } from '@/features/health/health.context';
+import { OpenStoreSettings } from '@/features/health/OpenStoreSettings';
 
 type JobFailureProps = { title: string; detail: string; remedy: Remedy; onRetry?: () => void; testID: string };
 
-export const JobFailure = ({ remedy, onRetry, ...message }: JobFailureProps) => {
-  const health = useHealthStore();
-  return (
-    <>
-      <FailureView {...message} onRetry={remedy ? onRetry : undefined} />
-      {remedy === 'access' && (
-        <ActionButton kind="outline" label="Change health access" onPress={() => health.openSettings()} />
-      )}
-    </>
-  );
-};
+export const JobFailure = ({ remedy, onRetry, ...message }: JobFailureProps) => (
+  <>
+    <FailureView {...message} onRetry={remedy ? onRetry : undefined} />
+    {remedy === 'access' && <OpenStoreSettings kind="outline" label="Change health access" />}
+  </>
+);

@@ -1,22 +1,10 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useState } from 'react';
-import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { useLeaveGuard } from '../useLeaveGuard';
 
-/** While it is mounted, leaving the screen asks first. */
-export const LeaveGuard = () => {
-  const navigation = useNavigation();
-  const [exit, setExit] = useState<NavigationAction | null>(null);
-  usePreventRemove(true, ({ data }) => setExit(data.action));
-  if (!exit) return null;
-  return (
-    <ConfirmDialog
-      title="Stop the import?"
-      detail="The rows written so far stay. Importing the file again adds the rest."
-      confirmLabel="Stop and leave"
-      cancelLabel="Keep importing"
-      destructive
-      onConfirm={() => navigation.dispatch(exit)}
-      onCancel={() => setExit(null)}
-    />
-  );
-};
+/** Mounted while rows are written, so that its question goes when the writing ends. */
+export const LeaveGuard = () =>
+  useLeaveGuard(true, {
+    title: 'Stop the import?',
+    detail: 'The rows written so far stay. Importing the file again adds the rest.',
+    confirmLabel: 'Stop and leave',
+    cancelLabel: 'Keep importing',
+  }).question;

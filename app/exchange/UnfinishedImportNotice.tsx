@@ -1,11 +1,11 @@
 import { AmberNotice } from '@/components/AmberNotice';
-import { useUnfinishedImports } from '@/features/exchange/unfinished-import';
+import { useUnfinishedImports } from '@/features/exchange/unfinished-import.vm';
 import { usePhoneLocale } from '@/lib/locale/locale.store';
 import { countLabel, countOf } from '@/lib/locale/numbers';
 import { dateSpanLabel } from '@/lib/time/labels';
 
 /** `except` is the fingerprint of the file in hand, whose job speaks for it. */
-export const UnfinishedImports = ({ except }: { except?: string }) => {
+export const UnfinishedImportNotice = ({ except }: { except?: string }) => {
   const { notes, dismiss } = useUnfinishedImports();
   const locale = usePhoneLocale();
   const others = notes.filter(({ fingerprint }) => fingerprint !== except);
@@ -25,5 +25,3 @@ export const UnfinishedImports = ({ except }: { except?: string }) => {
     );
   });
 };
-
-export const UnfinishedImportNotice = () => <UnfinishedImports />;

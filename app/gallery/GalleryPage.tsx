@@ -1,7 +1,7 @@
 import { ActionButton } from '@/components/ActionButton';
 import { Page } from '@/components/Page';
 import { GalleryList } from '@/features/meals/gallery/GalleryList';
-import { useTimelineStore } from '@/features/timeline/timeline.store';
+import { timeline } from '@/features/timeline/timeline.store';
 import type { PageProps } from '../routes';
 
 export const GalleryPage = ({ navigation }: PageProps<'Gallery'>) => (
@@ -14,7 +14,7 @@ export const GalleryPage = ({ navigation }: PageProps<'Gallery'>) => (
     <GalleryList
       onOpen={({ id }) => navigation.navigate('MealEditor', { mealId: id })}
       onShowOnTimeline={({ time }) => {
-        useTimelineStore.getState().showMoment(time);
+        timeline().showMoment(time);
         navigation.popTo('Timeline');
       }}
     />

@@ -11,7 +11,7 @@ import { ReadingSummary } from '@/features/meals/editor/ReadingSummary';
 import { useTwinMeal } from '@/features/meals/editor/twin.vm';
 import { TwinNotice } from '@/features/meals/editor/TwinNotice';
 import { LostEditNotice } from '@/features/sync/LostEditNotice';
-import { useTimelineStore } from '@/features/timeline/timeline.store';
+import { timeline } from '@/features/timeline/timeline.store';
 import type { PageProps } from '../routes';
 import { useLeaveGuard } from '../useLeaveGuard';
 
@@ -33,7 +33,7 @@ export const MealForm = ({ opened, mgdl }: MealFormProps) => {
   const save = () =>
     editor.save((time) => {
       // A meal that was moved may now be off the chart.
-      if (time !== opened.time) useTimelineStore.getState().showMoment(time);
+      if (time !== opened.time) timeline().showMoment(time);
       leave();
     });
 

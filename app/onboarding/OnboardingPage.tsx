@@ -5,6 +5,7 @@ import { Panel } from '@/components/Panel';
 import { Words } from '@/components/Words';
 import { STORE_WORDS } from '@/features/health/store-words';
 import { useFinishOnboarding } from '@/features/settings/onboarding.vm';
+import { explain } from '@/lib/errors';
 import { palette } from '@/styles/tokens';
 import { NoticePoint } from './NoticePoint';
 import { PrivacyNotice } from './PrivacyNotice';
@@ -16,7 +17,7 @@ export const OnboardingPage = () => {
       title="Glucose Timeline"
       footer={
         <>
-          {finish.isError && <AmberNotice message="The app could not save. Free some space and try again." />}
+          {finish.isError && <AmberNotice message={`The app could not go on. ${explain(finish.error)}`} />}
           <ActionButton
             testID="onboarding-continue"
             label="Continue"

@@ -1,14 +1,12 @@
-import { useMutation } from '@tanstack/react-query';
 import { AmberNotice } from '@/components/AmberNotice';
 import { Glyph } from '@/components/Glyph';
 import { PanelRow } from '@/components/PanelRow';
-import { useHealthStore } from '@/features/health/health.context';
+import { useOpenStoreSettings } from '@/features/health/access.vm';
 import { STORE_WORDS } from '@/features/health/store-words';
 import { palette } from '@/styles/tokens';
 
 export const HealthAccessRow = () => {
-  const store = useHealthStore();
-  const opening = useMutation({ mutationFn: () => store.openSettings() });
+  const opening = useOpenStoreSettings();
   return (
     <>
       <PanelRow

@@ -40,7 +40,6 @@ export const [PreferencesContext, usePreferences] = createServiceContext<Prefere
 export const usePreference = <Kind extends Value>(name: string, fallback: Kind, choices?: readonly Kind[]) => {
   const preferences = usePreferences();
   const stored = useStore(preferences.values, (values) => values[name]) as Kind;
-  const fits = fallback === null ? stored !== undefined : typeof stored === typeof fallback;
-  const isUsable = fits && (!choices || choices.includes(stored));
+  const isUsable = typeof stored === typeof fallback && (!choices || choices.includes(stored));
   return [isUsable ? stored : fallback, (next: Kind) => preferences.set(name, next)] as const;
 };

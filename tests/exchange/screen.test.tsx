@@ -1,7 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { HEALTH_QUERIES, HealthContext } from '@/features/health/health.context';
 import { HealthFailure, stoppedAfter } from '@/features/health/health.errors';
 import { forEveryType } from '@/features/health/permissions';
@@ -107,7 +107,7 @@ test('a refused write says so, and leads to the settings', async () => {
   await press('import-confirm');
   expect(await find('import-error')).toHaveTextContent(/Nothing was imported.*not allowed to write glucose/);
   fireEvent.press(screen.getByText('Change health access'));
-  expect(store.openSettings).toHaveBeenCalled();
+  await waitFor(() => expect(store.openSettings).toHaveBeenCalled());
 });
 
 test('where read access is unknown, the preview shows what was found', async () => {

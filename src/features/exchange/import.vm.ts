@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { HEALTH_QUERIES, useHealthStore } from '@/features/health/health.context';
 import { useSampleData } from '@/features/health/sample.vm';
-import { useTimelineStore } from '@/features/timeline/timeline.store';
+import { timeline } from '@/features/timeline/timeline.store';
 import { useOnForeground } from '@/lib/foreground';
 import { usePreferences } from '@/lib/preferences';
 import { dateKeyAt } from '@/lib/time/calendar';
@@ -25,7 +25,7 @@ export const useImport = () => {
         void sample.remove();
         refreshClock();
         void cache.resetQueries({ queryKey: [HEALTH_QUERIES] });
-        useTimelineStore.getState().showDay(dateKeyAt(newest));
+        timeline().showDay(dateKeyAt(newest));
       },
     }),
   );

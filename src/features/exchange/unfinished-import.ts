@@ -1,7 +1,5 @@
-import { useMemo } from 'react';
 import { z } from 'zod/v3';
-import { useStore } from 'zustand';
-import { usePreferences, type Preferences } from '@/lib/preferences';
+import type { Preferences } from '@/lib/preferences';
 import type { LineSet } from './line-set';
 
 const NOTES = 'unfinishedImports.v2';
@@ -38,7 +36,7 @@ const decoded = <Stored>(json: Values[string], schema: z.ZodType<Stored>) => {
   }
 };
 
-const notesIn = (values: Values): UnfinishedImport[] => {
+export const notesIn = (values: Values): UnfinishedImport[] => {
   const first = decoded(values[FIRST_NOTE], firstNoteSchema);
   const notes = decoded(values[NOTES], notesSchema);
   if (notes || !first) return notes ?? [];
@@ -81,9 +79,3 @@ export const unfinishedImportsIn = ({ values, set }: Preferences) => {
 };
 
 export type UnfinishedImports = ReturnType<typeof unfinishedImportsIn>;
-
-export const useUnfinishedImports = () => {
-  const preferences = usePreferences();
-  const values = useStore(preferences.values);
-  return { notes: useMemo(() => notesIn(values), [values]), dismiss: unfinishedImportsIn(preferences).forget };
-};

@@ -1,9 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ComponentProps } from 'react';
 import { ActionButton } from '@/components/ActionButton';
 import { AlertWords } from '@/components/AlertWords';
 import { palette } from '@/styles/tokens';
-import { useHealthStore } from './health.context';
+import { useOpenStoreSettings } from './access.vm';
 
 export const CouldNotOpen = () => (
   <AlertWords color={palette.danger} centered>
@@ -13,8 +12,7 @@ export const CouldNotOpen = () => (
 
 /** A button that leads to where health access is changed. */
 export const OpenStoreSettings = (button: Omit<ComponentProps<typeof ActionButton>, 'onPress'>) => {
-  const store = useHealthStore();
-  const opening = useMutation({ mutationFn: () => store.openSettings() });
+  const opening = useOpenStoreSettings();
   return (
     <>
       <ActionButton {...button} onPress={() => opening.mutate()} />

@@ -18,6 +18,11 @@ export const useAccessRequest = () => {
   });
 };
 
+export const useOpenStoreSettings = () => {
+  const store = useHealthStore();
+  return useMutation({ mutationFn: () => store.openSettings() });
+};
+
 /** `nothing-readable` is a store that hides refusals and shows no glucose at any date: it may be either. */
 export type AccessProblem = 'denied' | 'nothing-readable' | 'unavailable' | 'needs-install';
 

@@ -5,7 +5,7 @@ import type { SampleData } from './sample.types';
 export const useSampleData = (): SampleData => {
   const { values } = usePreferences();
   const [shown, setShown] = usePreference<boolean>('sampleShown', false);
-  const [from, setFrom] = usePreference<number | null>('sampleShownAt', null);
+  const [from, setFrom] = usePreference<number>('sampleShownAt', 0);
   const [to, setTo] = usePreference<number>('sampleRemovedAt', 0);
   return {
     reader: shown ? sampleReader : null,
@@ -19,7 +19,7 @@ export const useSampleData = (): SampleData => {
       await setTo(Date.now());
       await setShown(false);
     },
-    wasShown: !shown && from !== null && from < to ? { from, to } : null,
-    forget: () => setFrom(null),
+    wasShown: !shown && from > 0 && from < to ? { from, to } : null,
+    forget: () => setFrom(0),
   };
 };

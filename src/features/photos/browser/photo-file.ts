@@ -1,3 +1,4 @@
+import { hexDigestOf } from '@/lib/files/fingerprint';
 import { readCaptureTime } from './capture-time';
 import type { PhotoCopy } from './embedded-library';
 
@@ -18,9 +19,8 @@ export const readPhotoFile = async (file: File): Promise<PhotoCopy | null> => {
   const picture = await createImageBitmap(file).catch(() => null);
   if (!picture) return null;
   const bytes = new Uint8Array(await file.arrayBuffer());
-  const digest = new Uint8Array(await crypto.subtle.digest('SHA-256', bytes));
   return {
-    id: `browser://${Array.from(digest, (byte) => byte.toString(16).padStart(2, '0')).join('')}`,
+    id: `browser://${await hexDigestOf(bytes)}`,
     takenAt: await readCaptureTime(bytes),
     dataUri: toSmallCopy(picture),
   };
