@@ -4,6 +4,7 @@ import { Panel } from '@/components/Panel';
 import { FailureView } from '@/components/StateViews';
 import { Words } from '@/components/Words';
 import type { ExportModel } from '@/features/exchange/export.vm';
+import { HistoryHint } from '@/features/health/HistoryHint';
 import { useSampleData } from '@/features/health/sample.vm';
 import { palette } from '@/styles/tokens';
 import { CardHeading } from './CardHeading';
@@ -38,6 +39,7 @@ export const ExportCard = ({ model, disabled }: ExportCardProps) => {
         <AmberNotice message={`The file was not shared. ${job.shareError}`} />
       )}
       {job?.state === 'done' && <ExportSummary result={job} disabled={disabled} onShare={model.shareAgain} />}
+      {(job?.state === 'done' || job?.state === 'empty') && <HistoryHint span={model.span} />}
       {job?.state === 'writing' ? (
         <JobProgress label="Writing the file" job={job} onCancel={model.cancel} cancelID="export-cancel" />
       ) : (

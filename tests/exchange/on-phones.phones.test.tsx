@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 import { openHealthStore } from '@/features/health/health.platform';
 import { createDraftFile } from '@/lib/files/draft-file';
 import { pickFile } from '@/lib/files/pick-file';
-import { HOUR, MINUTE } from '@/lib/time/span';
+import { DAY, HOUR, MINUTE } from '@/lib/time/span';
 import { health } from '../phone/support/health';
 import { csv, entriesIn, exportFrom, fileOf, glucose, importInto, sensorRows, steps, TEN } from './support';
 import { calibration, clarity } from './vendor-files';
@@ -123,4 +123,18 @@ test("26-hour records move to a new phone whole, and calibrations at a sensor's 
   expect(await entriesIn(second)).toEqual(entries);
   const readings = await second.query('glucose', TEN, TEN + HOUR);
   expect(readings.map(({ kindHint }) => kindHint)).toEqual(Array(4).fill('meter'));
+});
+
+test('an export says that past data may be withheld, unless an older reading shows that its dates are not', async () => {
+  createDraftFile.mockReturnValue({ append() {}, finish: (name) => ({ name, share() {} }) });
+  health.shareHistory(true);
+  health.addReading(TEN - 60 * DAY, 100);
+  health.addReading(TEN, 100);
+  await openExchange();
+  await press('export-run');
+  expect(screen.getByTestId('history-hint')).toHaveTextContent(/only recent data/);
+  await press('export-range');
+  await press('export-run');
+  expect(screen.getByTestId('export-result')).toHaveTextContent(/Exported 1 row/);
+  expect(screen.queryByTestId('history-hint')).toBeNull();
 });

@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useHealthStore } from '@/features/health/health.context';
+import { ALL_TIME } from '@/features/health/time-range';
 import { explain } from '@/lib/errors';
 import { createDraftFile } from '@/lib/files/draft-file';
 import type { OutgoingFile } from '@/lib/files/files.types';
@@ -74,6 +75,7 @@ export const useExport = () => {
     job,
     busy,
     canRun: request !== null,
+    span: request?.span ?? ALL_TIME,
     choose(change: Partial<ExportChoices>) {
       setChoices((current) => ({ ...current, ...change }));
       if (!busy) setJob(null);

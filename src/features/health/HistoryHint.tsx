@@ -9,7 +9,7 @@ import { STORE_WORDS } from './store-words';
 
 type HistoryHintProps = { span: Span };
 
-/** For a span with no readings: says that past data may be withheld, unless that cannot be the cause. */
+/** Says that past data may be withheld from a span, unless the store is known to show all of it. */
 export const HistoryHint = ({ span }: HistoryHintProps) =>
   useMayBeHidden(span) && (
     <Panel testID="history-hint" style={styles.card}>
