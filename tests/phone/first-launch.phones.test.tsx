@@ -59,6 +59,16 @@ test('a locked phone or a spent quota offers Retry, and is never shown as no dat
   expectCurve();
 });
 
+test('"Go to the latest" passes over a reading dated in the future', async () => {
+  health.native.reset();
+  health.addReading(NOW - 45 * DAY, 100);
+  health.addReading(NOW - 40 * DAY, 111);
+  health.addReading(NOW + 400 * DAY, 222);
+  await launch();
+  await press('go-to-latest');
+  expect(figure('average')).toHaveTextContent('111');
+});
+
 test('a device without a health store says so', async () => {
   health.removeStore();
   await launch();

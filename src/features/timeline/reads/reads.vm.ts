@@ -2,6 +2,7 @@ import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useShownHealth, type ShownHealth } from '@/features/health/reader.vm';
 import { remembered } from '@/lib/remembered';
 import { refreshClock } from '@/lib/time/clock.store';
+import { readLastReading } from './last-reading';
 import { followLateData, isStillArriving } from './lateness';
 import type { DayRun, PeriodData } from './period-data';
 import { createPeriodReader } from './period-reader';
@@ -33,8 +34,8 @@ const periodQuery = ({ reader, queryKey: health }: ShownHealth, period: DayRun) 
 
 export const usePeriodRead = (period: DayRun) => useQuery(periodQuery(useShownHealth(), period));
 
-/** When the first and the newest reading were taken. Read only when asked for. */
+/** Whether the store has any glucose, and when the last reading was taken. Read only when asked for. */
 export const useGlucoseExtent = (enabled: boolean) => {
   const { reader, queryKey } = useShownHealth();
-  return useQuery({ queryKey: [...queryKey, 'extent'], queryFn: () => reader.extent('glucose'), enabled });
+  return useQuery({ queryKey: [...queryKey, 'extent'], queryFn: () => readLastReading(reader, Date.now()), enabled });
 };
