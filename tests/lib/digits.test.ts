@@ -9,7 +9,7 @@ test.each(['arab', 'arabext', 'deva', 'beng', 'thai', 'mymr', 'fullwide', 'adlm'
   },
 );
 
-test('the Arabic decimal mark becomes a point, and other text is unchanged', () => {
-  expect(toAsciiDigits('١٢٫٥')).toBe('12.5');
+test('Arabic and full-width decimal marks become ASCII, and other text is unchanged', () => {
+  expect(['١٢٫٥', '１２．５', '１２，５'].map(toAsciiDigits)).toEqual(['12.5', '12.5', '12,5']);
   expect(toAsciiDigits('½ crêpe² 12,5 🍕')).toBe('½ crêpe² 12,5 🍕');
 });

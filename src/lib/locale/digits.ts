@@ -1,6 +1,7 @@
 const DIGIT = /\p{Nd}/u;
 const NOT_ASCII = /[^\0-\x7f]/gu;
-const ARABIC_DECIMAL_MARK = '٫';
+/** Arabic and full-width. */
+const DECIMAL_MARKS: Record<string, string | undefined> = { '٫': '.', '．': '.', '，': ',' };
 
 // Unicode keeps each script's digits as a run from 0 to 9, and some runs follow one another.
 const digitValue = (digit: string) => {
@@ -10,9 +11,8 @@ const digitValue = (digit: string) => {
   return (code - first) % 10;
 };
 
-/** `١٢٫٥` becomes `12.5`: any script's digits, and the Arabic decimal mark. Other text is unchanged. */
+/** `١٢٫٥` becomes `12.5`: any script's digits and decimal mark. Other text is unchanged. */
 export const toAsciiDigits = (text: string) =>
-  text.replace(NOT_ASCII, (character) => {
-    if (character === ARABIC_DECIMAL_MARK) return '.';
-    return DIGIT.test(character) ? String(digitValue(character)) : character;
-  });
+  text.replace(NOT_ASCII, (character) =>
+    DIGIT.test(character) ? String(digitValue(character)) : (DECIMAL_MARKS[character] ?? character),
+  );
