@@ -1,16 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 import { Words } from '@/components/Words';
+import { carbsLabel } from '@/features/meals/meal-words';
 import type { MealContent } from '@/features/meals/meal.types';
 import { usePhoneLocale } from '@/lib/locale/locale.store';
 import type { PhoneLocale } from '@/lib/locale/locale.types';
-import { decimalLabel } from '@/lib/locale/numbers';
 import { dateTimeLabel } from '@/lib/time/labels';
 import { corners, gaps, palette } from '@/styles/tokens';
 
 const factsOf = ({ time, carbsG, photoAssetId, photoTakenAt }: MealContent, locale: PhoneLocale) =>
   [
     dateTimeLabel(time, locale),
-    carbsG !== null && `${decimalLabel(carbsG, locale)} g carbs`,
+    carbsG !== null && `${carbsLabel(carbsG, locale)} carbs`,
     photoAssetId && (photoTakenAt === null ? 'Undated photo' : `Photo of ${dateTimeLabel(photoTakenAt, locale)}`),
   ].filter(Boolean);
 

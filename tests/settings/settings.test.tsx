@@ -142,6 +142,8 @@ describe('conflicting edits', () => {
     await app.findByText('No conflicting edits');
     expect(await app.entries()).toMatchObject([{ note: 'Lunch, with pudding' }]);
     expect(app.health.carbs).toMatchObject([{ grams: 70 }]);
+    await app.press('Back');
+    await app.findByText('1 meal');
   });
 
   test('"Delete all app notes" gives the count, then deletes meals, kept edits, carbs and the cloud copy', async () => {

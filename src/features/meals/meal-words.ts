@@ -2,15 +2,17 @@ import type { PhoneLocale } from '@/lib/locale/locale.types';
 import { decimalLabel } from '@/lib/locale/numbers';
 import type { MealContent } from './meal.types';
 
-const NOTE_GLIMPSE = 30;
+const NOTE_LETTERS = 28;
 
-const glimpseOf = (note: string) => {
-  const characters = [...note.replace(/\s+/g, ' ')];
-  return characters.slice(0, NOTE_GLIMPSE).join('') + (characters.length > NOTE_GLIMPSE ? '…' : '');
+/** The start of a note on one line, cut between words where it has any. */
+export const firstWords = (note: string) => {
+  const letters = [...note.trim().replace(/\s+/g, ' ')];
+  const start = letters.slice(0, NOTE_LETTERS + 1).join('');
+  return letters.length <= NOTE_LETTERS ? start : `${start.replace(/,? \S*$/, '')}…`;
 };
+
+export const carbsLabel = (grams: number, locale: PhoneLocale) => `${decimalLabel(grams, locale)}\u00a0g`;
 
 /** Enough to know a meal by: `45 g · Lentil soup`. */
 export const mealGlimpse = ({ carbsG, note }: MealContent, locale: PhoneLocale) =>
-  [typeof carbsG === 'number' ? `${decimalLabel(carbsG, locale)}\u00a0g` : 'no carbs', glimpseOf(note)]
-    .filter(Boolean)
-    .join(' · ');
+  [typeof carbsG === 'number' ? carbsLabel(carbsG, locale) : 'no carbs', firstWords(note)].filter(Boolean).join(' · ');

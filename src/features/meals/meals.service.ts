@@ -5,15 +5,11 @@ import { createServiceContext } from '@/lib/service-context';
 import { createSignal } from '@/lib/signal';
 import { queueCarbWrite } from './carbs/carbs.repository';
 import { createCarbService } from './carbs/carbs.service';
+import { CLEARED, isSameContent } from './meal-content';
 import { photoFields } from './meal-photo';
 import type { MealContent, MealEntry, MealVersion } from './meal.types';
 import { countMeals, markPhotosPickedHere, putMeals, readAllMeals, readMealsById } from './meals.repository';
 import { migrateMeals } from './meals.schema';
-
-export const CLEARED = { readingId: null, photoAssetId: null, photoTakenAt: null, note: '', carbsG: null };
-const CONTENT_FIELDS = ['time', 'readingId', 'photoAssetId', 'photoTakenAt', 'note', 'carbsG'] as const;
-
-export const isSameContent = (a: MealContent, b: MealContent) => CONTENT_FIELDS.every((field) => a[field] === b[field]);
 
 type SaveFacts = {
   /** What the meal held when its editor opened. */

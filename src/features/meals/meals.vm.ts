@@ -2,6 +2,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useDatabase } from '@/lib/database/database';
 import { useOnForeground } from '@/lib/foreground';
+import { readAgain } from '@/lib/read-again';
 import type { Span } from '@/lib/time/span';
 import { readMealsBetween } from './meals.repository';
 import { useMealService, type MealService } from './meals.service';
@@ -18,7 +19,7 @@ export const useMealsBetween = ({ from, to }: Span) => {
   });
 };
 
-export const useMealCount = (enabled = true) =>
+export const useMealCount = (enabled: boolean) =>
   useQuery({ queryKey: [MEAL_QUERIES, 'count'], queryFn: useMealService().count, enabled });
 
 export const CARB_FAILURES_QUERY = [MEAL_QUERIES, 'carb-failures'];
@@ -28,14 +29,9 @@ export const useMealUpkeep = (service: MealService | undefined) => {
   const cache = useQueryClient();
   useEffect(() => {
     if (!service) return;
-    const refresh = (queryKey: string[]) => async () => {
-      // A first read that is still under way would otherwise be kept, though it began before the change.
-      await cache.cancelQueries({ queryKey });
-      await cache.invalidateQueries({ queryKey });
-    };
     const stops = [
-      service.onChange(refresh([MEAL_QUERIES])),
-      service.carbs.onFailuresChange(refresh(CARB_FAILURES_QUERY)),
+      service.onChange(() => readAgain(cache, [MEAL_QUERIES])),
+      service.carbs.onFailuresChange(() => readAgain(cache, CARB_FAILURES_QUERY)),
       service.carbs.start(),
     ];
     return () => stops.forEach((stop) => stop());

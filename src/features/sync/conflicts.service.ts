@@ -1,5 +1,6 @@
+import { isSameContent } from '@/features/meals/meal-content';
 import { readMealsById } from '@/features/meals/meals.repository';
-import { isSameContent, type MealService } from '@/features/meals/meals.service';
+import type { MealService } from '@/features/meals/meals.service';
 import type { Database } from '@/lib/database/database';
 import { dropKeptEdit, dropKeptEdits, keepEdits, readKeptEdits, type KeptEdit } from './conflicts.repository';
 

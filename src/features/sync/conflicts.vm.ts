@@ -3,15 +3,14 @@ import { MEAL_QUERIES } from '@/features/meals/meals.vm';
 import type { KeptEdit } from './conflicts.repository';
 import { useSyncService } from './sync.service';
 
-const CONFLICTS_QUERY = [MEAL_QUERIES, 'conflicts'];
-
-export const useConflicts = () => useQuery({ queryKey: CONFLICTS_QUERY, queryFn: useSyncService().conflicts.list });
+export const useConflicts = () =>
+  useQuery({ queryKey: [MEAL_QUERIES, 'conflicts'], queryFn: useSyncService().conflicts.list });
 
 export const useConflictChoice = () => {
   const { conflicts } = useSyncService();
   const cache = useQueryClient();
   return useMutation({
     mutationFn: ({ edit, choice }: { edit: KeptEdit; choice: 'restore' | 'drop' }) => conflicts[choice](edit),
-    onSettled: () => cache.invalidateQueries({ queryKey: CONFLICTS_QUERY }),
+    onSettled: () => cache.invalidateQueries({ queryKey: [MEAL_QUERIES] }),
   });
 };

@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
+import { CLEARED, isSameContent } from '@/features/meals/meal-content';
 import type { MealEntry, MealVersion } from '@/features/meals/meal.types';
 import { purgeMeals, putMeals, readAllMeals, readMealsById } from '@/features/meals/meals.repository';
-import { CLEARED, isSameContent } from '@/features/meals/meals.service';
 import type { Sql } from '@/lib/database/database';
 import { HISTORY_LIMIT } from './cloud-file';
 import { keepEdits } from './conflicts.repository';

@@ -21,7 +21,7 @@ export const DraftRow = ({ draft: { mealId, photo, needsTime, time }, onSetTime,
       <View style={styles.row}>
         <PhotoView photo={photo} pickedHere size="thumbnail" style={styles.photo} />
         <View style={styles.words}>
-          <Words weight="bold" color={time === null ? palette.aboveText : palette.ink}>
+          <Words weight="bold" color={time === null ? palette.danger : palette.ink}>
             {time === null ? 'Needs time' : dateLabel(time, locale)}
           </Words>
           {time !== null && <Words color={palette.quiet}>{clockLabel(time, locale)}</Words>}

@@ -1,5 +1,6 @@
 import { group } from 'd3-array';
 import type { CarbSample, HealthStore } from '@/features/health/health.types';
+import { isoTime } from '@/features/health/time-range';
 import type { Database } from '@/lib/database/database';
 import { withDeadline } from '@/lib/deadline';
 import { SECOND, widenSpan } from '@/lib/time/span';
@@ -15,8 +16,6 @@ import {
 
 /** Waits for one call to the health store, but not for ever. */
 export const askHealth = <Result>(call: Promise<Result>) => withDeadline(call, 30 * SECOND);
-
-const iso = (time: number) => new Date(time).toISOString();
 
 const agrees = (sample: CarbSample, { wanted }: CarbWork) =>
   wanted !== null && sample.time === wanted.time && Math.abs(sample.grams - wanted.grams) < 0.001;
@@ -50,13 +49,13 @@ export const createSampleCorrector = (database: Database, health: HealthStore) =
     const times = works.flatMap((work) => work.times);
     if (works.length > 1)
       return health.listCarbs(widenSpan({ from: Math.min(...times), to: Math.max(...times) }, SECOND));
-    return (await Promise.all(times.map((time) => health.findCarbs(iso(time), works[0].mealId)))).flat();
+    return (await Promise.all(times.map((time) => health.findCarbs(isoTime(time), works[0].mealId)))).flat();
   };
 
   const write = (work: CarbWork) => {
     const { mealId, wanted, mayWrite } = work;
     if (!wanted || !mayWrite) return null;
-    return change([work], health.writeCarbs(iso(wanted.time), wanted.grams, { mealId, version: wanted.version }));
+    return change([work], health.writeCarbs(isoTime(wanted.time), wanted.grams, { mealId, version: wanted.version }));
   };
 
   return async (mealIds: string[], canSearch: boolean) => {

@@ -8,6 +8,7 @@ import { explain } from '@/lib/errors';
 import { listLabel } from '@/lib/locale/lists';
 import { usePhoneLocale } from '@/lib/locale/locale.store';
 import { decimalLabel } from '@/lib/locale/numbers';
+import { CLEARED } from '../meal-content';
 import { isSamePhoto, photoFields, photoOf } from '../meal-photo';
 import type { MealContent, MealEntry } from '../meal.types';
 import { checkMealFields, type MealErrors, type MealFields } from '../meal.validation';
@@ -28,11 +29,9 @@ export const useMealToEdit = (id: string) => {
 export type OpenedMeal = MealContent & Partial<Pick<MealEntry, 'id'>>;
 
 export const newMealAt = (time: number, readingId: string | null = null): OpenedMeal => ({
+  ...CLEARED,
   time: Math.round(time),
   readingId,
-  ...photoFields(null),
-  note: '',
-  carbsG: null,
 });
 
 export const useMealEditor = (opened: OpenedMeal) => {

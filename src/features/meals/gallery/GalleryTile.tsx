@@ -4,10 +4,10 @@ import { Panel } from '@/components/Panel';
 import { Tappable } from '@/components/Tappable';
 import { Words } from '@/components/Words';
 import { usePhoneLocale } from '@/lib/locale/locale.store';
-import { decimalLabel } from '@/lib/locale/numbers';
 import { clockLabel } from '@/lib/time/labels';
 import { gaps, palette } from '@/styles/tokens';
 import { photoOf } from '../meal-photo';
+import { carbsLabel } from '../meal-words';
 import type { MealEntry } from '../meal.types';
 import { MealPhoto } from '../MealPhoto';
 
@@ -26,7 +26,7 @@ const Tile = ({ meal, onOpen, onShowOnTimeline }: GalleryTileProps) => {
         <View style={styles.words}>
           <Words weight="bold">
             {clock}
-            {meal.carbsG !== null && ` · ${decimalLabel(meal.carbsG, locale)}\u00a0g`}
+            {meal.carbsG !== null && ` · ${carbsLabel(meal.carbsG, locale)}`}
           </Words>
           {meal.note ? (
             <Words size="caption" color={palette.quiet} numberOfLines={2}>

@@ -18,7 +18,7 @@ const placesIn = (names: string[]) =>
 
 /** The format that this app exports. Columns are found by name. */
 export const ownFormat: FileFormat = {
-  name: 'Glucose Timeline Log',
+  name: 'Glucose Timeline',
   isVendors: false,
 
   isHeader(cells) {
