@@ -19,8 +19,8 @@ test.beforeEach(({ page }) => openApp(page));
 
 test('two taps on Save make one meal and one sample, at a time with no reading', async ({ page }) => {
   await startMeal(page, '12,5');
-  await expect(page.getByTestId('meal-reading')).toContainText('No reading within 10 min');
-  await expect(page.getByText('Carbs are saved to Health, where other apps can read them.')).toBeVisible();
+  await expect(page.getByTestId('meal-reading')).toContainText('No reading within 15 min');
+  await expect(page.getByText('Carbs are saved to the health store, where other apps can read them.')).toBeVisible();
   await page.getByTestId('meal-save').evaluate((button) => [button.click(), button.click()]);
   await expect(page.getByTestId('period-title')).toContainText('22 Jan 2024');
   await expect(page.getByTestId('meal-save')).toBeHidden();

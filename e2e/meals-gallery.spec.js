@@ -121,6 +121,7 @@ test('a photo opens its meal, and "Show on timeline" opens its day', async ({ pa
   await page.getByTestId('gallery-show').click();
   await expect(page.getByTestId('period-title')).toBeVisible();
   await expect(page.getByTestId('period-title')).toContainText('21 Jan 2024');
+  await expect(page.getByTestId('framed-meal')).toContainText('35 g');
 });
 
 test('a missing photo shows the placeholder with its note and carbs, and is never fetched', async ({ page }) => {

@@ -17,21 +17,23 @@ export const BulkAddPage = ({ navigation }: PageProps<'BulkAdd'>) => {
     detail: 'These photos have not been added as meals.',
   });
 
-  const footer = (drafts.length > 0 || failure) && (
+  const notices = (failure || untimed > 0) && (
     <>
       {failure && <AmberNotice testID="bulk-failure" message={failure} />}
       {untimed > 0 && <AmberNotice message={`Drop or set a time for ${countOf(untimed, 'photo', locale)}.`} />}
-      <ActionButton
-        testID="bulk-confirm"
-        label={`Add ${countOf(drafts.length, 'meal', locale)}`}
-        disabled={busy || untimed > 0 || !drafts.length}
-        onPress={() => bulk.confirm(leave)}
-      />
     </>
+  );
+  const footer = drafts.length > 0 && (
+    <ActionButton
+      testID="bulk-confirm"
+      label={`Add ${countOf(drafts.length, 'meal', locale)}`}
+      disabled={busy || untimed > 0 || !drafts.length}
+      onPress={() => bulk.confirm(leave)}
+    />
   );
 
   return (
-    <Page title="Add photos" modal onBack={navigation.goBack} scrolls={false} footer={footer}>
+    <Page title="Add photos" modal onBack={navigation.goBack} scrolls={false} notices={notices} footer={footer}>
       <DraftList bulk={bulk} />
       {!busy && question}
     </Page>

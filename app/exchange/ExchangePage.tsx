@@ -1,3 +1,5 @@
+import { useEffect, useRef } from 'react';
+import type { ScrollView } from 'react-native';
 import { Page } from '@/components/Page';
 import { useExport } from '@/features/exchange/export.vm';
 import { useImport } from '@/features/exchange/import.vm';
@@ -16,11 +18,19 @@ export const ExchangePage = ({ navigation }: PageProps<'Exchange'>) => {
     exporting.cancel();
     return importing.confirm();
   };
+
+  // A long preview leaves the page scrolled past the shorter step that follows it.
+  const scroller = useRef<ScrollView>(null);
+  const step = importing.job?.state;
+  useEffect(() => {
+    scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [step]);
+
   return (
-    <Page title="Export/Import" onBack={navigation.goBack}>
+    <Page title="Export/Import" onBack={navigation.goBack} scrollRef={scroller}>
       <ImportCard model={{ ...importing, confirm }} disabled={busy} onDone={() => navigation.popTo('Timeline')} />
       <ExportCard model={exporting} disabled={busy} />
-      {importing.job?.state === 'writing' && <LeaveGuard />}
+      {step === 'writing' && <LeaveGuard />}
     </Page>
   );
 };

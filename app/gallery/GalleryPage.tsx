@@ -13,8 +13,8 @@ export const GalleryPage = ({ navigation }: PageProps<'Gallery'>) => (
   >
     <GalleryList
       onOpen={({ id }) => navigation.navigate('MealEditor', { mealId: id })}
-      onShowOnTimeline={({ time }) => {
-        timeline().showMoment(time);
+      onShowOnTimeline={({ id, time }) => {
+        timeline().showMoment(time, { kind: 'meals', ids: [id] });
         navigation.popTo('Timeline');
       }}
     />

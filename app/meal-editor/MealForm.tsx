@@ -4,6 +4,7 @@ import { ActionButton } from '@/components/ActionButton';
 import { AmberNotice } from '@/components/AmberNotice';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { Page } from '@/components/Page';
+import { STORE_WORDS } from '@/features/health/store-words';
 import { useMealEditor, type OpenedMeal } from '@/features/meals/editor/editor.vm';
 import { MealFormFields } from '@/features/meals/editor/MealFormFields';
 import { MealPhotoField } from '@/features/meals/editor/MealPhotoField';
@@ -15,12 +16,7 @@ import { timeline } from '@/features/timeline/timeline.store';
 import type { PageProps } from '../routes';
 import { useLeaveGuard } from '../useLeaveGuard';
 
-type MealFormProps = {
-  opened: OpenedMeal;
-  /** The value of the reading that was tapped. */ mgdl?: number;
-};
-
-export const MealForm = ({ opened, mgdl }: MealFormProps) => {
+export const MealForm = ({ opened }: { opened: OpenedMeal }) => {
   const navigation = useNavigation<PageProps<'MealEditor'>['navigation']>();
   const editor = useMealEditor(opened);
   const twin = useTwinMeal(editor, !opened.id);
@@ -43,29 +39,31 @@ export const MealForm = ({ opened, mgdl }: MealFormProps) => {
   };
 
   const saveLabel = twin ? 'Save as another meal' : 'Save';
-  const footer = (
+  const notices = (editor.failure || twin) && (
     <>
       {editor.failure && <AmberNotice testID="meal-failure" message={editor.failure} />}
-      {twin && !editor.failure && (
-        <TwinNotice twin={twin} onOpen={(mealId) => navigation.replace('MealEditor', { mealId })} />
-      )}
-      <ActionButton
-        testID="meal-save"
-        label={editor.isSaving ? 'Saving…' : saveLabel}
-        disabled={editor.busy}
-        onPress={save}
-      />
+      {twin && <TwinNotice twin={twin} onOpen={(mealId) => navigation.replace('MealEditor', { mealId })} />}
     </>
+  );
+  const footer = (
+    <ActionButton
+      testID="meal-save"
+      label={editor.isSaving ? 'Saving…' : saveLabel}
+      disabled={editor.busy}
+      onPress={save}
+    />
   );
 
   return (
-    <Page title={opened.id ? 'Edit meal' : 'Add meal'} modal onBack={navigation.goBack} footer={footer}>
+    <Page
+      title={opened.id ? 'Edit meal' : 'Add meal'}
+      modal
+      onBack={navigation.goBack}
+      notices={notices}
+      footer={footer}
+    >
       {opened.id && <LostEditNotice mealId={opened.id} onReview={() => navigation.replace('Conflicts')} />}
-      <ReadingSummary
-        time={editor.fields.time}
-        readingId={editor.readingId}
-        knownMgdl={editor.readingId ? mgdl : undefined}
-      />
+      <ReadingSummary time={editor.fields.time} readingId={editor.readingId} />
       <MealFormFields editor={editor} />
       <MealPhotoField editor={editor} />
       {opened.id && (
@@ -80,7 +78,7 @@ export const MealForm = ({ opened, mgdl }: MealFormProps) => {
       {askingToDelete && (
         <ConfirmDialog
           title="Delete this meal?"
-          detail="Its note goes from all synced devices, and its carbs from Health. The photo stays in your library."
+          detail={`Its note goes from all synced devices, and its carbs from ${STORE_WORDS.name}. The photo stays in your library.`}
           confirmLabel="Delete"
           destructive
           onConfirm={remove}

@@ -15,16 +15,14 @@ export const OnboardingPage = () => {
   return (
     <Page
       title="Glucose Timeline"
+      notices={finish.isError && <AmberNotice message={`The app could not go on. ${explain(finish.error)}`} />}
       footer={
-        <>
-          {finish.isError && <AmberNotice message={`The app could not go on. ${explain(finish.error)}`} />}
-          <ActionButton
-            testID="onboarding-continue"
-            label="Continue"
-            disabled={finish.isPending}
-            onPress={() => finish.mutate()}
-          />
-        </>
+        <ActionButton
+          testID="onboarding-continue"
+          label="Continue"
+          disabled={finish.isPending}
+          onPress={() => finish.mutate()}
+        />
       }
     >
       <Words size="title" color={palette.quiet}>

@@ -54,8 +54,10 @@ const chooseTime = async (testID, time) => {
 test('with photos and carbs both refused, the meal saves, and the banner stays until Health takes them', async () => {
   phone.access = 'denied';
   device.health.refuseWrites = true;
-  await open('MealEditor', { time: NOON, reading: { id: 'r1', mgdl: 135.4 } });
-  expect(await screen.findByTestId('meal-reading')).toHaveTextContent('135 mg/dLReading of Mon 22 Jan 2024, 12:00');
+  device.health.records.glucose.push({ id: 'r1', time: NOON, mgdl: 135.4, source: 'Sensor' });
+  await open('MealEditor', { time: NOON, reading: { id: 'r1' } });
+  await screen.findByText('135 mg/dL');
+  expect(screen.getByTestId('meal-reading')).toHaveTextContent('135 mg/dLReading of Mon 22 Jan 2024, 12:00');
   await screen.findByText(/Photo access is off/);
   await type('meal-note', 'Lunch');
   await type('meal-carbs', '45');
@@ -92,6 +94,15 @@ test('a stored meal shows the reading at its time, though the reading ids have c
   await device.service.save('lunch', content({ readingId: device.health.records.glucose[1].id }));
   await open('MealEditor', { mealId: 'lunch' });
   await screen.findByText('100 mg/dL');
+});
+
+test("the editor's reading is the timeline's: never one that is left out, and a sensor's limit reads as one", async () => {
+  await device.health.writeBatch([
+    { type: 'glucose', time: NOON, mgdl: 4.7, source: 'Logbook' },
+    { type: 'glucose', time: NOON + 15 * 60_000, mgdl: 39, source: 'Dexcom G7' },
+  ]);
+  await open('MealEditor', { time: NOON });
+  await screen.findByText('<40 mg/dL');
 });
 
 test('access is asked for from the editor, and then a suggested photo is stored as a reference', async () => {

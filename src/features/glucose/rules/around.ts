@@ -5,7 +5,7 @@ import { linesIn } from './lines';
 import type { GlucoseReading } from './reading';
 import type { Trace } from './trace';
 
-const NEAR = 15 * MINUTE;
+export const NEAR = 15 * MINUTE;
 /** People test "two hours after" less punctually than a sensor does. */
 const NEAR_FOR_A_LATER_PRICK = 30 * MINUTE;
 const MEAL_CHECK = 2 * HOUR;

@@ -1,5 +1,6 @@
 import { DateTimeField } from '@/components/DateTimeField';
 import { TextField } from '@/components/TextField';
+import { STORE_WORDS } from '@/features/health/store-words';
 import { useClock } from '@/lib/time/clock.store';
 import { MINUTE } from '@/lib/time/span';
 import { NOTE_LIMIT, noteLength } from '../meal.validation';
@@ -26,7 +27,7 @@ export const MealFormFields = ({ editor: { fields, errors, setField } }: MealFor
         label="Carbs (g)"
         placeholder="Optional"
         inputMode="decimal"
-        hint="Carbs are saved to Health, where other apps can read them."
+        hint={`Carbs are saved to ${STORE_WORDS.name}, where other apps can read them.`}
         value={fields.carbs}
         error={errors.carbs}
         onChangeText={(carbs) => setField('carbs', carbs)}
