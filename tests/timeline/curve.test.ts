@@ -1,7 +1,8 @@
 import { group } from 'd3-array';
 import * as fc from 'fast-check';
 import { timeScale } from '@/features/timeline/plot/time-scale';
-import { curvePaths, thinnedPoints } from '@/features/timeline/views/day/layout/curve';
+import { curveThrough, thinnedPoints } from '@/features/timeline/views/day/layout/curve';
+import { beyondEdge } from '@/features/timeline/views/day/layout/curve-pieces';
 import { MINUTE, SECOND } from '@/lib/time/span';
 import { at, between, sample, series, traceOf, WHOLE_DAY } from '../glucose/support';
 import { dayChart, textsOf } from './support/charts';
@@ -45,7 +46,7 @@ test('the path passes through every point and never leaves the range of its two 
       const points = thinnedPoints(run, timeScale(frame, span).x, frame.y).filter(
         (point, index, all) => point.x !== all[index - 1]?.x || point.y !== all[index - 1].y,
       );
-      const commands = commandsOf(curvePaths(thinnedPoints(run, timeScale(frame, span).x, frame.y), frame).line);
+      const commands = commandsOf(curveThrough(thinnedPoints(run, timeScale(frame, span).x, frame.y)).line);
       const isBetween = (point, a, b) =>
         ['x', 'y'].every(
           (axis) =>
@@ -61,6 +62,26 @@ test('the path passes through every point and never leaves the range of its two 
     }),
     { numRuns: 300 },
   );
+});
+
+test('the part that is coloured as above holds every point over the band, and nothing under its edge', () => {
+  fc.assert(
+    fc.property(anyRun, anySpan, (run, span) => {
+      const points = thinnedPoints(run, timeScale(frame, span).x, frame.y);
+      const { pieces } = curveThrough(points);
+      fc.pre(pieces.length > 0);
+      const drawn = commandsOf(beyondEdge(pieces, frame.bandTop, -1).line).flat();
+      const isDrawn = ({ x, y }) => drawn.some((point) => Math.hypot(point.x - x, point.y - y) < 2 * ROUNDING);
+      expect(drawn.filter(({ y }) => y > frame.bandTop + ROUNDING)).toEqual([]);
+      expect(points.filter((point) => point.y < frame.bandTop && !isDrawn(point))).toEqual([]);
+    }),
+  );
+});
+
+test('the colour changes where the curve crosses the edge, and not at the next reading', () => {
+  const chart = dayChart(traceOf(series(at('10:00'), [110, 100, 50, 100, 110])), { span: between('10:00', '10:30') });
+  const ends = commandsOf(chart.outside.find(({ side }) => side === 'below').path).map((points) => points.at(-1).y);
+  expect(ends).toEqual([70, 50, 70].map((mgdl) => expect.closeTo(chart.frame.y(mgdl), 0)));
 });
 
 test("thinning keeps each column's lowest and highest, and invents no point", () => {

@@ -10,25 +10,15 @@ const STOPS = [
   [1, 'below'],
 ] as const;
 
-type PaintOptions = {
-  inks?: Record<SideInk, string>;
-  opacity?: Record<SideInk, number>;
-  /** How far the band's colour reaches past its edges, so that a line along one is wholly the band's. */
-  reach?: number;
-};
-
 /** A fill or stroke that changes colour at the band's edges. Its `gradient` goes in the drawing's `Defs`. */
-export const useSidePaint = (
-  { bandTop, bandBottom }: PlotFrame,
-  { inks = SIDE_INKS, opacity, reach = 0 }: PaintOptions = {},
-) => {
+export const useSidePaint = ({ bandTop, bandBottom }: PlotFrame, opacity?: Record<SideInk, number>) => {
   const id = useId();
   return {
     url: `url(#${id})`,
     gradient: (
-      <LinearGradient id={id} gradientUnits="userSpaceOnUse" x1={0} x2={0} y1={bandTop - reach} y2={bandBottom + reach}>
+      <LinearGradient id={id} gradientUnits="userSpaceOnUse" x1={0} x2={0} y1={bandTop} y2={bandBottom}>
         {STOPS.map(([offset, side]) => (
-          <Stop key={offset} offset={offset} stopColor={inks[side]} stopOpacity={opacity?.[side] ?? 1} />
+          <Stop key={offset} offset={offset} stopColor={SIDE_INKS[side]} stopOpacity={opacity?.[side] ?? 1} />
         ))}
       </LinearGradient>
     ),

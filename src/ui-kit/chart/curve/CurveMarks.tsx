@@ -1,18 +1,18 @@
 import { StyleSheet } from 'react-native';
-import Svg, { Defs, Rect } from 'react-native-svg';
+import Svg, { Rect } from 'react-native-svg';
 import { palette } from '@/styles/tokens';
 import { useHandle } from '../../handles';
 import { SIDE_INKS, ZONE_INKS } from '../../inks';
 import type { PlotFrame } from '../chart.types';
 import { Shape } from '../Shape';
-import { useSidePaint } from '../side-paint';
 import { CURVE_WIDTH, type CurveLayout } from './curve.types';
 
 export const SHADE_OPACITY = { walking: 0.2, workout: 0.2 };
 
 const LINE = { fill: 'none', strokeWidth: CURVE_WIDTH, strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
-const LINE_PAINT = { reach: CURVE_WIDTH / 2 + 0.5 };
-const FILL_PAINT = { inks: ZONE_INKS, opacity: { below: 0.32, in: 0, above: 0.32 } };
+const AREA_OPACITY = 0.32;
+/** Outside the band the curve is drawn over, a little wider, so that no fringe of the band's colour shows. */
+const OVERDRAWN = { ...LINE, strokeWidth: CURVE_WIDTH + 0.6 };
 
 /** The day from back to front: hours, walking, workouts, then the curve. */
 export const CurveMarks = ({ frame, layout }: { frame: PlotFrame; layout: CurveLayout }) => {
@@ -20,8 +20,6 @@ export const CurveMarks = ({ frame, layout }: { frame: PlotFrame; layout: CurveL
   const { left } = layout.canvas;
   // On a phone the library cuts a size to a whole number, and would scale the drawing to fit.
   const width = Math.ceil(layout.canvas.width);
-  const line = useSidePaint(frame, LINE_PAINT);
-  const fill = useSidePaint(frame, FILL_PAINT);
   const handle = useHandle();
   return (
     <Svg
@@ -30,10 +28,6 @@ export const CurveMarks = ({ frame, layout }: { frame: PlotFrame; layout: CurveL
       viewBox={`${left} 0 ${width} ${bottom}`}
       style={[styles.canvas, { left: left - frame.left }]}
     >
-      <Defs>
-        {line.gradient}
-        {fill.gradient}
-      </Defs>
       <Shape d={layout.hoursPath} stroke={palette.grid} strokeOpacity={0.55} />
       <Shape d={layout.midnightPath} stroke={palette.fieldEdge} strokeOpacity={0.6} />
       {layout.walking.map(({ path, strength }) => (
@@ -52,15 +46,17 @@ export const CurveMarks = ({ frame, layout }: { frame: PlotFrame; layout: CurveL
         />
       ))}
       <Shape d={layout.gapsPath} stroke={palette.quiet} strokeDasharray="1 3" />
-      <Shape d={layout.outsidePath} fill={fill.url} />
+      {layout.outside.map(({ side, areaPath }) => (
+        <Shape key={side} d={areaPath} fill={ZONE_INKS[side]} fillOpacity={AREA_OPACITY} />
+      ))}
       {layout.runs.map(({ path, isInView }, index) => (
-        <Shape key={index} testID={handle('curve-run', isInView)} d={path} stroke={line.url} {...LINE} />
+        <Shape key={index} testID={handle('curve-run', isInView)} d={path} stroke={SIDE_INKS.in} {...LINE} />
+      ))}
+      {layout.outside.map(({ side, path }) => (
+        <Shape key={side} d={path} stroke={SIDE_INKS[side]} {...OVERDRAWN} />
       ))}
       {layout.points.map(({ side, path }) => (
         <Shape key={side} d={path} fill={SIDE_INKS[side]} />
-      ))}
-      {layout.rims.map(({ side, path }) => (
-        <Shape key={side} d={path} stroke={SIDE_INKS[side]} {...LINE} />
       ))}
     </Svg>
   );

@@ -26,10 +26,8 @@ export type CurveLayout = {
   workouts: (Column & { isInView: boolean })[];
   /** One path for each unbroken line. */
   runs: { path: string; isInView: boolean }[];
-  /** From the curve to the band, wherever it is outside. */
-  outsidePath: string;
-  /** Where the curve runs outside the band by less than its own width. */
-  rims: SidePath[];
+  /** The curve where it is outside the band, and the area from there to the band. */
+  outside: (SidePath & { areaPath: string })[];
   /** Single sensor readings. */
   points: SidePath[];
   hoursPath: string;

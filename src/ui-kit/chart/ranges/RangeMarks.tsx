@@ -21,8 +21,8 @@ const fadedTo = (opacity: number) => ({ below: 1, in: opacity, above: opacity })
 /** Each day's range and its flags. A range has no stroke, so that nothing reaches beyond its low and high. */
 export const RangeMarks = ({ frame, layout, name, opacity }: RangeMarksProps) => {
   const paints = {
-    full: useSidePaint(frame, { opacity: fadedTo(opacity.full) }),
-    partial: useSidePaint(frame, { opacity: fadedTo(opacity.partial) }),
+    full: useSidePaint(frame, fadedTo(opacity.full)),
+    partial: useSidePaint(frame, fadedTo(opacity.partial)),
   };
   const handle = useHandle();
   return (

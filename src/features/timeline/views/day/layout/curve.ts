@@ -2,8 +2,9 @@ import { curveMonotoneX } from 'd3-shape';
 import type { GlucoseReading } from '@/features/glucose/rules/reading';
 import { indexAtTime } from '@/lib/time/search';
 import type { Span } from '@/lib/time/span';
-import type { PlotFrame, Point } from '@/ui-kit/chart/chart.types';
+import type { Point } from '@/ui-kit/chart/chart.types';
 import { CURVE_WIDTH } from '@/ui-kit/chart/curve/curve.types';
+import { pieceText, pointText, type Piece } from './curve-pieces';
 
 /** The part of each run that crosses the span, with two readings more at each side to keep its shape there. */
 export const runsAcross = (runs: GlucoseReading[][], { from, to }: Span) =>
@@ -36,42 +37,19 @@ export const thinnedPoints = (run: GlucoseReading[], x: (time: number) => number
   return points;
 };
 
-const tenths = (value: number) => Math.round(value * 10) / 10;
-
-type BandEdges = Pick<PlotFrame, 'bandTop' | 'bandBottom'>;
-
-/**
- * A monotone curve, which passes through every point and never beyond one. `outside` is each piece of it that leaves
- * the band, closed along the band's middle.
- */
-export const curvePaths = (points: Point[], { bandTop, bandBottom }: BandEdges) => {
-  const middle = tenths((bandTop + bandBottom) / 2);
-  const isOutside = (y: number) => y < bandTop || y > bandBottom;
-  let [line, outside, isOpen] = ['', '', false];
-  let [penX, penY] = [0, 0];
-
-  const close = () => {
-    if (isOpen) outside += `V${middle}z`;
-    isOpen = false;
-  };
-  const draw = (command: string, x: number, y: number) => {
-    const piece = `${command}${tenths(x)} ${tenths(y)}`;
-    if (line && (isOutside(penY) || isOutside(y))) {
-      outside += isOpen ? piece : `M${tenths(penX)} ${middle}V${tenths(penY)}${piece}`;
-      isOpen = true;
-    } else close();
-    line += piece;
-    penX = x;
-    penY = y;
-  };
+/** A monotone curve, which passes through every point and never beyond one: its path, and the pieces of that. */
+export const curveThrough = (points: Point[]) => {
+  const pieces: Piece[] = [];
+  let [at] = points;
+  const lineTo = (x: number, y: number) => void pieces.push([at, (at = { x, y })]);
   const pen = {
-    moveTo: (x: number, y: number) => draw('M', x, y),
-    lineTo: (x: number, y: number) => draw('L', x, y),
-    // A piece no wider than the line is thick looks straight, and a straight one is a third of the text.
-    bezierCurveTo: (x1: number, y1: number, x2: number, y2: number, x: number, y: number) =>
-      draw(x - penX <= CURVE_WIDTH ? 'L' : `C${tenths(x1)} ${tenths(y1)} ${tenths(x2)} ${tenths(y2)} `, x, y),
-    closePath: () => {
-      line += 'h0.1';
+    moveTo: (_x: number, _y: number) => {},
+    closePath: () => {},
+    lineTo,
+    bezierCurveTo(x1: number, y1: number, x2: number, y2: number, x: number, y: number) {
+      // A piece no wider than the line is thick looks straight, and a straight one is a third of the text.
+      if (x - at.x <= CURVE_WIDTH) lineTo(x, y);
+      else pieces.push([at, { x: x1, y: y1 }, { x: x2, y: y2 }, (at = { x, y })]);
     },
   };
   // The curve calls only these four methods of a canvas.
@@ -79,17 +57,5 @@ export const curvePaths = (points: Point[], { bandTop, bandBottom }: BandEdges) 
   curve.lineStart();
   for (const { x, y } of points) curve.point(x, y);
   curve.lineEnd();
-  close();
-  return { line, outside };
-};
-
-/** The pieces that run just beyond an edge: under it where `direction` is 1, and over it where -1. */
-export const rimPath = (points: Point[], edge: number, direction: number) => {
-  const isOnRim = ({ y }: Point) => (y - edge) * direction > 0 && (y - edge) * direction < 1.2 * CURVE_WIDTH;
-  let path = '';
-  for (let index = 1; index < points.length; index++) {
-    const [a, b] = [points[index - 1], points[index]];
-    if (isOnRim(a) && isOnRim(b)) path += `M${tenths(a.x)} ${tenths(a.y)}L${tenths(b.x)} ${tenths(b.y)}`;
-  }
-  return path;
+  return { pieces, line: `M${pointText(points[0])}${pieces.map(pieceText).join('') || 'h0.1'}` };
 };

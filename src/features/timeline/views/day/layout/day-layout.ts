@@ -1,6 +1,6 @@
 import { rollups } from 'd3-array';
 import type { WalkingSlot } from '@/features/activity/steps';
-import { sideOf } from '@/features/glucose/rules/band';
+import { sideOf, type Side } from '@/features/glucose/rules/band';
 import { figuresOf } from '@/features/glucose/rules/figures';
 import type { GlucoseReading } from '@/features/glucose/rules/reading';
 import { clamp } from '@/lib/clamp';
@@ -16,7 +16,8 @@ import { tickStep, timeTicks } from '../../../plot/time-axis';
 import { timeScale, type TimeScale } from '../../../plot/time-scale';
 import { CLOSE_UP } from '../../../zoom';
 import { gapsAround, workoutsIn, workoutSpan, type DayContent } from '../day-content';
-import { curvePaths, rimPath, runsAcross, thinnedPoints } from './curve';
+import { curveThrough, runsAcross, thinnedPoints } from './curve';
+import { beyondEdge } from './curve-pieces';
 import { axisLabels, captionLabels, gapLabels, valueLabels } from './day-labels';
 import { mealMarkers, workoutMarkers } from './markers';
 
@@ -67,7 +68,11 @@ export const layoutDay = (frame: Frame, span: Span, drawn: Span, content: DayCon
 
   const runs = runsAcross(trace.runs(), drawn);
   const lines = runs.map((run) => thinnedPoints(run, scale.x, frame.y));
-  const curves = lines.map((points) => curvePaths(points, frame));
+  const curves = lines.map(curveThrough);
+  const outside = (side: Side, edge: number, direction: number) => {
+    const parts = curves.map(({ pieces }) => beyondEdge(pieces, edge, direction));
+    return { side, path: parts.map(({ line }) => line).join(''), areaPath: parts.map(({ area }) => area).join('') };
+  };
   const crossesCurve = (box: Box) => lines.some((points) => lineTouches(points, box, true));
   const dots = layoutDots(frame, scale, drawn, content);
   const dotBoxes = dots.map((dot) => squareAround(dot, DOT_SIZE));
@@ -95,11 +100,7 @@ export const layoutDay = (frame: Frame, span: Span, drawn: Span, content: DayCon
       .map(workoutSpan)
       .map((workout) => ({ ...scale.column(workout, NARROWEST_WORKOUT, drawn), isInView: spanMeets(span, workout) })),
     runs: curves.map(({ line }, index) => ({ path: line, isInView: runsAcross([runs[index]], span).length > 0 })),
-    outsidePath: curves.map(({ outside }) => outside).join(''),
-    rims: [
-      { side: 'below', path: lines.map((points) => rimPath(points, frame.bandBottom, 1)).join('') },
-      { side: 'above', path: lines.map((points) => rimPath(points, frame.bandTop, -1)).join('') },
-    ],
+    outside: [outside('below', frame.bandBottom, 1), outside('above', frame.bandTop, -1)],
     points: pathsBySide(layoutPoints(frame, scale, runs)),
     hoursPath: uprightsPath(uprights, top, bottom),
     midnightPath: uprightsPath(midnights, top, bottom),
