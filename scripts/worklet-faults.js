@@ -7,7 +7,7 @@ const ts = require('typescript');
 const UI_THREAD_PACKAGES = /node_modules\/(typescript\/lib|react-native-(reanimated|worklets|gesture-handler))\//;
 const GESTURE_PACKAGE = /node_modules\/react-native-gesture-handler\//;
 /** Worklets gives the UI thread these too. */
-const TIMERS = /^(set|clear)Timeout$/;
+const TIMERS = /^(setTimeout|clearTimeout|requestAnimationFrame)$/;
 const HANDS_TO_JS = /\b(runOnJS|scheduleOnRN)$/;
 const MAY_HOLD_WORKLETS = /worklet|react-native-reanimated|react-native-gesture-handler/;
 
