@@ -71,7 +71,18 @@ test('under the fingers nothing stretches, goes blank or jumps, and the figures 
   await page.clock.install({ time: '2024-01-23T23:00Z' });
   const { fingers, plot } = await openThreeDays(page);
   await page.clock.pauseAt('2024-01-23T23:30Z');
-  const [drawFrames, rest] = [50, 200].map((time) => () => page.clock.runFor(time));
+  const rest = () => page.clock.runFor(200);
+  // Chromium confirms a move before the page has had it.
+  await page.evaluate(() => {
+    window.fingerXs = {};
+    addEventListener('pointermove', ({ pointerId, x }) => (window.fingerXs[pointerId] = x), true);
+    addEventListener('pointerup', () => (window.fingerXs = {}), true);
+  });
+  const drawWithFingersAt = async (...xs) => {
+    const arrived = expect.arrayContaining(xs.map((x) => expect.closeTo(x, 0)));
+    await expect.poll(() => page.evaluate(() => Object.values(window.fingerXs))).toEqual(arrived);
+    await page.clock.runFor(80);
+  };
   const over = (share) => plot.at(share, 250);
   const [walk, marker] = ['workout-band', 'workout-marker'].map((handle) => page.getByTestId(handle).first());
   const expectWalkAt = async (share, hoursShown) => {
@@ -80,8 +91,9 @@ test('under the fingers nothing stretches, goes blank or jumps, and the figures 
   };
   /** Leaves the finger down. The first 20 pt only start the pan. */
   const panBy = async (from, share) => {
-    await fingers.pull(over(from), { ...over(from), x: plot.x(from + share) + 20 * Math.sign(share) }, 3);
-    await drawFrames();
+    const x = plot.x(from + share) + 20 * Math.sign(share);
+    await fingers.pull(over(from), { ...over(from), x }, 3);
+    await drawWithFingersAt(x);
   };
 
   await test.step('in a pinch, text and markers keep their size', async () => {
@@ -96,7 +108,7 @@ test('under the fingers nothing stretches, goes blank or jumps, and the figures 
       [over(0.65), over(0.55)],
       [over(0.85), over(0.95)],
     ]);
-    await drawFrames();
+    await drawWithFingersAt(plot.x(0.55), plot.x(0.95));
     await expectHeader(page, DATE);
     await expectWalkAt(8.25 / 12, 12);
     expect(before).toHaveLength(3);
@@ -119,7 +131,7 @@ test('under the fingers nothing stretches, goes blank or jumps, and the figures 
     const second = over(0.3);
     await fingers.down(first, second);
     await fingers.move([first, second].map((point) => [point, spread(point)]));
-    await drawFrames();
+    await drawWithFingersAt(spread(second).x);
     await expectWalkAt(0.5, 6);
     await fingers.up();
     await expectHeader(page, DATE, '14:15–20:15');
