@@ -21,6 +21,6 @@ const StoredMeal = ({ mealId, onClose }: StoredMealProps) => {
 
 export const MealEditorPage = ({ navigation, route: { params } }: PageProps<'MealEditor'>) => {
   if ('mealId' in params) return <StoredMeal key={params.mealId} mealId={params.mealId} onClose={navigation.goBack} />;
-  const { time, reading } = params;
-  return <MealForm key={time} opened={newMealAt(time, reading?.id)} />;
+  const { time, readingId } = params;
+  return <MealForm key={time} opened={newMealAt(time, readingId)} />;
 };

@@ -55,7 +55,7 @@ test('with photos and carbs both refused, the meal saves, and the banner stays u
   phone.access = 'denied';
   device.health.refuseWrites = true;
   device.health.records.glucose.push({ id: 'r1', time: NOON, mgdl: 135.4, source: 'Sensor' });
-  await open('MealEditor', { time: NOON, reading: { id: 'r1' } });
+  await open('MealEditor', { time: NOON, readingId: 'r1' });
   await screen.findByText('135 mg/dL');
   expect(screen.getByTestId('meal-reading')).toHaveTextContent('135 mg/dLReading of Mon 22 Jan 2024, 12:00');
   await screen.findByText(/Photo access is off/);

@@ -15,4 +15,6 @@ export const carbsLabel = (grams: number, locale: PhoneLocale) => `${decimalLabe
 
 /** Enough to know a meal by: `45 g · Lentil soup`. */
 export const mealGlimpse = ({ carbsG, note }: MealContent, locale: PhoneLocale) =>
-  [typeof carbsG === 'number' ? carbsLabel(carbsG, locale) : 'no carbs', firstWords(note)].filter(Boolean).join(' · ');
+  [typeof carbsG === 'number' ? carbsLabel(carbsG, locale) : 'carbs not entered', firstWords(note)]
+    .filter(Boolean)
+    .join(' · ');

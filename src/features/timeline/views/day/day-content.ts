@@ -32,4 +32,4 @@ export const gapsAround = ({ trace, day, now }: DayContent, span: Span) => {
   return gaps.length && figuresOf(trace, around, now)?.shares.basis === 'time' ? gaps : [];
 };
 
-export const mealAtReading = ({ time, id, mgdl }: GlucoseReading): MealToEdit => ({ time, reading: { id, mgdl } });
+export const mealAtReading = ({ time, id }: GlucoseReading): MealToEdit => ({ time, readingId: id });

@@ -4,6 +4,7 @@ import { aroundMeal, aroundWorkout } from '@/features/glucose/rules/around';
 import { sideOf } from '@/features/glucose/rules/band';
 import type { GlucoseReading } from '@/features/glucose/rules/reading';
 import { stretchesIn, type Stretch } from '@/features/glucose/rules/stretches';
+import { firstWords } from '@/features/meals/meal-words';
 import type { MealEntry } from '@/features/meals/meal.types';
 import { clockLabel, endClockLabel } from '@/lib/time/labels';
 import { within } from '@/lib/time/search';
@@ -17,16 +18,6 @@ import { framingGap, framingMeals, framingReading, framingStretch, framingWorkou
 import { workoutGlyph } from '../layout/markers';
 
 const SIDE_GLYPHS = { below: 'caret-down', in: 'ellipse', above: 'caret-up' } as const;
-const NOTE_LETTERS = 28;
-
-const firstWords = (note: string) => {
-  const letters = [...note.trim().replace(/\s+/g, ' ')];
-  if (letters.length <= NOTE_LETTERS) return letters.join('');
-  return `${letters
-    .slice(0, NOTE_LETTERS + 1)
-    .join('')
-    .replace(/,? \S*$/, '')}…`;
-};
 
 type Row = Omit<EventWords, 'time' | 'sentence'> & { at: number; framing: Framing };
 
