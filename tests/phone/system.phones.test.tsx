@@ -132,8 +132,8 @@ test("a tap on a marker's rim opens that meal, and not the reading beneath it", 
   const toMeal = ['open-gallery', 'open-bulk-add', 'bulk-choose', 'photo-option', 'photo-grid-confirm', 'bulk-confirm'];
   for (const testID of [...toMeal, 'page-back']) await press(testID);
 
-  // Just outside the badge, measured from its corner and then from the corner of each view around it.
-  const rim = { x: -8, y: 11 };
+  // Beside the badge, measured from its target's corner and then from the corner of each view around it.
+  const rim = { x: 3, y: 22 };
   for (let view = marks('meal-marker')[0]; view.type !== GestureDetector; view = view.parent) {
     const {
       left = 0,
