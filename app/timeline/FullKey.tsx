@@ -1,10 +1,8 @@
-import { StyleSheet } from 'react-native';
 import { Words } from '@/components/Words';
 import { useGlucoseDisplay } from '@/features/glucose/unit.vm';
 import type { PartProps } from '@/features/timeline/view.types';
 import { viewFor } from '@/features/timeline/views';
 import { zoneNames } from '@/features/timeline/wording/zone-names';
-import { gaps } from '@/styles/tokens';
 import { ChartKey } from '@/ui-kit/chart/ChartKey';
 
 /** Explains the marks on the chart, and the colours of the figures' bar. */
@@ -17,9 +15,7 @@ export const FullKey = (props: PartProps) => {
       <Words size="axis" weight="medium">
         Zones, in {display.unit}
       </Words>
-      <ChartKey entries={zoneNames(display)} style={styles.zones} />
+      <ChartKey entries={zoneNames(display)} />
     </>
   );
 };
-
-const styles = StyleSheet.create({ zones: { columnGap: gaps.xs, justifyContent: 'space-between', maxWidth: 400 } });

@@ -44,7 +44,7 @@ export const ComparisonTable = ({ width, columns, rows }: ComparisonTableProps) 
         </Words>
         {columns.map(({ title, notes }, index) => (
           <Words key={index} size="caption" {...lookOf(index)} style={cell}>
-            {title}
+            {title.replace(' – ', ' –\n')}
             <Words size="axis" color={palette.quiet}>
               {notes.map((note) => `\n${note}`)}
             </Words>

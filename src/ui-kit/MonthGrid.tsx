@@ -22,6 +22,7 @@ type MonthGridProps = {
 
 export const MonthGrid = ({ month, chosen, today, dotted, onMonth, onPick }: MonthGridProps) => {
   const locale = usePhoneLocale();
+  const isLarge = useTextScale() > 1.2;
   const { days, from } = periodOf('month', month, locale.firstWeekday);
   const firstWeek = periodOf('week', month, locale.firstWeekday).days;
   const lastMonth = firstDateOf('month', today, locale.firstWeekday);
@@ -43,7 +44,7 @@ export const MonthGrid = ({ month, chosen, today, dotted, onMonth, onPick }: Mon
         onPress={() => onPick(date)}
         style={[styles.column, styles.cell, date === today && styles.today, isChosen && styles.chosen]}
       >
-        <Words weight="medium" color={isChosen ? palette.onDark : palette.ink}>
+        <Words size={isLarge ? 'axis' : 'body'} weight="medium" color={isChosen ? palette.onDark : palette.ink}>
           {index + 1}
         </Words>
         <View style={[styles.dot, isDotted && { backgroundColor: isChosen ? palette.onDark : palette.teal }]} />
@@ -51,7 +52,6 @@ export const MonthGrid = ({ month, chosen, today, dotted, onMonth, onPick }: Mon
     );
   };
 
-  const isLarge = useTextScale() > 1.2;
   const title = (
     <Words
       testID="calendar-month"

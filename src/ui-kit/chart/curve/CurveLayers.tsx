@@ -22,13 +22,13 @@ const SceneLayers = ({ frame, layout, onMarker, live }: CurveLayersProps & { liv
     <>
       <View style={[styles.window, { left, width, height: bottom }]}>
         <MovingLayer style={onScreen}>
-          <View style={[styles.fill, onRuler]}>
+          <View style={[styles.fill, styles.seeThrough, onRuler]}>
             <CurveMarks frame={frame} layout={layout} />
           </View>
         </MovingLayer>
       </View>
       <View testID={handle('time-axis')} style={[styles.axis, { left, top: bottom, width }]} />
-      <View style={[styles.window, styles.seeThrough, { width: right + DOT_SIZE / 2, height }]}>
+      <View style={[styles.window, { width: right + DOT_SIZE / 2, height }]}>
         <Rail ruler={ruler}>
           <PinnedLabels labels={layout.labels} fontSize={fontSize} />
           <PinnedDots layout={layout} />
@@ -49,7 +49,7 @@ export const CurveLayers = (props: CurveLayersProps) => {
 };
 
 const styles = StyleSheet.create({
-  window: { position: 'absolute', top: 0, overflow: 'hidden' },
+  window: { position: 'absolute', top: 0, overflow: 'hidden', pointerEvents: 'box-none' },
   axis: { position: 'absolute', bottom: 0 },
   fill: { flex: 1 },
   seeThrough: { pointerEvents: 'box-none' },

@@ -7,7 +7,7 @@ import type { PlotFrame } from '../chart.types';
 import { Shape } from '../Shape';
 import { CURVE_WIDTH, type CurveLayout } from './curve.types';
 
-export const SHADE_OPACITY = { walking: 0.2, workout: 0.2 };
+export const SHADE_OPACITY = { walking: 0.17, workout: 0.17 };
 
 const LINE = { fill: 'none', strokeWidth: CURVE_WIDTH, strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
 const AREA_OPACITY = 0.32;
@@ -62,4 +62,5 @@ export const CurveMarks = ({ frame, layout }: { frame: PlotFrame; layout: CurveL
   );
 };
 
-const styles = StyleSheet.create({ canvas: { position: 'absolute', top: 0 } });
+// A browser holds on to the element under a finger, and a page turn replaces this one.
+const styles = StyleSheet.create({ canvas: { position: 'absolute', top: 0, pointerEvents: 'box-none' } });

@@ -15,6 +15,9 @@ type RangeMarksProps = {
   opacity: { full: number; partial: number };
 };
 
+/** A shorter range, such as one reading's, would hardly show if it were faded. */
+const SHORTEST_FADED = 4;
+
 /** What lies below the band is never faded. */
 const fadedTo = (opacity: number) => ({ below: 1, in: opacity, above: opacity });
 
@@ -43,7 +46,7 @@ export const RangeMarks = ({ frame, layout, name, opacity }: RangeMarksProps) =>
             height={height}
             rx={Math.min(2, width / 4, height / 4)}
             fill={side ? SIDE_INKS[side] : paints[kind].url}
-            fillOpacity={side ? fadedTo(opacity[kind])[side] : 1}
+            fillOpacity={side && height > SHORTEST_FADED ? fadedTo(opacity[kind])[side] : 1}
           />
         );
       })}
