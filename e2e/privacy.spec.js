@@ -5,10 +5,12 @@ const { openSettingsWithKeptEdits } = require('./support/kept-edits');
 const { photoFiles, previewPhotos } = require('./support/photos');
 
 const VISITED = 'Onboarding Timeline Calendar MealEditor Gallery BulkAdd Exchange Settings Conflicts About'.split(' ');
+/** A browser always has a picker of its own, and so never opens this. */
+const ONLY_ON_PHONES = ['PhotoGrid'];
 
 test('the tour below knows every screen', () => {
   const screens = [...readFileSync('app/AppNavigator.tsx', 'utf8').matchAll(/Screen\s+name="(\w+)"/g)];
-  expect(screens.map(([, name]) => name).sort()).toEqual(VISITED.toSorted());
+  expect(screens.map(([, name]) => name).sort()).toEqual([...VISITED, ...ONLY_ON_PHONES].sort());
 });
 
 test("no request leaves the page's origin, on any screen", async ({ page, context, baseURL }) => {

@@ -60,10 +60,15 @@ const expectSteadyBand = async (page) => {
 
 test('the whole chart fits above the toolbar, with a tall band that stays in place', async ({ page }) => {
   await openToday(page, 390, 844);
-  for (const [width, height, leastBand] of [
-    [390, 844, 120],
-    [375, 667, 75],
+  const session = await page.context().newCDPSession(page);
+  for (const [width, height, leastBand, insets] of [
+    [390, 844, 120, { top: 47, bottom: 34 }],
+    [375, 667, 75, { top: 20, bottom: 0 }],
   ]) {
+    await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+    await expect
+      .poll(async () => Math.abs((await page.getByTestId('timeline-page').boundingBox()).y - insets.top))
+      .toBeLessThan(5);
     await page.setViewportSize({ width, height });
     const overhang = () =>
       page.getByRole('radiogroup', { name: /Hours shown|Period/ }).evaluate((chips) => {

@@ -195,3 +195,15 @@ test('rolling periods open from the address and turn by a swipe, and each of 90 
     await expect(page.getByTestId('stat-count')).toHaveText(String(2 * days));
   }
 });
+
+test('a day opened from far down the list by time has its chart in view', async ({ page }) => {
+  const lowEachNight = sensorRows(on('01'), 20 * 24, (minute) => (minute % 1440 === 195 ? 60 : 110), 15);
+  await openWith(page, lowEachNight, 'month', '2024-02-05');
+  await page.getByTestId('chart-by-time').click();
+  await (await fingersOn(page)).tap((await measurePlot(page)).at(3.25 / 24, 250));
+  await expect(page.getByTestId('selected-time')).toContainText('below 70 on 20 of 20 days');
+  await expect(page.getByTestId('days-list')).toContainText('at 03:00–03:30');
+  await page.getByTestId('day-row-2024-02-20').click();
+  await expect(page.getByTestId('period-subtitle')).toHaveText('01:45–04:45');
+  await expect(page.getByTestId('reference-band')).toBeInViewport({ ratio: 0.99 });
+});

@@ -92,6 +92,7 @@ describe('where history can be limited', () => {
     expect(hint()).not.toBeOnTheScreen();
     await goToDecember();
     expect(hint()).toHaveTextContent(WORDS.history);
+    expect(screen.getByText('Past data may not be allowed: see below.')).toBeVisible();
     await pressButton('Open settings');
     expect(health.settingsOpened()).toBe(1);
 
