@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { ChipChoice } from '@/components/ChipChoice';
 import { ROLLING_DAYS } from '@/features/timeline/place';
 import { timeline } from '@/features/timeline/timeline.store';
@@ -5,7 +6,7 @@ import type { PartProps } from '@/features/timeline/view.types';
 import { viewFor, viewsOf } from '@/features/timeline/views';
 
 /** Chooses among a unit's charts, and between its calendar period and its rolling ones. */
-export const PeriodControls = ({ shown, width }: PartProps) => {
+export const PeriodControls = memo(function PeriodControls({ shown, width }: PartProps) {
   const { unit } = shown;
   const { showChart, showPeriod } = timeline();
   const charts = viewsOf(unit).map((view) => ({
@@ -26,4 +27,4 @@ export const PeriodControls = ({ shown, width }: PartProps) => {
       <ChipChoice label="Period" chips={lengths} room={width} />
     </>
   );
-};
+});

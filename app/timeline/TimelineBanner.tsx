@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import { SegmentedChoice } from '@/components/SegmentedChoice';
 import type { Shown } from '@/features/timeline/shown.vm';
 import { timeline } from '@/features/timeline/timeline.store';
 import { datesLabel, hoursLabel } from '@/features/timeline/wording/period-wording';
 import { isNight } from '@/features/timeline/zoom';
 import { usePhoneLocale } from '@/lib/locale/locale.store';
-import { dayOf } from '@/lib/time/calendar';
+import { dayOf, type PeriodUnit } from '@/lib/time/calendar';
 import { useClock } from '@/lib/time/clock.store';
 import { durationLabel } from '@/lib/time/labels';
 import { spanLength } from '@/lib/time/span';
@@ -16,11 +17,15 @@ const UNITS = [
   { value: 'month', label: 'Month', testID: 'view-month' },
 ] as const;
 
-type TimelineBannerProps = { shown: Shown; width: number; onCalendar: () => void };
+const UnitChoice = memo(function UnitChoice({ unit }: { unit: PeriodUnit }) {
+  return <SegmentedChoice label="View" options={UNITS} value={unit} onChange={(next) => timeline().showPeriod(next)} />;
+});
 
-export const TimelineBanner = ({ shown, width, onCalendar }: TimelineBannerProps) => {
+type TimelineBannerProps = { shown: Shown; width: number; onOpen: (page: 'Calendar') => void };
+
+export const TimelineBanner = memo(function TimelineBanner({ shown, width, onOpen }: TimelineBannerProps) {
   const { unit, days, period, next, span, zoom } = shown;
-  const { step, showDate, showPeriod } = timeline();
+  const { step, showDate } = timeline();
   const locale = usePhoneLocale();
   const today = dayOf(useClock((clock) => clock.today));
   const window = zoom && !isNight(zoom, period.days[0].date) ? zoom : null;
@@ -46,10 +51,10 @@ export const TimelineBanner = ({ shown, width, onCalendar }: TimelineBannerProps
           disabled: !next && !zoom,
           onPress: () => showDate(today.date),
         },
-        { testID: 'open-calendar', glyph: 'calendar-outline', label: 'Calendar', onPress: onCalendar },
+        { testID: 'open-calendar', glyph: 'calendar-outline', label: 'Calendar', onPress: () => onOpen('Calendar') },
       ]}
     >
-      <SegmentedChoice label="View" options={UNITS} value={unit} onChange={(chosen) => showPeriod(chosen)} />
+      <UnitChoice unit={unit} />
     </PeriodBanner>
   );
-};
+});

@@ -66,7 +66,7 @@ export const TimelinePage = ({ navigation: { navigate } }: PageProps<'Timeline'>
         <EditMealContext value={editMeal}>
           <TimelineScroll screen={screen}>
             <View style={styles.head} onLayout={screen.onHeadLayout}>
-              <TimelineBanner shown={shown} width={cardWidth} onCalendar={() => navigate('Calendar')} />
+              <TimelineBanner shown={shown} width={cardWidth} onOpen={navigate} />
               <SampleNotice />
               {isFocused && <UnfinishedImportNotice />}
               {accessProblem ? (

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { ChipChoice, type Chip } from '@/components/ChipChoice';
 import { Tappable } from '@/components/Tappable';
@@ -9,13 +10,13 @@ import { useUnitToggle } from '../../unit-toggle.vm';
 import type { PartProps } from '../../view.types';
 import { isNight, nightBefore } from '../../zoom';
 import { zoomToLength } from './day-actions';
-import { useDay } from './day.vm';
+import { useDayGlucose } from './day.vm';
 
 const ZOOM_HOURS = [3, 6, 12];
 const BACK_TO = { day: 'Back', week: 'Week', month: 'Month' };
 
 /** The way back where there is one, and otherwise the unit. */
-const Corner = () => {
+const Corner = memo(function Corner() {
   const from = useTimeline(({ trail }) => trail.at(-1)?.position.unit);
   const unit = useUnitToggle();
   const { text, ...button } = from
@@ -33,10 +34,10 @@ const Corner = () => {
       </Words>
     </Tappable>
   );
-};
+});
 
 export const DayControls = ({ shown: { period, span, zoom }, width }: PartProps) => {
-  const { content } = useDay(period);
+  const glucose = useDayGlucose(period);
   const { date } = period.days[0];
   const { zoomTo } = timeline();
   const chips: Chip[] = [
@@ -44,7 +45,7 @@ export const DayControls = ({ shown: { period, span, zoom }, width }: PartProps)
       label: `${hours} h`,
       testID: `zoom-${hours}h`,
       chosen: spanLength(span) === hours * HOUR,
-      onPress: () => zoomToLength(hours * HOUR, span, content),
+      onPress: () => zoomToLength(hours * HOUR, span, glucose),
     })),
     { label: '24 h', testID: 'zoom-24h', chosen: !zoom, onPress: () => zoomTo(null) },
     { label: 'Night', testID: 'zoom-night', chosen: isNight(span, date), onPress: () => zoomTo(nightBefore(date)) },

@@ -7,7 +7,7 @@ import { NARROWEST_ZOOM } from '../../viewport/lens-moves';
 import { itemBeside, steppingActions } from '../../viewport/stepping';
 import type { Touches } from '../../viewport/touches';
 import { CLOSE_UP, windowAround } from '../../zoom';
-import { mealAtReading, type DayContent } from './day-content';
+import { mealAtReading, type DayContent, type DayGlucose } from './day-content';
 import { framingMeals, framingWorkouts, windowOfLength } from './framing';
 import type { DayLayout } from './layout/day-layout';
 import { readingUnder, tapTarget } from './layout/hit-test';
@@ -19,10 +19,10 @@ export const focusedReading = () => {
 };
 
 /** Zooms by a button. A reading that is in focus stays so. */
-export const zoomToLength = (length: number, span: Span, content: DayContent) => {
+export const zoomToLength = (length: number, span: Span, glucose: DayGlucose) => {
   const reading = focusedReading();
   if (reading) timeline().zoomTo(windowAround(reading.time, length), { kind: 'reading', reading });
-  else timeline().zoomTo(windowOfLength(length, span, content));
+  else timeline().zoomTo(windowOfLength(length, span, glucose));
 };
 
 /** What touches do on the Day chart, and the actions that do the same for a screen reader or a keyboard. */

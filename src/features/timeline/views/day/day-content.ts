@@ -20,6 +20,8 @@ export type DayContent = {
   locale: PhoneLocale;
 };
 
+export type DayGlucose = Pick<DayContent, 'day' | 'trace' | 'now'>;
+
 export const workoutSpan = ({ start, end }: Workout): Span => ({ from: start, to: end });
 
 export const workoutsIn = (workouts: Workout[], span: Span) =>

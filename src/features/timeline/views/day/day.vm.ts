@@ -8,11 +8,15 @@ import type { DayContent } from './day-content';
 
 const NO_READINGS = buildTrace([], 0);
 
-export const useDay = (day: Period) => {
+export const useDayGlucose = (day: Period) => {
   const { read, reach, now } = useReadAround(day);
+  return { day, trace: read.data?.trace ?? NO_READINGS, reach, now };
+};
+
+export const useDay = (day: Period) => {
+  const { trace, reach, now } = useDayGlucose(day);
   const { slots, workouts, meals, ...overlays } = useDayOverlays(day);
   const locale = usePhoneLocale();
-  const trace = read.data?.trace ?? NO_READINGS;
   const content = useMemo<DayContent>(
     () => ({ day, trace, slots, workouts, meals, now, locale }),
     [day, trace, slots, workouts, meals, now, locale],

@@ -5,7 +5,7 @@ import type { MealEntry } from '@/features/meals/meal.types';
 import { HOUR, MINUTE, spanHolds, spanMiddle, unionOf, widenSpan, type Span } from '@/lib/time/span';
 import type { Focus } from '../../focus.types';
 import { CLOSE_UP, windowAround } from '../../zoom';
-import { workoutSpan, type DayContent } from './day-content';
+import { workoutSpan, type DayGlucose } from './day-content';
 
 const PADDING = 30 * MINUTE;
 const WORKOUT_PADDING = 15 * MINUTE;
@@ -38,7 +38,7 @@ export const framingMeals = (meals: MealEntry[]): Framing => [
 ];
 
 /** A window of this length: up to today's latest if that shows, or on the middle of the span. */
-export const windowOfLength = (length: number, span: Span, { day, trace, now }: DayContent): Span => {
+export const windowOfLength = (length: number, span: Span, { day, trace, now }: DayGlucose): Span => {
   const newest = trace.readings.at(-1)?.time ?? now;
   const latest = spanHolds(day, newest) ? newest : now;
   if (!spanHolds(day, now) || !spanHolds(span, latest)) return windowAround(spanMiddle(span), length);
