@@ -6,9 +6,6 @@ import type { LocalDay } from '@/lib/time/calendar';
 import { within } from '@/lib/time/search';
 import type { Span } from '@/lib/time/span';
 
-/** Whole local days in a row. */
-export type DayRun = Span & { days: LocalDay[] };
-
 export type PeriodData = {
   /** Built on first use. It reaches beyond the period. */
   readonly trace: Trace;

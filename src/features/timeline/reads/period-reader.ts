@@ -7,9 +7,10 @@ import { buildTrace, TRACE_MARGIN, type Trace } from '@/features/glucose/rules/t
 import type { HealthReader } from '@/features/health/health.types';
 import { concatAll, consecutive } from '@/lib/arrays';
 import { once, recentlyUsed } from '@/lib/remembered';
+import type { Period } from '@/lib/time/calendar';
 import { indexAtTime, touching } from '@/lib/time/search';
 import { HOUR, widenSpan, type Span } from '@/lib/time/span';
-import { joinDays, prepareDay, type DayRun, type PeriodData, type PreparedDay } from './period-data';
+import { joinDays, prepareDay, type PeriodData, type PreparedDay } from './period-data';
 import { createSampleShelf, KEPT_DAYS, type Block, type Round } from './sample-shelf';
 
 /** The clock moves a day's figures until its last reading has run out, and a stretch over midnight has been judged. */
@@ -48,7 +49,7 @@ export const createPeriodReader = (reader: HealthReader) => {
   const keptDays = recentlyUsed<number, { prepared: PreparedDay; stamp: string | null }>(KEPT_DAYS);
   const origins = new WeakMap<PeriodData, { stamp: string; at: number; trace: () => Trace }>();
 
-  const prepareDays = (blocks: Block[], { days }: DayRun, now: number, wholeTrace: () => Trace) => {
+  const prepareDays = (blocks: Block[], { days }: Period, now: number, wholeTrace: () => Trace) => {
     const stamped = days.map((day) => ({ day, stamp: isOver(day, now) ? stampOf(blocks, day, now) : null }));
     for (const run of consecutive(stamped, ({ day, stamp }) => keptDays.get(day.from)?.stamp !== stamp || !stamp)) {
       const span = { from: run[0].day.from, to: run[run.length - 1].day.to };
@@ -59,7 +60,7 @@ export const createPeriodReader = (reader: HealthReader) => {
   };
 
   /** Gives `shown` itself back when nothing on screen would change. */
-  return async (period: DayRun, round: Round, shown?: PeriodData): Promise<PeriodData> => {
+  return async (period: Period, round: Round, shown?: PeriodData): Promise<PeriodData> => {
     const blocks = await readBlocks(widenSpan(period, TRACE_MARGIN), round, Date.now());
     const now = Date.now();
     const stamp = stampOf(blocks, period, now);

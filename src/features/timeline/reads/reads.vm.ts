@@ -1,16 +1,17 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useShownHealth, type ShownHealth } from '@/features/health/reader.vm';
 import { remembered } from '@/lib/remembered';
+import type { Period } from '@/lib/time/calendar';
 import { refreshClock } from '@/lib/time/clock.store';
 import { readLastReading } from './last-reading';
 import { followLateData, isStillArriving } from './lateness';
-import type { DayRun, PeriodData } from './period-data';
+import type { PeriodData } from './period-data';
 import { createPeriodReader } from './period-reader';
 import type { Round } from './sample-shelf';
 
 const periodReaderFor = remembered(createPeriodReader);
 
-const periodQuery = ({ reader, queryKey: health }: ShownHealth, period: DayRun) =>
+const periodQuery = ({ reader, queryKey: health }: ShownHealth, period: Period) =>
   queryOptions({
     // The days' boundaries are in the key, so a change of time zone computes afresh.
     queryKey: [...health, 'period', period.from, period.to, period.days.map(({ to }) => to).join()],
@@ -32,7 +33,7 @@ const periodQuery = ({ reader, queryKey: health }: ShownHealth, period: DayRun) 
     ...followLateData(period, 0),
   });
 
-export const usePeriodRead = (period: DayRun) => useQuery(periodQuery(useShownHealth(), period));
+export const usePeriodRead = (period: Period) => useQuery(periodQuery(useShownHealth(), period));
 
 /** Whether the store has any glucose, and when the last reading was taken. Read only when asked for. */
 export const useGlucoseExtent = (enabled: boolean) => {
