@@ -17,6 +17,7 @@ export const usePager = (width: number, hasNext: boolean, onPull: () => void, on
   const restingPage = useSharedValue(0);
   const position = useSharedValue(0);
   const pulled = useSharedValue<number | null>(null);
+  const lastMove = useSharedValue(0);
 
   const turn = (direction: number) => {
     setPage((current) => current + direction);
@@ -27,6 +28,7 @@ export const usePager = (width: number, hasNext: boolean, onPull: () => void, on
     if (pulled.get() === null) scheduleOnRN(onPull);
     const share = clamp((pulled.get() ?? 0) - points / width, -1, 1);
     pulled.set(share);
+    if (points) lastMove.set(points);
     position.set(restingPage.get() + (share > 0 && !hasNext ? share * RESISTANCE : share));
   };
   const release = (velocity: number, mayTurn: boolean) => {
@@ -34,7 +36,9 @@ export const usePager = (width: number, hasNext: boolean, onPull: () => void, on
     const share = pulled.get();
     if (share === null) return;
     const heading = share > 0 && !hasNext ? 0 : Math.sign(share);
-    const direction = mayTurn && (share - (velocity * FLING_SECONDS) / width) * heading > TURN_AT ? heading : 0;
+    // From few samples, a swipe that stops short can be given a velocity against the way that it went.
+    const fling = velocity * lastMove.get() > 0 ? velocity : 0;
+    const direction = mayTurn && (share - (fling * FLING_SECONDS) / width) * heading > TURN_AT ? heading : 0;
     pulled.set(null);
     restingPage.set(restingPage.get() + direction);
     // The period changes when the slide ends or the next one cuts in, so no render competes with the animation.
