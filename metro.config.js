@@ -1,7 +1,7 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
-// The browser's SQLite engine is a WebAssembly file.
-config.resolver.assetExts.push('wasm');
+// For the browser: its SQLite engine, and the fonts of its shared picture.
+config.resolver.assetExts.push('wasm', 'woff2');
 
 module.exports = config;

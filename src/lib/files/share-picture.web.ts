@@ -1,24 +1,35 @@
 import type { RefObject } from 'react';
 import type { View } from 'react-native';
 import { download } from './download.web';
+import { embeddedFontsFor } from './picture-fonts.web';
 
 const LEAST_SCALE = 2;
+/** WebKit misplaces them in an image. */
+const NO_SHADOWS = '* { box-shadow: none !important }';
 
+const pageStyles = () =>
+  Array.from(document.styleSheets)
+    .flatMap(({ cssRules }) => Array.from(cssRules))
+    .filter((rule) => rule instanceof CSSStyleRule)
+    .map(({ cssText }) => cssText);
+
+/** The browser draws the view's own markup as an image. view-shot's browser build repaints each part, far more slowly. */
 export const sharePicture = async (view: RefObject<View | null>, fileName: string) => {
-  // view-shot's browser build calls this library too, but only ever at the screen's own density.
-  const { default: html2canvas } = await import('html2canvas');
-  const scale = Math.max(LEAST_SCALE, window.devicePixelRatio);
   const picture = view.current as unknown as HTMLElement;
-  // The library first copies the whole page, of which only the styles and the picture matter.
-  const isNeeded = (element: Element) =>
-    document.head.contains(element) || element.contains(picture) || picture.contains(element);
-  // It would also copy every computed style of every shape, which takes most of its time. Their markup is enough.
-  const ignoreElements = (element: Element) => !isNeeded(element) || element.parentElement instanceof SVGElement;
-  const drawings = picture.querySelectorAll('svg');
-  const onclone = (_: Document, copy: HTMLElement) =>
-    copy.querySelectorAll('svg').forEach((drawing, index) => drawing.replaceWith(drawings[index].cloneNode(true)));
-  const canvas = await html2canvas(picture, { scale, ignoreElements, onclone, logging: false });
-  const png = await new Promise<Blob | null>((resolve) => canvas.toBlob(resolve, 'image/png'));
-  if (!png) throw new Error('The picture could not be drawn.');
-  download(png, fileName);
+  const scale = Math.max(LEAST_SCALE, window.devicePixelRatio);
+  const [width, height] = [picture.offsetWidth, picture.offsetHeight].map((points) => Math.floor(points * scale));
+
+  const copy = document.createElement('div');
+  copy.style.cssText = `transform: scale(${scale}); transform-origin: 0 0`;
+  copy.append(picture.cloneNode(true));
+  const rules = [...pageStyles(), NO_SHADOWS, ...(await embeddedFontsFor(picture))];
+  copy.append(Object.assign(document.createElement('style'), { textContent: rules.join('') }));
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">
+    <foreignObject width="100%" height="100%">${new XMLSerializer().serializeToString(copy)}</foreignObject></svg>`;
+
+  const image = Object.assign(new Image(), { src: `data:image/svg+xml,${encodeURIComponent(svg)}` });
+  await image.decode();
+  const canvas = new OffscreenCanvas(width, height);
+  canvas.getContext('2d')?.drawImage(image, 0, 0);
+  download(await canvas.convertToBlob(), fileName);
 };
