@@ -4,7 +4,7 @@ import { useGlucoseIn, useReadAround } from '@/features/timeline/glucose.vm';
 import { useDayOverlays } from '@/features/timeline/reads/overlays.vm';
 import type { PartProps } from '@/features/timeline/view.types';
 import { viewFor } from '@/features/timeline/views';
-import type { Period } from '@/lib/time/calendar';
+import { isOneDay, type Period } from '@/lib/time/calendar';
 import { LeftOutReadings } from './LeftOutReadings';
 
 const PreloadOverlays = ({ day }: { day: Period }) => {
@@ -15,7 +15,7 @@ const PreloadOverlays = ({ day }: { day: Period }) => {
 /** Keeps a neighbouring period loaded. It draws nothing, so the screen is not drawn again when the data arrives. */
 const Preload = ({ period }: { period: Period }) => {
   useReadAround(period);
-  return period.days.length === 1 && <PreloadOverlays day={period} />;
+  return isOneDay(period) && <PreloadOverlays day={period} />;
 };
 
 /** All that can wait until the chart has been drawn. */

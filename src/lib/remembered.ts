@@ -43,5 +43,5 @@ export const recentlyUsed = <Key, Value>(capacity: number) => {
     const value = entries.get(key);
     return value && set(key, value);
   };
-  return { get, set };
+  return { get, set, getOrMake: (key: Key, make: () => Value) => get(key) ?? set(key, make()) };
 };

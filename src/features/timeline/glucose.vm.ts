@@ -1,19 +1,19 @@
 import { useMemo } from 'react';
 import { figuresOf } from '@/features/glucose/rules/figures';
-import { daysFrom, shiftDate, type Period } from '@/lib/time/calendar';
+import { remembered } from '@/lib/remembered';
+import { daysFrom, isOneDay, shiftDate, type Period } from '@/lib/time/calendar';
 import { useClock } from '@/lib/time/clock.store';
 import { within } from '@/lib/time/search';
 import { spanHolds, type Span } from '@/lib/time/span';
 import { usePeriodRead } from './reads/reads.vm';
 
-const isOneDay = ({ days }: Period) => days.length === 1;
-
 /** A day is read with both neighbours, since a zoomed window, a stretch or a meal can cross midnight. */
+const reachOf = remembered((period: Period) =>
+  isOneDay(period) ? daysFrom(shiftDate(period.days[0].date, -1, 'day'), 3) : period,
+);
+
 export const useReadAround = (period: Period) => {
-  const reach = useMemo(
-    () => (isOneDay(period) ? daysFrom(shiftDate(period.days[0].date, -1, 'day'), 3) : period),
-    [period],
-  );
+  const reach = reachOf(period);
   // Stopped at the end of what is read, so that the past is not drawn again each minute.
   const now = useClock((clock) => Math.min(clock.now, reach.to));
   return { read: usePeriodRead(reach), reach, now };

@@ -1,10 +1,21 @@
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/shallow';
 import { usePhoneLocale } from '@/lib/locale/locale.store';
+import type { PhoneLocale } from '@/lib/locale/locale.types';
+import { recentlyUsed, remembered } from '@/lib/remembered';
+import type { Period } from '@/lib/time/calendar';
 import { useClock } from '@/lib/time/clock.store';
 import type { Span } from '@/lib/time/span';
-import { isLastPeriod, onDate, periodAt, periodDate, stepped } from './place';
+import { isLastPeriod, onDate, periodAt, periodDate, stepped, type Place } from './place';
 import { useTimeline } from './timeline.store';
+
+const periodsIn = remembered((_: PhoneLocale) => recentlyUsed<string, Period>(8));
+
+/** A period stays the same object from one step to the next, so that nothing made from it is made again. */
+const keptPeriodAt = (place: Place, locale: PhoneLocale) => {
+  const name = [place.unit, place.days, periodDate(place, locale.firstWeekday)].join();
+  return periodsIn(locale).getOrMake(name, () => periodAt(place, locale.firstWeekday));
+};
 
 /** The period on screen, its neighbours, and the span of it that shows. Choosing a day within it changes nothing here. */
 export const useShown = () => {
@@ -21,8 +32,8 @@ export const useShown = () => {
   const route = useTimeline((state) => (state.days ? state.route : null));
   const periods = useMemo(() => {
     const place = { unit, days, ...onDate(date, today), ...(route && { route }) };
-    const at = (offset: number) => periodAt(stepped(place, offset, today), locale.firstWeekday);
-    const before = periodAt(stepped({ ...place, ...onDate(date, today) }, -1, today), locale.firstWeekday);
+    const at = (offset: number) => keptPeriodAt(stepped(place, offset, today), locale);
+    const before = keptPeriodAt(stepped({ ...place, ...onDate(date, today) }, -1, today), locale);
     return {
       before,
       previous: at(-1),

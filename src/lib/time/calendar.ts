@@ -47,5 +47,7 @@ export const daysFrom = (first: DateKey, length: number): Period => {
   return { days, from: days[0].from, to: days[length - 1].to };
 };
 
+export const isOneDay = ({ days }: Period) => days.length === 1;
+
 export const periodOf = (unit: PeriodUnit, date: DateKey, firstWeekday: number) =>
   daysFrom(firstDateOf(unit, date, firstWeekday), { day: 1, week: 7, month: onCalendar(date).daysInMonth() }[unit]);

@@ -1,3 +1,4 @@
+import { recentlyUsed, remembered } from '@/lib/remembered';
 import { within } from '@/lib/time/search';
 import { HOUR, soFar, spanLength, type Span } from '@/lib/time/span';
 import { addUpZones, countByZone, timeByZone, type Shares } from './shares';
@@ -32,5 +33,10 @@ export const figuresFrom = (tallies: Tally[], span: Span, now: number): Figures 
   return stats && { stats, shares: sharesOf(tallies, spanLength(soFar(span, now))) };
 };
 
-/** Null without readings. */
-export const figuresOf = (trace: Trace, span: Span, now: number) => figuresFrom([tallyOf(trace, span, now)], span, now);
+const figuresIn = remembered((_: Trace) => recentlyUsed<string, Figures | null>(4));
+
+/** Null without readings. The card, the chart and the list share one answer. */
+export const figuresOf = (trace: Trace, span: Span, now: number) =>
+  figuresIn(trace).getOrMake([span.from, span.to, now].join(), () =>
+    figuresFrom([tallyOf(trace, span, now)], span, now),
+  );
