@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
-import { useTextScale } from '@/components/Words';
+import { useIsLargeText } from '@/components/Words';
 import { useRefresh } from '@/features/timeline/reads/refresh.vm';
 import { page, useTimeline } from '@/features/timeline/timeline.store';
 import { gaps, palette } from '@/styles/tokens';
@@ -18,7 +18,7 @@ export const TimelineScroll = ({ screen, children }: TimelineScrollProps) => {
   const { refresh, isRefreshing } = useRefresh();
   const scroll = useTimeline((state) => state.scroll);
   // With large text the chart begins further down than the first screen can hold it.
-  const chart = useTextScale() > 1.2 ? headHeight : 0;
+  const chart = useIsLargeText() ? headHeight : 0;
   const offset =
     typeof scroll.to === 'number' ? scroll.to : Math.max(chart, scroll.to === 'under-chart' ? CARD_UNDER_CHART : 0);
 

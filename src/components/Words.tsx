@@ -18,6 +18,9 @@ export type WordsProps = TextProps & {
 
 export const useTextScale = (maxScale = 2) => Math.min(useFontScale(), maxScale);
 
+/** Whether text is too large for the usual arrangement. */
+export const useIsLargeText = () => useTextScale() > 1.2;
+
 /** All text. It applies the phone's text size itself, so that phones, browsers and charts agree. */
 export const Words = ({
   size = 'body',

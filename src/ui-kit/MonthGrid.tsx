@@ -3,7 +3,7 @@ import type { GlyphName } from '@/components/Glyph';
 import { GlyphButton } from '@/components/GlyphButton';
 import { Panel } from '@/components/Panel';
 import { Tappable } from '@/components/Tappable';
-import { useTextScale, Words } from '@/components/Words';
+import { useIsLargeText, Words } from '@/components/Words';
 import { useAnnouncement } from '@/lib/announcement';
 import { usePhoneLocale } from '@/lib/locale/locale.store';
 import { firstDateOf, periodOf, shiftDate, type DateKey, type LocalDay } from '@/lib/time/calendar';
@@ -22,7 +22,7 @@ type MonthGridProps = {
 
 export const MonthGrid = ({ month, chosen, today, dotted, onMonth, onPick }: MonthGridProps) => {
   const locale = usePhoneLocale();
-  const isLarge = useTextScale() > 1.2;
+  const isLarge = useIsLargeText();
   const { days, from } = periodOf('month', month, locale.firstWeekday);
   const firstWeek = periodOf('week', month, locale.firstWeekday).days;
   const lastMonth = firstDateOf('month', today, locale.firstWeekday);
