@@ -64,14 +64,11 @@ test('a double-tap and a pinch zoom, a swipe turns the day, and an upright drag 
   });
 });
 
-// The page's clock is stopped, so that a finger rests only when the test lets time pass.
-test('under the fingers nothing stretches, goes blank or jumps, and the figures follow when they rest', async ({
-  page,
-}) => {
+/** The page's clock is stopped, so that a finger rests only when the test lets time pass. */
+const openWithClockStopped = async (page) => {
   await page.clock.install({ time: '2024-01-23T23:00Z' });
-  const { fingers, plot } = await openThreeDays(page);
+  const day = await openThreeDays(page);
   await page.clock.pauseAt('2024-01-23T23:30Z');
-  const rest = () => page.clock.runFor(200);
   // Chromium confirms a move before the page has had it.
   await page.evaluate(() => {
     window.fingerXs = {};
@@ -81,8 +78,49 @@ test('under the fingers nothing stretches, goes blank or jumps, and the figures 
   const drawWithFingersAt = async (...xs) => {
     const arrived = expect.arrayContaining(xs.map((x) => expect.closeTo(x, 0)));
     await expect.poll(() => page.evaluate(() => Object.values(window.fingerXs))).toEqual(arrived);
-    await page.clock.runFor(80);
+    await page.clock.runFor(60);
   };
+  return { ...day, drawWithFingersAt, rest: () => page.clock.runFor(200) };
+};
+
+test('under a holding finger the ring moves at once, and the words follow it', async ({ page }) => {
+  const { fingers, plot, readout, drawWithFingersAt, rest } = await openWithClockStopped(page);
+  const over = (hour) => plot.at(hour / 24, 250);
+  const slideTo = async (hour) => {
+    await fingers.move([[over(hour), over(hour)]], 1);
+    await drawWithFingersAt(over(hour).x);
+  };
+  const ring = page.getByTestId('chart-ring');
+  const expectRingAt = async (hour, mgdl) => {
+    const { x, y } = plot.at(hour / 24, mgdl);
+    await expect.poll(() => middleOf(ring)).toEqual({ x: expect.closeTo(x, 0), y: expect.closeTo(y, 0) });
+    await expect(ring).toHaveCSS('opacity', '1');
+  };
+  await fingers.down(over(3));
+  await page.clock.runFor(400);
+  await expectRingAt(3, 60);
+  expect((await readout.boundingBox()).x).toBeCloseTo(plot.band.x - 4, 0);
+
+  await slideTo(13);
+  await expectRingAt(13, 200);
+  expect(Math.abs((await middleOf(readout)).x - over(13).x)).toBeLessThan(1);
+  await expect(readout).toHaveText(/^03:00/);
+  await rest();
+  await expect(readout).toHaveText(/^13:00 · 200/);
+
+  await slideTo(8.375);
+  await expect(ring).toHaveCSS('opacity', '0');
+
+  await slideTo(18);
+  await fingers.up();
+  await expect(readout).toHaveText(/^18:00 · 100/);
+  await expectRingAt(18, 100);
+});
+
+test('under the fingers nothing stretches, goes blank or jumps, and the figures follow when they rest', async ({
+  page,
+}) => {
+  const { fingers, plot, drawWithFingersAt, rest } = await openWithClockStopped(page);
   const over = (share) => plot.at(share, 250);
   const [walk, marker] = ['workout-band', 'workout-marker'].map((handle) => page.getByTestId(handle).first());
   const expectWalkAt = async (share, hoursShown) => {

@@ -2,7 +2,7 @@ const { readFileSync } = require('node:fs');
 const { test, expect } = require('@playwright/test');
 const { PNG } = require('pngjs');
 const { COLORS, extentOf, screenPixels } = require('./support/pixels');
-const { click, expectHeader, openWith, sensorRows } = require('./support/timeline');
+const { at, click, expectHeader, openWith, sensorRows, workoutRow } = require('./support/timeline');
 
 test.use({ deviceScaleFactor: 2 });
 
@@ -44,7 +44,8 @@ test.beforeEach(({ page }) => {
   // Low around 03:00, and high around 15:00.
   const wave = (minute) =>
     Math.round(150 - 100 * Math.cos(((minute - 180) * Math.PI) / 720) + 4 * Math.sin(minute / 9));
-  return openWith(page, sensorRows(Date.parse('2024-01-22T00:00Z'), 120, wave), 'day', '2024-01-22');
+  const rows = [...sensorRows(at('00:00'), 120, wave), workoutRow(at('05:00'), at('06:00'), 200)];
+  return openWith(page, rows, 'day', '2024-01-22');
 });
 
 test('Acceptance 12: the picture is the zoomed chart on screen, with its stats', async ({ page }) => {
@@ -68,6 +69,10 @@ test('Acceptance 12: the picture is the zoomed chart on screen, with its stats',
 
   const bandLabels = { ...plot, left: shown.right, width: 70 };
   expect(difference(screen, picture, bandLabels)).toBeLessThan(0.02);
+
+  const marker = await page.getByTestId('workout-marker').locator('*').boundingBox();
+  const icon = { aTop: Math.round(2 * marker.y), left: Math.round(2 * marker.x), width: 44, height: 44 };
+  expect(difference(screen, picture, { ...icon, bTop: icon.aTop + drawn.top - shown.top })).toBeLessThan(0.02);
 
   const [figures, printed] = [screen, picture].map((image) => extentOf(image, COLORS.ink, 0, 460));
   const strip = {

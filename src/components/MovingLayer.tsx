@@ -10,4 +10,7 @@ const Layer = ({ style, ...rest }: ComponentPropsWithRef<typeof View>) => (
 /** Fills its parent and takes an animated style. Only its children can be touched. */
 export const MovingLayer = Animated.createAnimatedComponent(Layer);
 
-const styles = StyleSheet.create({ layer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' } });
+// In a column, Yoga would measure each text again whenever the layer's width changes.
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', inset: 0, flexDirection: 'row', pointerEvents: 'box-none' },
+});

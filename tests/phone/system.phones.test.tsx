@@ -1,13 +1,14 @@
 import { sheets } from './support/sheets';
 import { figure, launch, marks, press, pressBack, pressButton, rest, returnToApp, today } from './support/app';
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
-import { GestureDetector, State } from 'react-native-gesture-handler';
+import { AccessibilityInfo, Platform } from 'react-native';
+import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { MINUTE } from '@/lib/time/span';
 import { csv } from '../exchange/support';
 import { phone as photoLibrary } from '../photos/fake-media-library';
 import { answerAlert, dismissAlert, openAlert } from '../support/alerts';
+import { cornerOf } from '../timeline/support/screen';
 import { health } from './support/health';
 import { phoneFaults } from './support/phone-faults';
 
@@ -125,6 +126,15 @@ test('a day that waited beside the chart takes gestures once it is swiped to', a
   expect(phoneFaults()).toEqual([]);
 });
 
+test.each([
+  ['a long swipe whose velocity is reported the wrong way', [0, 200, 400], -9000, /23 Jan/],
+  ['a long swipe that is flicked back', [0, 400, 380], -9000, /Today/],
+  ['a short flick', [0, 20, 40], 9000, /23 Jan/],
+])('%s leaves the page where the finger sent it', async (_, moves, velocityX, title) => {
+  await perform('pan', ...moves.map((translationX) => ({ translationX, velocityX })));
+  expect(screen.getByTestId('period-title')).toHaveTextContent(title);
+});
+
 test("a tap on a marker's rim opens that meal, and not the reading beneath it", async () => {
   health.addReading(today('12:00'), 20);
   photoLibrary.reset({ access: 'limited' }).add(today('12:00'));
@@ -132,18 +142,8 @@ test("a tap on a marker's rim opens that meal, and not the reading beneath it", 
   const toMeal = ['open-gallery', 'open-bulk-add', 'bulk-choose', 'photo-option', 'photo-grid-confirm', 'bulk-confirm'];
   for (const testID of [...toMeal, 'page-back']) await press(testID);
 
-  // Beside the badge, measured from its target's corner and then from the corner of each view around it.
-  const rim = { x: 3, y: 22 };
-  for (let view = marks('meal-marker')[0]; view.type !== GestureDetector; view = view.parent) {
-    const {
-      left = 0,
-      top = 0,
-      transform,
-    } = (typeof view.type === 'string' && StyleSheet.flatten(view.props.style)) || {};
-    rim.x += left + (transform?.[0].translateX ?? 0);
-    rim.y += top;
-  }
-  await perform('tap', rim);
+  const { x, y } = cornerOf(marks('meal-marker')[0]);
+  await perform('tap', { x: x + 3, y: y + 22 });
   expect(screen.getByRole('heading', { name: 'Edit meal' })).toBeOnTheScreen();
   await press('page-back');
   expect(shown('period-title')).toBe(true);

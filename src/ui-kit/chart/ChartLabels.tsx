@@ -1,16 +1,19 @@
 import { memo } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet, Text, type TextStyle } from 'react-native';
 import { corners, gaps, palette, typefaces } from '@/styles/tokens';
 import { TONE_INKS } from '../inks';
 import type { ChartLabel } from './chart.types';
 
-export const labelProps = ({ text, left, top, height, role, ground }: ChartLabel, fontSize: number, origin = 0) => ({
+export const labelProps = (
+  { text, left, top, height, role, ground }: ChartLabel,
+  fontSize: number,
+  place: TextStyle = { left },
+) => ({
   'aria-hidden': true,
   allowFontScaling: false,
+  style: [styles[role], ground && styles[ground], { ...place, top, fontSize, lineHeight: height }],
   // Past its parent's edge, a label would otherwise break at a space.
-  numberOfLines: text.includes(' ') ? 1 : undefined,
-  style: [styles[role], ground && styles[ground], { left: left - origin, top, fontSize, lineHeight: height }],
-  children: text,
+  children: text.replaceAll(' ', '\u00a0'),
 });
 
 /** Labels are text over the drawing: SVG text ignores the phone's text size, and loses its font in a shared picture. */

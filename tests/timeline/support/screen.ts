@@ -1,8 +1,8 @@
 import { marks, NOW, rest } from '../../phone/support/app';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { range } from 'd3-array';
-import { AccessibilityInfo } from 'react-native';
-import { State } from 'react-native-gesture-handler';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { GestureDetector, State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { DAY, HOUR, MINUTE } from '@/lib/time/span';
 import { health } from '../../phone/support/health';
@@ -51,6 +51,17 @@ export const perform = async (find, ...actions) => {
 export const lastSpoken = () => plainly(AccessibilityInfo.announceForAccessibilityWithOptions.mock.lastCall[0]);
 export const allSpoken = () =>
   plainly(AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.map(([words]) => words).join('\n'));
+
+/** Where a view's top left corner lies on the chart, from its own style and those of the views around it. */
+export const cornerOf = (view) => {
+  if (view.type === GestureDetector) return { x: 0, y: 0 };
+  const parent = cornerOf(view.parent);
+  if (typeof view.type !== 'string') return parent;
+  const { left = 0, marginLeft = 0, top = 0, width = '100%', transform } = StyleSheet.flatten(view.props.style);
+  const points = (length) => (typeof length === 'string' ? (parseFloat(length) * parent.width) / 100 : length);
+  const x = parent.x + points(left) + marginLeft + (transform?.[0].translateX ?? 0);
+  return { x, y: parent.y + top, width: points(width) };
+};
 
 /** Makes a gesture at a share of the plot's width, and at a value. */
 export const touch = async (gesture, share, mgdl = 250) => {

@@ -1,8 +1,8 @@
 import { fontSizeToFit, textWidth } from '@/lib/text-width';
 import { gaps } from '@/styles/tokens';
 import type { Box } from '@/ui-kit/chart/chart.types';
+import { readoutLeft } from '@/ui-kit/chart/focus/Readout';
 import type { Frame } from './frame';
-import { keepBetween } from './labels';
 
 /** Breaks a line at its dots and commas until each part fits. */
 const wrapped = (line: string, fits: (text: string) => boolean): string[] => {
@@ -17,10 +17,6 @@ export const readoutAt = (frame: Frame, x: number, text: string[], hides: (box: 
   const fontSize = Math.min(...lines.map((line) => fontSizeToFit(line, room, frame.fontSize + 1)));
   const width = 1.04 * Math.max(...lines.map((line) => textWidth(line, fontSize))) + gaps.lg;
   const height = lines.length * Math.ceil(1.25 * fontSize) + gaps.md;
-  const bubble = keepBetween(
-    { lines, fontSize, left: x - width / 2, top: gaps.xs, width, height },
-    gaps.xs,
-    frame.width - gaps.xs,
-  );
+  const bubble = { lines, fontSize, left: readoutLeft(x, width, frame.width), top: gaps.xs, width, height };
   return hides(bubble) ? { ...bubble, top: frame.bottom - height + gaps.xs } : bubble;
 };

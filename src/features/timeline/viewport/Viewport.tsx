@@ -1,24 +1,24 @@
-import { startTransition, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { startTransition, useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { dayOf, type Period } from '@/lib/time/calendar';
 import { useClock } from '@/lib/time/clock.store';
 import type { Span } from '@/lib/time/span';
 import { metrics } from '@/styles/tokens';
-import { LensContext, type Lens } from '@/ui-kit/chart/ruler';
-import { OnScreenContext } from '@/ui-kit/handles';
-import { NeighbourContext } from '../own-part.vm';
+import type { Lens } from '@/ui-kit/chart/ruler';
 import { plotColumn, type ChartSize } from '../plot/frame';
 import type { Shown } from '../shown.vm';
 import { timeline } from '../timeline.store';
 import type { TimelineView } from '../view.types';
+import { ChartPage } from './ChartPage';
 import { useGestures } from './gestures';
+import { useHeldFinger } from './held-finger';
 import { useLens, type LensEvent } from './lens';
 import { usePager } from './pager';
-import { SlidingPage } from './SlidingPage';
-import { TouchesContext, type Touches } from './touches';
+import { PageStrip } from './PageStrip';
+import type { Touches } from './touches';
 
-/** After this long on screen, a page gets its neighbours and its pins are set free, so that no gesture waits for them. */
+/** After this long on screen, a page gets its neighbours, so that no swipe waits for them. */
 const READY_AFTER_MS = 250;
 
 type ViewportProps = {
@@ -38,28 +38,20 @@ export const Viewport = ({ view, shown, size, reach, children }: ViewportProps) 
   const { width, height, overscan } = size;
   const today = useClock((clock) => clock.today);
   const touches = useRef<Touches>(null);
-  const [restedOn, setRestedOn] = useState<Span>();
-  const [readyScene, setReadyScene] = useState<number>();
+  const [restedOn, setRestedOn] = useState<Shown>();
   const [draft, setDraft] = useState<{ scene: number; of: Span; span: Span }>();
 
   useEffect(() => {
-    const timer = setTimeout(
-      () =>
-        startTransition(() => {
-          setRestedOn(period);
-          setReadyScene(scene);
-        }),
-      READY_AFTER_MS,
-    );
+    if (shown.zoom) return;
+    const timer = setTimeout(() => startTransition(() => setRestedOn(shown)), READY_AFTER_MS);
     return () => clearTimeout(timer);
-  }, [period, scene]);
+  }, [shown]);
 
   const followLens = (event: LensEvent, moved: Lens) => {
     if (event === 'resting') setDraft(undefined);
     if (moved.scene !== timeline().scene) return;
     const from = Math.round(moved.from);
     const visible = { from, to: from + Math.round(moved.length) };
-    setReadyScene(moved.scene);
     if (event === 'moving') timeline().setFocus(null);
     else if (event === 'outgrown') setDraft({ scene, of: timeline().zoom ?? period, span: visible });
     else timeline().followGesture(visible);
@@ -70,52 +62,48 @@ export const Viewport = ({ view, shown, size, reach, children }: ViewportProps) 
   const pager = usePager(
     width,
     next !== null,
-    () => setRestedOn(period),
+    () => setRestedOn(shown),
     (direction) => touches.current && timeline().step(direction),
   );
+  const finger = useHeldFinger((point) => touches.current?.hold?.(point));
   const gestures = useGestures({
     lens,
     pager,
+    finger,
     zooms,
     axisHeight: slides ? metrics.touch : 0,
     onTouch: (kind, point, startX) => touches.current?.[kind]?.(point, startX),
   });
 
-  const isReady = readyScene === scene;
-  const live = useMemo(() => ({ scene, lens: lens.lens, isReady }), [scene, lens.lens, isReady]);
-  const pages = restedOn === period && !zoom ? [previous, period, next] : [null, period];
-  const placeOf = (offset: number) => ({ index: pager.page + offset, position: pager.position, width });
-  const drawPage = (page: Period | null, index: number) => {
-    const isCurrent = page === period;
-    const drawn = draft?.scene === scene && draft.of === span ? draft.span : span;
-    return (
-      page && (
-        <SlidingPage key={pager.page + index} aria-hidden={!isCurrent} {...placeOf(index - 1)}>
-          <OnScreenContext value={isCurrent}>
-            <NeighbourContext value={!isCurrent}>
-              <LensContext value={isCurrent ? live : null}>
-                <TouchesContext value={isCurrent ? touches : null}>
-                  <Chart period={page} span={isCurrent ? drawn : page} size={size} />
-                </TouchesContext>
-              </LensContext>
-            </NeighbourContext>
-          </OnScreenContext>
-        </SlidingPage>
-      )
+  const pages = restedOn === shown && !zoom ? [previous, period, next] : [null, period];
+  const drawn = draft?.scene === scene && draft.of === span ? draft.span : span;
+  const drawPage = (page: Period | null, index: number) =>
+    page && (
+      <ChartPage
+        key={page.from}
+        offset={index - 1}
+        scene={scene}
+        lens={lens.lens}
+        touches={touches}
+        finger={finger.held}
+      >
+        <Chart period={page} span={page === period ? drawn : page} size={size} />
+      </ChartPage>
     );
-  };
 
   return (
     <View style={styles.window}>
       <GestureDetector gesture={gestures} touchAction="pan-y">
         <View collapsable={false} style={{ height }}>
-          {pages.map(drawPage)}
+          <PageStrip pager={pager} width={width}>
+            {pages.map(drawPage)}
+          </PageStrip>
         </View>
       </GestureDetector>
       {children && (
-        <SlidingPage key={pager.page} {...placeOf(0)}>
+        <PageStrip key={pager.page} pager={pager} width={width}>
           {children}
-        </SlidingPage>
+        </PageStrip>
       )}
     </View>
   );

@@ -2,6 +2,7 @@ import { Gesture, State, type GestureTouchEvent } from 'react-native-gesture-han
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { Point } from '@/ui-kit/chart/chart.types';
+import type { useHeldFinger } from './held-finger';
 import type { useLens } from './lens';
 import type { usePager } from './pager';
 import type { Touches } from './touches';
@@ -16,6 +17,7 @@ const DOUBLE_TAP_MS = 250;
 type GestureParts = {
   lens: ReturnType<typeof useLens>;
   pager: ReturnType<typeof usePager>;
+  finger: ReturnType<typeof useHeldFinger>;
   zooms: boolean;
   /** The strip along the foot in which a drag slides, or 0 for none. */
   axisHeight: number;
@@ -23,9 +25,10 @@ type GestureParts = {
 };
 
 /** Every touch of every chart. Vertical drags are left to the page. */
-export const useGestures = ({ lens, pager, zooms, axisHeight, onTouch }: GestureParts) => {
+export const useGestures = ({ lens, pager, finger, zooms, axisHeight, onTouch }: GestureParts) => {
   const { isZoomed, panBy, takeGrip, pinchTo, letGo } = lens;
   const { pullBy, release } = pager;
+  const { land, moveTo, lift } = finger;
   const startX = useSharedValue(0);
   const fingers = useSharedValue(0);
   const places = useSharedValue<Record<number, Point>>({});
@@ -90,8 +93,9 @@ export const useGestures = ({ lens, pager, zooms, axisHeight, onTouch }: Gesture
     .withTestId('hold')
     .maxPointers(1)
     .activateAfterLongPress(HOLD_MS)
-    .onStart((point) => report('hold', point))
-    .onUpdate((point) => report('hold', point));
+    .onStart((point) => land(point))
+    .onUpdate((point) => moveTo(point))
+    .onEnd(() => lift());
 
   const doubleTap = Gesture.Tap()
     .withTestId('double-tap')

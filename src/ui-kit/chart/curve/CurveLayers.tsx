@@ -7,17 +7,14 @@ import { LensContext, useRuler, type LiveLens } from '../ruler';
 import { DOT_SIZE, type CurveLayout } from './curve.types';
 import { CurveMarks } from './CurveMarks';
 import { PinnedDots, PinnedLabels, PinnedMarkers } from './Pins';
-import { PinRail, StillPins } from './PinRail';
 
 type CurveLayersProps = { frame: PlotFrame; layout: CurveLayout; onMarker: (index: number) => void };
 
 const SceneLayers = ({ frame, layout, onMarker, live }: CurveLayersProps & { live: LiveLens }) => {
   const { height, left, right, bottom, fontSize } = frame;
-  const { ruler, onScreen, onRuler } = useRuler(layout.span, frame, live);
+  const { onScreen, onRuler, rail, pin } = useRuler(layout.span, frame, live);
   const handle = useHandle();
   const width = right - left;
-  // Still pins are far quicker to draw. A neighbour, a picture or a day that is paged past never needs more.
-  const Rail = live.isReady ? PinRail : StillPins;
   return (
     <>
       <View style={[styles.window, { left, width, height: bottom }]}>
@@ -29,22 +26,22 @@ const SceneLayers = ({ frame, layout, onMarker, live }: CurveLayersProps & { liv
       </View>
       <View testID={handle('time-axis')} style={[styles.axis, { left, top: bottom, width }]} />
       <View style={[styles.window, { width: right + DOT_SIZE / 2, height }]}>
-        <Rail ruler={ruler}>
-          <PinnedLabels labels={layout.labels} fontSize={fontSize} />
-          <PinnedDots layout={layout} />
-          <PinnedMarkers layout={layout} onMarker={onMarker} />
-        </Rail>
+        <MovingLayer style={rail}>
+          <PinnedLabels pin={pin} labels={layout.labels} fontSize={fontSize} />
+          <PinnedDots pin={pin} layout={layout} />
+          <PinnedMarkers pin={pin} layout={layout} onMarker={onMarker} />
+        </MovingLayer>
       </View>
-      <Rail ruler={ruler}>
-        <PinnedLabels labels={layout.timeLabels} fontSize={fontSize} />
-      </Rail>
+      <MovingLayer style={rail}>
+        <PinnedLabels pin={pin} labels={layout.timeLabels} fontSize={fontSize} />
+      </MovingLayer>
     </>
   );
 };
 
 /** All that moves with time: one drawing, which a pinch stretches, and labels, dots and markers, which it only moves. */
 export const CurveLayers = (props: CurveLayersProps) => {
-  const live = use(LensContext) ?? { scene: props.layout.span.from };
+  const live = use(LensContext);
   return <SceneLayers key={live.scene} live={live} {...props} />;
 };
 

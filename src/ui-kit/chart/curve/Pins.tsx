@@ -1,5 +1,5 @@
 import { use } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { actionProps } from '@/components/actions/action-props';
 import { GLYPH_FONT, glyphCharacter } from '@/components/Glyph';
 import { spanHolds } from '@/lib/time/span';
@@ -7,52 +7,56 @@ import { corners, metrics, palette, textSizes, typefaces } from '@/styles/tokens
 import { OnScreenContext, useHandle } from '../../handles';
 import { SIDE_INKS } from '../../inks';
 import { labelProps } from '../ChartLabels';
+import type { Pin } from '../ruler';
 import { DOT_SIZE, MARKER_SIZE, type CurveLayout } from './curve.types';
-import { usePins } from './PinRail';
 
 const RIM = (metrics.touch - MARKER_SIZE) / 2;
 
-export const PinnedLabels = ({ labels, fontSize }: Pick<CurveLayout, 'labels'> & { fontSize: number }) => {
-  const pins = usePins();
-  return labels.map((label) => pins.text(label, (origin) => labelProps(label, fontSize, origin)));
-};
+type PinsProps = { pin: Pin; layout: CurveLayout };
 
-export const PinnedDots = ({ layout: { dots, span } }: { layout: CurveLayout }) => {
-  const [pins, handle] = [usePins(), useHandle()];
-  return dots.map((dot) =>
-    pins.view(dot, (origin) => ({
-      testID: handle(`${dot.kind}-dot`, spanHolds(span, dot.time)),
-      style: [
-        styles[dot.kind],
+export const PinnedLabels = ({ pin, labels, fontSize }: Pick<CurveLayout, 'labels'> & { pin: Pin; fontSize: number }) =>
+  labels.map((label) => (
+    <Text key={label.key} {...labelProps(label, fontSize, pin(label.time, label.left - label.x))} />
+  ));
+
+export const PinnedDots = ({ pin, layout: { dots, span } }: PinsProps) => {
+  const handle = useHandle();
+  return dots.map(({ key, kind, time, y, side }) => (
+    <View
+      key={key}
+      testID={handle(`${kind}-dot`, spanHolds(span, time))}
+      style={[
+        styles[kind],
         {
-          left: dot.x - origin - DOT_SIZE / 2,
-          top: dot.y - DOT_SIZE / 2,
-          [dot.kind === 'meter' ? 'backgroundColor' : 'borderColor']: SIDE_INKS[dot.side],
+          ...pin(time, -DOT_SIZE / 2),
+          top: y - DOT_SIZE / 2,
+          [kind === 'meter' ? 'backgroundColor' : 'borderColor']: SIDE_INKS[side],
         },
-      ],
-    })),
-  );
+      ]}
+    />
+  ));
 };
 
 /** A finger's tap is found from geometry. Only a screen reader or a keyboard activates a marker itself. */
-export const PinnedMarkers = ({ layout, onMarker }: { layout: CurveLayout; onMarker: (index: number) => void }) => {
-  const [pins, handle] = [usePins(), useHandle()];
+export const PinnedMarkers = ({ pin, layout, onMarker }: PinsProps & { onMarker: (index: number) => void }) => {
+  const handle = useHandle();
   const isOnScreen = use(OnScreenContext);
-  return layout.markers.map((marker, index) => {
-    const { kind, glyph, count, left, top } = marker;
-    const isReachable = isOnScreen && spanHolds(layout.span, marker.time);
+  return layout.markers.map(({ key, kind, glyph, count, time, top, description }, index) => {
+    const isReachable = isOnScreen && spanHolds(layout.span, time);
     const activate = { name: 'activate', label: 'Open', key: 'Enter', run: () => onMarker(index) };
-    return pins.view(marker, (origin) => ({
-      ...(isReachable ? actionProps('button', [activate]) : { 'aria-hidden': true }),
-      testID: handle(`${kind}-marker`, isReachable),
-      'aria-label': marker.description,
-      style: [styles.target, { left: left - origin - RIM, top: top - RIM }],
-      children: (
+    return (
+      <View
+        key={key}
+        {...(isReachable ? actionProps('button', [activate]) : { 'aria-hidden': true })}
+        testID={handle(`${kind}-marker`, isReachable)}
+        aria-label={description}
+        style={[styles.target, { ...pin(time, -metrics.touch / 2), top: top - RIM }]}
+      >
         <Text allowFontScaling={false} style={[styles[kind], count > 1 && styles.count]}>
           {count > 1 ? count : glyphCharacter(glyph)}
         </Text>
-      ),
-    }));
+      </View>
+    );
   });
 };
 

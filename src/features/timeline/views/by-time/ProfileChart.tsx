@@ -3,7 +3,7 @@ import { HALF_HOUR_MINUTES, type DayProfile } from '@/features/glucose/rules/pro
 import { useGlucoseDisplay } from '@/features/glucose/unit.vm';
 import { usePhoneLocale } from '@/lib/locale/locale.store';
 import type { Box, Point } from '@/ui-kit/chart/chart.types';
-import { FocusMarks } from '@/ui-kit/chart/FocusMarks';
+import { FocusMarks } from '@/ui-kit/chart/focus/FocusMarks';
 import { Plot } from '@/ui-kit/chart/Plot';
 import { PlotNote } from '@/ui-kit/chart/PlotNote';
 import { ProfileMarks } from '@/ui-kit/chart/ProfileMarks';

@@ -1,6 +1,6 @@
 import { memo, useMemo } from 'react';
 import type { Point } from '@/ui-kit/chart/chart.types';
-import { FocusMarks } from '@/ui-kit/chart/FocusMarks';
+import { FocusMarks } from '@/ui-kit/chart/focus/FocusMarks';
 import { Plot } from '@/ui-kit/chart/Plot';
 import { BarMarks } from '@/ui-kit/chart/ranges/BarMarks';
 import { useOwnPart } from '../../own-part.vm';

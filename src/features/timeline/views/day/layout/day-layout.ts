@@ -4,6 +4,7 @@ import { sideOf, type Side } from '@/features/glucose/rules/band';
 import { figuresOf } from '@/features/glucose/rules/figures';
 import type { GlucoseReading } from '@/features/glucose/rules/reading';
 import { clamp } from '@/lib/clamp';
+import { once } from '@/lib/remembered';
 import { within } from '@/lib/time/search';
 import { spanHolds, spanLength, spanMeets, widenSpan, type Span } from '@/lib/time/span';
 import type { Box } from '@/ui-kit/chart/chart.types';
@@ -20,6 +21,7 @@ import { curveThrough, runsAcross, thinnedPoints } from './curve';
 import { beyondEdge } from './curve-pieces';
 import { axisLabels, captionLabels, gapLabels, valueLabels } from './day-labels';
 import { mealMarkers, workoutMarkers } from './markers';
+import { stopsOf } from './stops';
 
 const NARROWEST_WORKOUT = 3;
 
@@ -117,7 +119,7 @@ export const layoutDay = (frame: Frame, span: Span, drawn: Span, content: DayCon
     ],
     timeLabels: axisLabels(frame, scale, ticks, step, locale),
   } satisfies CurveLayout;
-  return { ...marks, frame, scale, stats: figures?.stats };
+  return { ...marks, frame, scale, stats: figures?.stats, stops: once(() => stopsOf(trace, frame, scale)) };
 };
 
 export type DayLayout = ReturnType<typeof layoutDay>;

@@ -5,7 +5,7 @@ import type { Stretch } from '@/features/glucose/rules/stretches';
 import { clockLabel, clockSpanLabel } from '@/lib/time/labels';
 import { spanHolds, unionOf, type Span } from '@/lib/time/span';
 import type { Box } from '@/ui-kit/chart/chart.types';
-import type { FocusLayout } from '@/ui-kit/chart/FocusMarks';
+import type { FocusLayout } from '@/ui-kit/chart/focus/focus.types';
 import type { Focus } from '../../../focus.types';
 import { lineHeightOf } from '../../../plot/labels';
 import { readoutAt } from '../../../plot/readout';

@@ -1,35 +1,25 @@
 import { least, pairs } from 'd3-array';
 import type { Workout } from '@/features/activity/activity.types';
-import { LONGEST_JOIN } from '@/features/glucose/rules/lines';
 import type { GlucoseReading } from '@/features/glucose/rules/reading';
 import type { Trace } from '@/features/glucose/rules/trace';
 import { within } from '@/lib/time/search';
-import { clippedTo, spanHolds, spanLength } from '@/lib/time/span';
+import { spanHolds, spanLength } from '@/lib/time/span';
 import type { Point } from '@/ui-kit/chart/chart.types';
 import { distance, distanceToSegment, nearestBox, REACH } from '../../../plot/hit-test';
 import { boxesTouch, squareAround } from '../../../plot/shapes';
 import type { TimeScale } from '../../../plot/time-scale';
-import { windowAround } from '../../../zoom';
 import { workoutsIn, workoutSpan, type DayContent } from '../day-content';
 import { runsAcross } from './curve';
 import type { DayLayout } from './day-layout';
 import type { DayMarker } from './markers';
+import { DOT_PULL, DOT_REACH, stopUnder } from './stops';
 
-/** A meter dot catches a finger from this much further than the curve does. */
-const DOT_PULL = 4;
-const DOT_REACH = 12;
 const RIGHT_ON = 7;
 
-/** The reading under a finger that slides along time, or undefined in a gap. Of two sensors', the nearer to the finger. */
-export const readingUnder = (trace: Trace, { frame, scale }: DayLayout, finger: Point) => {
-  const time = scale.timeAt(finger.x);
-  const away = (reading: GlucoseReading) => Math.abs(reading.time - time) / scale.perPoint;
-  const nearestOf = (readings: GlucoseReading[], reach: number) =>
-    least(within(readings, clippedTo(windowAround(time, 2 * reach + 1), scale.span)), away) ?? [];
-  const onLines = trace.runs().flatMap((run) => nearestOf(run, LONGEST_JOIN / 2));
-  const onLine = least(onLines, ({ mgdl }) => Math.abs(frame.y(mgdl) - finger.y)) ?? [];
-  const candidates = [onLine, nearestOf(trace.dots, DOT_REACH * scale.perPoint)].flat();
-  return least(candidates, (reading) => away(reading) - (reading.kind === 'meter' ? DOT_PULL : 0));
+/** The reading under a finger that slides along time, or undefined in a gap. */
+export const readingUnder = (trace: Trace, { stops }: DayLayout, finger: Point) => {
+  const stop = stopUnder(stops(), finger);
+  return stop && trace.readings.find(({ id }) => id === stop.id);
 };
 
 /** The reading that a tap on or near the curve or a dot means, and how far off the tap was. */
