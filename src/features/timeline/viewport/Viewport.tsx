@@ -53,7 +53,8 @@ export const Viewport = ({ view, shown, size, reach, children }: ViewportProps) 
     const from = Math.round(moved.from);
     const visible = { from, to: from + Math.round(moved.length) };
     if (event === 'moving') timeline().setFocus(null);
-    else if (event === 'outgrown') setDraft({ scene, of: timeline().zoom ?? period, span: visible });
+    else if (event === 'outgrown')
+      startTransition(() => setDraft({ scene, of: timeline().zoom ?? period, span: visible }));
     else timeline().followGesture(visible);
   };
   const bounds = { from: reach.from, to: Math.min(reach.to, dayOf(today).to) };

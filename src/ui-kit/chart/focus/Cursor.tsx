@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { palette } from '@/styles/tokens';
 import { SIDE_INKS } from '../../inks';
@@ -5,8 +6,11 @@ import type { Box, Dot } from '../chart.types';
 
 const RING_SIZE = 14;
 
-export const Cursor = ({ parts = [] }: { parts?: Box[] }) =>
-  parts.map((part, index) => <View key={index} style={[CURSOR.line, part]} />);
+const Line = memo(function Line(box: Box) {
+  return <View style={[CURSOR.line, box]} />;
+});
+
+export const Cursor = ({ parts = [] }: { parts?: Box[] }) => parts.map((part, index) => <Line key={index} {...part} />);
 
 /** Goes with `CURSOR.ring`. */
 export const ringAround = ({ x, y, side }: Dot) => {

@@ -15,13 +15,13 @@ import { stopUnder } from './layout/stops';
 
 type UnderFingerProps = { finger: SharedValue<Point>; layout: DayLayout; marks: FocusLayout };
 
-const UnderFinger = ({ finger, layout, marks: { cursor, readout } }: UnderFingerProps) => {
+const UnderFinger = ({ finger, layout, marks }: UnderFingerProps) => {
   const stops = layout.stops();
   const spot = useDerivedValue((): Spot => {
     const reading = stopUnder(stops, finger.get());
     return { reading, x: reading?.x ?? clamp(finger.get().x, stops.left, stops.right) };
   });
-  return <HeldMarks spot={spot} chartWidth={layout.frame.width} cursor={cursor} readout={readout} />;
+  return <HeldMarks spot={spot} chartWidth={layout.frame.width} marks={marks} />;
 };
 
 type DayFocusProps = { layout: DayLayout; day: ReturnType<typeof useDay> };
