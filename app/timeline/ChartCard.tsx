@@ -3,7 +3,6 @@ import { Panel } from '@/components/Panel';
 import { FailureView } from '@/components/StateViews';
 import { useChartSize } from '@/features/timeline/chart-size.vm';
 import { useGlucoseIn } from '@/features/timeline/glucose.vm';
-import { timeAxisHeight } from '@/features/timeline/plot/time-axis';
 import type { PartProps } from '@/features/timeline/view.types';
 import { Viewport } from '@/features/timeline/viewport/Viewport';
 import { viewFor } from '@/features/timeline/views';
@@ -42,7 +41,7 @@ export const ChartCard = ({ room, unreadable, ...part }: ChartCardProps) => {
         <>
           <Viewport key={[shown.unit, shown.days, view.chart].join()} {...{ view, shown, size, reach }}>
             {!figures && !unreadable && (data ? <EmptyPlot shown={shown} /> : <LoadingPlot />)}
-            <KeyOnDemand {...part} above={timeAxisHeight(size) - gaps.sm} />
+            <KeyOnDemand {...part} />
           </Viewport>
           {Footer && <Footer {...part} />}
         </>

@@ -6,11 +6,11 @@ import type { PartProps } from '@/features/timeline/view.types';
 import { gaps, metrics, palette, shadows } from '@/styles/tokens';
 import { FullKey } from './FullKey';
 
-/** A button at the foot of the value axis, `above` the chart's own foot, that opens the key over the plot. */
-export const KeyOnDemand = ({ above, ...part }: PartProps & { above: number }) => {
+/** A button in the corner that the two axes leave, which opens the key over the plot. */
+export const KeyOnDemand = (part: PartProps) => {
   const [isOpen, setOpen] = useState(false);
   return (
-    <View style={[styles.row, { bottom: above }]}>
+    <View style={styles.row}>
       <GlyphButton
         testID="chart-key"
         glyph={isOpen ? 'close-circle-outline' : 'information-circle-outline'}
@@ -33,14 +33,20 @@ export const KeyOnDemand = ({ above, ...part }: PartProps & { above: number }) =
 const styles = StyleSheet.create({
   row: {
     position: 'absolute',
-    top: 0,
-    left: gaps.sm,
-    right: 0,
+    inset: 0,
+    paddingLeft: gaps.sm,
     flexDirection: 'row-reverse',
     alignItems: 'flex-start',
     pointerEvents: 'box-none',
   },
-  button: { alignSelf: 'flex-end', width: metrics.touch, paddingLeft: gaps.xs, backgroundColor: palette.touchStop },
+  button: {
+    alignSelf: 'flex-end',
+    justifyContent: 'flex-end',
+    width: metrics.touch,
+    paddingLeft: gaps.sm,
+    paddingBottom: 2,
+    backgroundColor: palette.touchStop,
+  },
   entries: { padding: gaps.md, gap: gaps.sm },
-  key: { flex: 1, maxHeight: '100%', boxShadow: shadows.floating },
+  key: { flex: 1, maxHeight: '92%', boxShadow: shadows.floating },
 });

@@ -23,6 +23,7 @@ const inspectChart = () => {
     bounds: bounds.toJSON(),
     labels: shown('[dir=auto][aria-hidden]').filter(({ text }) => /\w/.test(text)),
     marks: shown('[data-testid$=-marker] > *, [data-testid$=-dot]'),
+    keyButton: inkOf(document.querySelector('[data-testid=chart-key] > *')),
     lines: [
       ...[plot.top, plot.bottom].map((y) => ({ ...plot.toJSON(), top: y, bottom: y, text: "the band's edge" })),
       ...[...chart.querySelectorAll('[data-testid=curve-run], [data-testid=week-average]')].flatMap(pointsAlong),
@@ -35,13 +36,13 @@ exports.chartParts = (page) => page.evaluate(inspectChart);
 
 /** In words, each label that leaves the chart, or meets another, a marker, a dot, the line or the band's edge. */
 exports.labelFaults = async (page) => {
-  const { bounds, labels, marks, lines } = await exports.chartParts(page);
+  const { bounds, labels, marks, lines, keyButton } = await exports.chartParts(page);
   const meet = (a, b) => a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
   const leaves = ({ left, right, top, bottom }) =>
     left < bounds.left || right > bounds.right || top < bounds.top || bottom > bounds.bottom;
   if (labels.length < 5) return ['the chart lacks labels'];
   return labels.flatMap((label, index) => [
-    ...[...labels.slice(index + 1), ...marks, ...lines]
+    ...[...labels.slice(index + 1), ...marks, ...lines, { ...keyButton, text: "the key's button" }]
       .filter((other) => meet(label, other))
       .map(({ text }) => `${label.text} meets ${text || 'a dot'}`),
     ...(leaves(label) ? [`${label.text} leaves the chart`] : []),

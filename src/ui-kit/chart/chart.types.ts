@@ -23,6 +23,8 @@ export type PlotFrame = {
   fontSize: number;
   left: number;
   right: number;
+  /** Where the value axis and the key's button begin. Labels and dots may overhang the plot as far as this. */
+  gutter: number;
   top: number;
   bottom: number;
   /** Where the linear scale begins. Above it lies the Day view's squeezed strip. */

@@ -16,6 +16,8 @@ const faultsOf = (frame, labels, marks, linePath) => {
   const all = [...labels, ...frame.valueLabels];
   const pieces = piecesOf(linePath);
   const isOnEdge = ({ top, height }) => [70, 180].map(frame.y).some((y) => y > top && y < top + height);
+  const isOnFarSide = ({ role, top }) =>
+    (role === 'below' && top < frame.bandTop) || (role === 'above' && top > frame.bandBottom);
   const named = (fault) => (label) => `${label.text} ${fault}`;
   return [
     ...[70, 180]
@@ -23,6 +25,7 @@ const faultsOf = (frame, labels, marks, linePath) => {
       .filter((edge) => !textsOf(frame.valueLabels).includes(edge))
       .map((edge) => `${edge} is missing`),
     ...all.filter((label) => !isInside(label, frame)).map(named('leaves the chart')),
+    ...labels.filter(isOnFarSide).map(named('stands on the far side of the band')),
     ...labels.filter(isOnEdge).map(named("is crossed by the band's edge")),
     ...labels.filter((label) => strokeEnters(pieces, label)).map(named('is crossed by the line')),
     ...all.flatMap((label, index) =>

@@ -51,6 +51,7 @@ const frameOf = (
   const { width, height, fontSize } = size;
   const plot = plotColumn(size);
   const right = plot.left + plot.width;
+  const gutter = right + VALUE_GAP;
   const y = (mgdl: number) => {
     const value = Math.round(mgdl);
     return value > linearMax
@@ -59,11 +60,11 @@ const frameOf = (
   };
   const valueLabel = (mgdl: number, role: 'in' | 'quiet') => ({
     ...labelAt(display.figure(mgdl), 0, y(mgdl) - lineHeightOf(fontSize) / 2, fontSize, role),
-    left: right + VALUE_GAP,
+    left: gutter,
   });
   const grid = [...new Set([ceiling, ...range(linearMax, FAR_ABOVE - 1, -GRID_STEP), MID_BAND_LINE[display.unit]])];
   return {
-    ...{ width, height, fontSize, display, y, top, linearTop, bottom, right },
+    ...{ width, height, fontSize, display, y, top, linearTop, bottom, right, gutter },
     left: plot.left,
     bandTop: y(BAND.high),
     bandBottom: y(BAND.low),

@@ -29,24 +29,27 @@ export const extremeMarks = (
 
 const spansLevel = ({ top, height }: Box, y: number) => y > top - 0.5 && y < top + height + 0.5;
 
+/** Figures leave the foot of their line empty, so that much may overhang the axis. */
+const lowestTop = ({ bottom }: Frame, height: number) => bottom - 0.85 * height;
+
 /** How far from its mark a value may stand: straight over or under it, beside it too, or wherever there is room. */
 type Reach = 'column' | 'near' | 'far';
 
-/** The best place first. Beyond an edge of the band a value could be misread, so that comes late. */
+/** The best place first. Beyond an edge of the band a value could be misread, so that comes late, and beyond both never. */
 function* placesFor(frame: Frame, { reading, x, prefers }: ValueMark, reach: Reach) {
   const y = frame.y(reading.mgdl);
   const label = labelAt(frame.display.reading(reading), x, y, frame.fontSize, sideOf(reading.mgdl));
   const { left, width, height } = label;
   const direction = prefers === 'over' ? -1 : 1;
   const aside = width / 2 + GAP + BREATHING_ROOM;
-  const at = (distance: number, ...shifts: number[]) =>
-    shifts.map((shift) =>
-      keepBetween(
-        { ...label, top: y + direction * distance - height / 2, left: left + shift * aside },
-        frame.left,
-        frame.right,
-      ),
-    );
+  const edgesCrossed = ({ top }: Box) =>
+    [frame.bandTop, frame.bandBottom].filter((level) => (top - level) * (y - level) < 0).length;
+  const at = (distance: number, ...shifts: number[]) => {
+    const top = Math.min(y + direction * distance - height / 2, lowestTop(frame, height));
+    return shifts
+      .map((shift) => keepBetween({ ...label, top, left: left + shift * aside }, frame.left, frame.right))
+      .filter((place) => edgesCrossed(place) < 2);
+  };
 
   const usual = GAP + height / 2;
   const edge = [frame.bandTop, frame.bandBottom].find((level) => spansLevel(at(usual, 0)[0], level));
@@ -56,14 +59,12 @@ function* placesFor(frame: Frame, { reading, x, prefers }: ValueMark, reach: Rea
   if (reach === 'column')
     return yield* [near, beyond, beyond + height / 2, beyond + height].flatMap((distance) => at(distance, 0));
 
-  const isBeyondEdge = ({ top }: Box) =>
-    [frame.bandTop, frame.bandBottom].some((level) => (top - level) * (y - level) < 0);
   const close = [
     ...at(near, 0),
     ...[0, near, height / 2, -height / 2].flatMap((distance) => at(distance, 1, -1)),
     ...[-usual, beyond].flatMap((distance) => at(distance, 0, 1, -1)),
   ];
-  yield* sort(close, isBeyondEdge);
+  yield* sort(close, edgesCrossed);
   if (reach === 'far') for (const [lines, shift] of OUTWARD) yield* at(lines * height, shift);
 }
 
@@ -76,12 +77,12 @@ type Obstacles = {
 
 /** Hands out the plot's free room, so that no mark, label, curve or edge of the band crosses a label. */
 export const labelRoom = (frame: Frame, { boxes, uprights = [], crossesCurve }: Obstacles) => {
-  const { top, bottom, linearTop, bandTop, bandBottom, gridLines } = frame;
+  const { top, linearTop, bandTop, bandBottom, gridLines } = frame;
   const taken = [...boxes];
 
   const isFree = (box: Box) =>
     box.top >= 0 &&
-    box.top + box.height <= bottom &&
+    box.top <= lowestTop(frame, box.height) &&
     !spansLevel(box, bandTop) &&
     !spansLevel(box, bandBottom) &&
     !taken.some((other) => boxesTouch(box, other, BREATHING_ROOM)) &&

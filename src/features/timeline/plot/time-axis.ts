@@ -37,21 +37,21 @@ export const timeTicks = ({ from, to }: Span, step: number) => {
   return ticks;
 };
 
-/** A label for each tick. None is cut by the chart's edge: it is nudged in, or left out if its tick is beyond the plot. */
+/** A label for each tick. None is cut at the axis's ends: it is nudged in, or left out if its tick is beyond the plot. */
 export const timeLabels = <Tick extends { text: string; x: number; minute: number }>(
   frame: Frame,
   ticks: Tick[],
   step: number,
 ) => {
-  const { width, left, right, fontSize } = frame;
+  const { left, right, gutter, fontSize } = frame;
   const labels = ticks.flatMap((tick) => {
     const row = (tick.minute / step) % rowsOf(frame);
     const label = {
       ...tick,
       ...labelAt(tick.text, tick.x, frame.bottom + AXIS_PADDING + row * lineHeightOf(fontSize), fontSize),
     };
-    if (tick.x > left - 0.5 && tick.x < right + 0.5) return [keepBetween(label, gaps.xs, width - gaps.xs)];
-    return label.left > width || label.left + label.width < 0 ? [label] : [];
+    if (tick.x > left - 0.5 && tick.x < right + 0.5) return [keepBetween(label, gaps.xs, gutter)];
+    return label.left > gutter || label.left + label.width < 0 ? [label] : [];
   });
   const nudge = (label: (typeof labels)[number]) => Math.round(Math.abs(label.left + label.width / 2 - label.x));
   return withoutOverlaps(labels.sort((a, b) => nudge(a) - nudge(b))).sort((a, b) => a.x - b.x);

@@ -4,14 +4,14 @@ import { MovingLayer } from '@/components/MovingLayer';
 import { useHandle } from '../../handles';
 import type { PlotFrame } from '../chart.types';
 import { LensContext, useRuler, type LiveLens } from '../ruler';
-import { DOT_SIZE, type CurveLayout } from './curve.types';
+import type { CurveLayout } from './curve.types';
 import { CurveMarks } from './CurveMarks';
 import { PinnedDots, PinnedLabels, PinnedMarkers } from './Pins';
 
 type CurveLayersProps = { frame: PlotFrame; layout: CurveLayout; onMarker: (index: number) => void };
 
 const SceneLayers = ({ frame, layout, onMarker, live }: CurveLayersProps & { live: LiveLens }) => {
-  const { height, left, right, bottom, fontSize } = frame;
+  const { height, left, right, gutter, bottom, fontSize } = frame;
   const { onScreen, onRuler, rail, pin } = useRuler(layout.span, frame, live);
   const handle = useHandle();
   const width = right - left;
@@ -25,16 +25,13 @@ const SceneLayers = ({ frame, layout, onMarker, live }: CurveLayersProps & { liv
         </MovingLayer>
       </View>
       <View testID={handle('time-axis')} style={[styles.axis, { left, top: bottom, width }]} />
-      <View style={[styles.window, { width: right + DOT_SIZE / 2, height }]}>
+      <View style={[styles.window, { width: gutter, height }]}>
         <MovingLayer style={rail}>
-          <PinnedLabels pin={pin} labels={layout.labels} fontSize={fontSize} />
+          <PinnedLabels pin={pin} labels={[...layout.labels, ...layout.timeLabels]} fontSize={fontSize} />
           <PinnedDots pin={pin} layout={layout} />
           <PinnedMarkers pin={pin} layout={layout} onMarker={onMarker} />
         </MovingLayer>
       </View>
-      <MovingLayer style={rail}>
-        <PinnedLabels pin={pin} labels={layout.timeLabels} fontSize={fontSize} />
-      </MovingLayer>
     </>
   );
 };

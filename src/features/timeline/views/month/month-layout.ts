@@ -36,7 +36,7 @@ const dateLabels = ({ frame, slots, today, locale }: SlottedDays) => {
       return keepBetween(
         labelAt(text, x, frame.bottom + FLAGS_HEIGHT, frame.fontSize, day.date === today ? 'today' : 'quiet'),
         gaps.sm,
-        frame.width - gaps.xs,
+        frame.gutter,
       );
     };
   const todays = slots.filter(({ day }) => day.date === today).map(label(false));
