@@ -17,21 +17,55 @@ const SCHEMA = [
   'ALTER TABLE health_records ADD COLUMN kind TEXT',
 ];
 
-type Row = [
-  id: number,
-  start: number,
-  end: number,
-  value: number,
-  workoutType: WorkoutType,
-  source: string,
-  kindHint: HealthRecords['glucose']['kindHint'],
-];
-
-const FROM_ROW: { [Type in RecordType]: (row: Row) => HealthRecords[Type] } = {
-  glucose: ([id, time, , mgdl, , source, kindHint]) => ({ id: String(id), time, mgdl, source, kindHint }),
-  steps: ([, start, end, count, , source]) => ({ start, end, count, source }),
-  workout: ([id, start, end, energyKcal, type, source]) => ({ id: String(id), type, start, end, energyKcal, source }),
+type Columns = {
+  id: number[];
+  start: number[];
+  finish: number[];
+  value: number[];
+  workout_type: WorkoutType[];
+  source: string[];
+  kind: HealthRecords['glucose']['kindHint'][];
 };
+
+type Shape<Type extends RecordType> = {
+  columns: (keyof Columns)[];
+  records: (columns: Columns) => HealthRecords[Type][];
+};
+
+const SHAPES: { [Type in RecordType]: Shape<Type> } = {
+  glucose: {
+    columns: ['id', 'start', 'value', 'source', 'kind'],
+    records: ({ id, start, value, source, kind }) =>
+      start.map((time, row) => ({
+        id: String(id[row]),
+        time,
+        mgdl: value[row],
+        source: source[row],
+        kindHint: kind[row],
+      })),
+  },
+  steps: {
+    columns: ['start', 'finish', 'value', 'source'],
+    records: ({ start, finish, value, source }) =>
+      value.map((count, row) => ({ start: start[row], end: finish[row], count, source: source[row] })),
+  },
+  workout: {
+    columns: ['id', 'start', 'finish', 'value', 'workout_type', 'source'],
+    records: ({ id, start, finish, value, workout_type, source }) =>
+      workout_type.map((type, row) => ({
+        id: String(id[row]),
+        type,
+        start: start[row],
+        end: finish[row],
+        energyKcal: value[row],
+        source: source[row],
+      })),
+  },
+};
+
+// SQLite writes whole numbers far more quickly.
+const asJsonList = (column: keyof Columns) =>
+  `json_group_array(${column === 'start' || column === 'finish' ? `CAST(${column} AS INTEGER)` : column}) AS ${column}`;
 
 const toColumns = (record: NewRecord) => {
   if (record.type === 'glucose') {
@@ -48,7 +82,7 @@ const access = async (): Promise<HealthAccess> => ({
   history: 'granted',
 });
 
-/** The browser's health store. Rows cross to and from SQLite as one JSON text, far quicker than row by row. */
+/** The browser's health store. Records cross to and from SQLite as a few JSON texts, far quicker than row by row. */
 export const openEmbeddedStore = async (database: Database): Promise<HealthStore> => {
   await migrate(database, 'browser-health', SCHEMA);
   const listCarbs: HealthStore['listCarbs'] = async ({ from, to }) => {
@@ -68,12 +102,13 @@ export const openEmbeddedStore = async (database: Database): Promise<HealthStore
     readableSince: async () => -Infinity,
 
     async query(type, from, to) {
-      const [{ json }] = await database.all<{ json: string }>(
-        `SELECT json_group_array(json_array(id, CAST(start AS INTEGER), CAST(finish AS INTEGER), value, workout_type, source, kind)) AS json
+      const { columns, records } = SHAPES[type];
+      const [texts] = await database.all<Record<keyof Columns, string>>(
+        `SELECT ${columns.map(asJsonList).join()}
          FROM (SELECT * FROM health_records WHERE type = ? AND start >= ? AND start < ? ORDER BY start, id)`,
         [type, from, to],
       );
-      return (JSON.parse(json) as Row[]).map(FROM_ROW[type]);
+      return records(Object.fromEntries(columns.map((name) => [name, JSON.parse(texts[name])])) as Columns);
     },
 
     async extent(type) {
