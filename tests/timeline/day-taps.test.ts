@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { readingUnder, tapTarget } from '@/features/timeline/views/day/layout/hit-test';
 import { MINUTE } from '@/lib/time/span';
 import { at, between, repeated, series, traceOf } from '../glucose/support';
-import { dayChart, meal, SMALL_PHONE, workout } from './support/charts';
+import { dayChart, meal, SMALL_PHONE, textsOf, workout } from './support/charts';
 import { LEVEL_DAY } from './support/days';
 
 const mealsAt = (...clocks) => clocks.map((clock) => meal(at(clock), 'Toast'));
@@ -20,6 +20,14 @@ describe('markers', () => {
   test('meals three hours apart never do, even on a small phone with the largest text', () => {
     const look = { ...SMALL_PHONE, fontSize: 24 };
     expect(counts({ meals: mealsAt('07:00', '10:00', '13:00', '16:00'), look })).toEqual([1, 1, 1, 1]);
+  });
+
+  test('a meal just outside a zoomed span never shows part of its carbs', () => {
+    const captions = (clock) =>
+      textsOf(dayChart(LEVEL_DAY, { meals: [meal(at(clock), '', 62)], span: between('10:00', '18:00') }).labels).filter(
+        (text) => text.endsWith(' g'),
+      );
+    expect(['09:54', '10:00', '18:06'].map(captions)).toEqual([[], ['62 g'], []]);
   });
 
   test('every meal has one marker, inside the plot, and no two overlap', () => {

@@ -41,9 +41,14 @@ export const inView = ({ span }, labels) => labels.filter(({ time }) => time >= 
 
 export const dayLabelFaults = (chart) => {
   const { frame, labels, timeLabels, dots, markers, runs } = chart;
+  const isInSight = ({ left, width }) => left + width > 0 && left < frame.gutter;
+  const shown = [...labels, ...timeLabels].filter(isInSight);
+  const cut = shown
+    .filter(({ left, width }) => left + width > frame.gutter + SLACK)
+    .map(({ text }) => `${text} is cut`);
   return faultsOf(
     frame,
-    inView(chart, [...labels, ...timeLabels]),
+    shown,
     [
       ...inView(chart, markers),
       ...inView(chart, dots).map(({ x, y }) => ({
@@ -54,7 +59,7 @@ export const dayLabelFaults = (chart) => {
       })),
     ],
     runs.map(({ path }) => path).join(''),
-  );
+  ).concat(cut);
 };
 
 export const daysLabelFaults = ({ frame, labels, ranges = [], averageLinePath = '' }) =>

@@ -1,6 +1,6 @@
 import { clamp } from '@/lib/clamp';
 import { textWidth } from '@/lib/text-width';
-import type { Box, ChartLabel } from '@/ui-kit/chart/chart.types';
+import type { Box, ChartLabel, PlotFrame } from '@/ui-kit/chart/chart.types';
 import { boxesTouch } from './shapes';
 
 export const BREATHING_ROOM = 3;
@@ -23,6 +23,9 @@ export const keepBetween = <Shape extends Box>(box: Shape, left: number, right: 
   ...box,
   left: clamp(box.left, left, right - box.width),
 });
+
+/** Whether a label waits wholly out of sight, for a pan to bring it in. One that is cut would be misread. */
+export const isOutOfSight = ({ left, width }: Box, { gutter }: PlotFrame) => left > gutter || left + width < 0;
 
 /** Keeps each label, in order of importance, unless it would cover an earlier one. */
 export const withoutOverlaps = <Label extends Box>(labels: Label[], room = BREATHING_ROOM) => {

@@ -2,7 +2,7 @@ import { textWidth } from '@/lib/text-width';
 import { HOUR, MINUTE, type Span } from '@/lib/time/span';
 import { gaps } from '@/styles/tokens';
 import { plotColumn, type ChartSize, type Frame } from './frame';
-import { BREATHING_ROOM, keepBetween, labelAt, lineHeightOf, withoutOverlaps } from './labels';
+import { BREATHING_ROOM, isOutOfSight, keepBetween, labelAt, lineHeightOf, withoutOverlaps } from './labels';
 
 const STEP_MINUTES = [5, 10, 15, 30, 60, 120, 180, 360];
 const AXIS_PADDING = 5;
@@ -51,7 +51,7 @@ export const timeLabels = <Tick extends { text: string; x: number; minute: numbe
       ...labelAt(tick.text, tick.x, frame.bottom + AXIS_PADDING + row * lineHeightOf(fontSize), fontSize),
     };
     if (tick.x > left - 0.5 && tick.x < right + 0.5) return [keepBetween(label, gaps.xs, gutter)];
-    return label.left > gutter || label.left + label.width < 0 ? [label] : [];
+    return isOutOfSight(label, frame) ? [label] : [];
   });
   const nudge = (label: (typeof labels)[number]) => Math.round(Math.abs(label.left + label.width / 2 - label.x));
   return withoutOverlaps(labels.sort((a, b) => nudge(a) - nudge(b))).sort((a, b) => a.x - b.x);

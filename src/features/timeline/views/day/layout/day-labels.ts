@@ -9,7 +9,7 @@ import type { ChartLabel } from '@/ui-kit/chart/chart.types';
 import type { Pinned } from '@/ui-kit/chart/curve/curve.types';
 import type { Frame } from '../../../plot/frame';
 import { extremeMarks, type labelRoom, type ValueMark } from '../../../plot/label-room';
-import { keepBetween, labelAt, lineHeightOf } from '../../../plot/labels';
+import { isOutOfSight, keepBetween, labelAt, lineHeightOf } from '../../../plot/labels';
 import { timeLabels, type timeTicks } from '../../../plot/time-axis';
 import type { TimeScale } from '../../../plot/time-scale';
 import type { DayMarker } from './markers';
@@ -38,13 +38,14 @@ export const valueLabels = (frame: Frame, scale: TimeScale, trace: Trace, { stat
   return labels.map(({ mark, ...label }) => pinned(label, mark.reading.time, scale));
 };
 
-export const captionLabels = ({ fontSize, left, right }: Frame, scale: TimeScale, markers: DayMarker[], room: Room) =>
+export const captionLabels = (frame: Frame, scale: TimeScale, markers: DayMarker[], room: Room) =>
   markers.flatMap(({ caption, time, x, top, height }) => {
     if (!caption) return [];
-    const place = labelAt(caption, x, top + height + 1, fontSize, 'plain');
-    return room
-      .take([spanHolds(scale.span, time) ? keepBetween(place, left, right) : place])
-      .map((label) => pinned(label, time, scale));
+    const place = labelAt(caption, x, top + height + 1, frame.fontSize, 'plain');
+    const places = spanHolds(scale.span, time)
+      ? [keepBetween(place, frame.left, frame.right)]
+      : [place].filter((label) => isOutOfSight(label, frame));
+    return room.take(places).map((label) => pinned(label, time, scale));
   });
 
 export const gapLabels = ({ bottom, fontSize }: Frame, scale: TimeScale, gaps: Span[], room: Room) =>
