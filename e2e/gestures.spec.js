@@ -117,6 +117,31 @@ test('under a holding finger the ring moves at once, and the words follow it', a
   await expectRingAt(18, 100);
 });
 
+test('along the axis of each view the selection moves at once, and does not jump as the finger lifts', async ({
+  page,
+}) => {
+  const { fingers, drawWithFingersAt, rest } = await openWithClockStopped(page);
+  const selection = page.getByTestId('chart-selection');
+  for (const [view, to, middle, handle, words] of [
+    ['view-day', 0.75, 0.5, 'steps-bubble', '2,300 steps, 06:00–18:00'],
+    ['view-month', 0.85, 22.5 / 31, 'selected-day', /^Tue 23/],
+    ['chart-by-time', 0.755, 36.5 / 48, 'selected-time', /^18:00–18:30/],
+  ]) {
+    await click(page, view);
+    await rest();
+    const plot = await measurePlot(page);
+    const expectInPlace = () =>
+      expect.poll(async () => Math.abs((await middleOf(selection)).x - plot.x(middle)), view).toBeLessThan(0.6);
+    await fingers.pull(plot.at(0.25, -5), plot.at(to, -5), 2);
+    await selection.waitFor();
+    await drawWithFingersAt(plot.x(to));
+    await expectInPlace();
+    await fingers.up();
+    await expect(page.getByTestId(handle)).toHaveText(words);
+    await expectInPlace();
+  }
+});
+
 test('under the fingers nothing stretches, goes blank or jumps, and the figures follow when they rest', async ({
   page,
 }) => {

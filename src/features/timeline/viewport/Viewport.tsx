@@ -66,14 +66,14 @@ export const Viewport = ({ view, shown, size, reach, children }: ViewportProps) 
     () => setRestedOn(shown),
     (direction) => touches.current && timeline().step(direction),
   );
-  const finger = useHeldFinger((point) => touches.current?.hold?.(point));
+  const finger = useHeldFinger((touch, place) => touches.current?.[touch]?.(place));
   const gestures = useGestures({
     lens,
     pager,
     finger,
     zooms,
     axisHeight: slides ? metrics.touch : 0,
-    onTouch: (kind, point, startX) => touches.current?.[kind]?.(point, startX),
+    onTap: (kind, point) => touches.current?.[kind]?.(point),
   });
 
   const pages = restedOn === shown && !zoom ? [previous, period, next] : [null, period];

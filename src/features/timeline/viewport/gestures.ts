@@ -5,7 +5,6 @@ import type { Point } from '@/ui-kit/chart/chart.types';
 import type { useHeldFinger } from './held-finger';
 import type { useLens } from './lens';
 import type { usePager } from './pager';
-import type { Touches } from './touches';
 
 /** How far a finger travels before it is a sideways drag, and not a tap or a scroll. */
 const DRAG_SLOP = 12;
@@ -21,22 +20,17 @@ type GestureParts = {
   zooms: boolean;
   /** The strip along the foot in which a drag slides, or 0 for none. */
   axisHeight: number;
-  onTouch: (kind: keyof Touches, point: Point, startX: number) => void;
+  onTap: (kind: 'tap' | 'doubleTap', point: Point) => void;
 };
 
 /** Every touch of every chart. Vertical drags are left to the page. */
-export const useGestures = ({ lens, pager, finger, zooms, axisHeight, onTouch }: GestureParts) => {
+export const useGestures = ({ lens, pager, finger, zooms, axisHeight, onTap }: GestureParts) => {
   const { isZoomed, panBy, takeGrip, pinchTo, letGo } = lens;
   const { pullBy, release } = pager;
   const { land, moveTo, lift } = finger;
   const startX = useSharedValue(0);
   const fingers = useSharedValue(0);
   const places = useSharedValue<Record<number, Point>>({});
-
-  const report = (kind: keyof Touches, { x, y }: Point) => {
-    'worklet';
-    scheduleOnRN(onTouch, kind, { x, y }, startX.get());
-  };
 
   // A browser's pinch does not follow a lone finger, so each finger's place is taken from whichever gesture saw it last.
   const locate = ({ allTouches, changedTouches }: GestureTouchEvent) => {
@@ -86,28 +80,29 @@ export const useGestures = ({ lens, pager, finger, zooms, axisHeight, onTouch }:
     .activeOffsetX([-AXIS_SLOP, AXIS_SLOP])
     .failOffsetY([-DRAG_SLOP, DRAG_SLOP])
     .onBegin(({ x }) => startX.set(x))
-    .onStart((point) => report('slide', point))
-    .onUpdate((point) => report('slide', point));
+    .onStart((point) => land('slide', point, startX.get()))
+    .onUpdate((point) => moveTo('slide', point))
+    .onEnd(() => lift('slide'));
 
   const hold = Gesture.Pan()
     .withTestId('hold')
     .maxPointers(1)
     .activateAfterLongPress(HOLD_MS)
-    .onStart((point) => land(point))
-    .onUpdate((point) => moveTo(point))
-    .onEnd(() => lift());
+    .onStart((point) => land('hold', point, point.x))
+    .onUpdate((point) => moveTo('hold', point))
+    .onEnd(() => lift('hold'));
 
   const doubleTap = Gesture.Tap()
     .withTestId('double-tap')
     .numberOfTaps(2)
     .maxDelay(DOUBLE_TAP_MS)
     .maxDistance(2 * DRAG_SLOP)
-    .onStart((point) => report('doubleTap', point));
+    .onStart(({ x, y }) => scheduleOnRN(onTap, 'doubleTap', { x, y }));
 
   const tap = Gesture.Tap()
     .withTestId('tap')
     .maxDistance(DRAG_SLOP)
-    .onStart((point) => report('tap', point));
+    .onStart(({ x, y }) => scheduleOnRN(onTap, 'tap', { x, y }));
 
   return Gesture.Race(slide, Gesture.Simultaneous(pinch, pan), hold, zooms ? Gesture.Exclusive(doubleTap, tap) : tap);
 };

@@ -1,6 +1,10 @@
 import { createContext, use, useImperativeHandle, type Ref } from 'react';
 import type { Point } from '@/ui-kit/chart/chart.types';
 
+export type Finger = Point & { startX: number };
+
+export type HeldTouch = 'hold' | 'slide';
+
 /** What the viewport can tell a chart. Places are points from the chart's top left. */
 export type Touches = {
   tap?: (point: Point) => void;
@@ -8,7 +12,7 @@ export type Touches = {
   /** Once a finger has rested on the chart, and from then on as it moves. */
   hold?: (point: Point) => void;
   /** As a finger moves along the axis. */
-  slide?: (point: Point, startX: number) => void;
+  slide?: (finger: Finger) => void;
 };
 
 export const TouchesContext = createContext<Ref<Touches>>(null);

@@ -1,9 +1,8 @@
 import { memo, useMemo } from 'react';
-import { HALF_HOUR_MINUTES, type DayProfile } from '@/features/glucose/rules/profile';
+import { HALF_HOUR_MINUTES, type DayProfile, type HalfHour } from '@/features/glucose/rules/profile';
 import { useGlucoseDisplay } from '@/features/glucose/unit.vm';
 import { usePhoneLocale } from '@/lib/locale/locale.store';
 import type { Box, Point } from '@/ui-kit/chart/chart.types';
-import { FocusMarks } from '@/ui-kit/chart/focus/FocusMarks';
 import { Plot } from '@/ui-kit/chart/Plot';
 import { PlotNote } from '@/ui-kit/chart/PlotNote';
 import { ProfileMarks } from '@/ui-kit/chart/ProfileMarks';
@@ -12,9 +11,11 @@ import { linearCeiling, linearFrame, type Frame } from '../../plot/frame';
 import { columnIndexAt } from '../../plot/hit-test';
 import { readoutAt } from '../../plot/readout';
 import { boxesTouch } from '../../plot/shapes';
+import { stopsAt } from '../../plot/stops';
 import { timeAxisHeight } from '../../plot/time-axis';
 import { timeline } from '../../timeline.store';
 import type { ChartProps } from '../../view.types';
+import { FollowedFocus } from '../../viewport/FollowedFocus';
 import { itemBeside, steppingActions } from '../../viewport/stepping';
 import { useTouches } from '../../viewport/touches';
 import { describeChart } from '../../wording/period-wording';
@@ -35,20 +36,20 @@ const ProfileFocus = ({ frame, profile }: { frame: Frame; profile: DayProfile })
     top: frame.top,
     height: frame.bottom - frame.top,
   });
+  const middleOf = ({ minute }: HalfHour) => ({ x: upright(minute, 0).left });
   const hidesIt = (bubble: Box) =>
     profile.halfHours.some(
       ({ minute, percentiles }) =>
         percentiles && boxesTouch(bubble, { ...upright(minute, 1), top: frame.y(percentiles.p95) }),
     );
   return (
-    <FocusMarks
+    <FollowedFocus
+      frame={frame}
+      stopsFor={() => stopsAt(frame, profile.halfHours.map(middleOf))}
       alsoSaid={chosen && chosen === held ? [describeDaysOutside(chosen, frame.display, locale)] : []}
       selection={chosen && upright(chosen.minute, xAtMinute(frame, HALF_HOUR_MINUTES) - frame.left)}
       cursor={held && [upright(held.minute, 1)]}
-      readout={
-        held &&
-        readoutAt(frame, upright(held.minute, 0).left, halfHourLines(held, profile, frame.display, locale), hidesIt)
-      }
+      readout={held && readoutAt(frame, middleOf(held).x, halfHourLines(held, profile, frame.display, locale), hidesIt)}
     />
   );
 };

@@ -1,6 +1,6 @@
 import type { NamedAction } from '@/components/actions/actions.types';
 import { within } from '@/lib/time/search';
-import { MINUTE, spanLength, type Span } from '@/lib/time/span';
+import { spanLength, type Span } from '@/lib/time/span';
 import type { MealToEdit } from '../../edit-meal.context';
 import { timeline } from '../../timeline.store';
 import { NARROWEST_ZOOM } from '../../viewport/lens-moves';
@@ -10,6 +10,7 @@ import { CLOSE_UP, windowAround } from '../../zoom';
 import { mealAtReading, type DayContent, type DayGlucose } from './day-content';
 import { framingMeals, framingWorkouts, windowOfLength } from './framing';
 import type { DayLayout } from './layout/day-layout';
+import { axisGrain } from './layout/day-stops';
 import { readingUnder, tapTarget } from './layout/hit-test';
 import type { DayMarker } from './layout/markers';
 
@@ -49,8 +50,8 @@ export const dayActions = (layout: DayLayout, content: DayContent, editMeal: (me
       const reading = readingUnder(content.trace, layout, point);
       setFocus(reading ? { kind: 'reading', reading } : { kind: 'gap', time: scale.timeAt(point.x) });
     },
-    slide({ x }, startX) {
-      const grain = spanLength(span) > CLOSE_UP ? 5 * MINUTE : MINUTE;
+    slide({ x, startX }) {
+      const grain = axisGrain(span);
       const ends = [startX, x].map((end) => Math.round(scale.timeAt(end) / grain) * grain);
       setFocus({ kind: 'steps', span: { from: Math.min(...ends), to: Math.max(...ends) } });
     },

@@ -1,12 +1,13 @@
 import { memo, useMemo } from 'react';
 import type { Point } from '@/ui-kit/chart/chart.types';
-import { FocusMarks } from '@/ui-kit/chart/focus/FocusMarks';
 import { Plot } from '@/ui-kit/chart/Plot';
 import { BarMarks } from '@/ui-kit/chart/ranges/BarMarks';
 import { useOwnPart } from '../../own-part.vm';
 import { columnIndexAt } from '../../plot/hit-test';
+import { stopsAt, stopUnder } from '../../plot/stops';
 import { chosenDate, timeline } from '../../timeline.store';
 import type { ChartProps } from '../../view.types';
+import { FollowedFocus } from '../../viewport/FollowedFocus';
 import { steppingActions } from '../../viewport/stepping';
 import { useTouches } from '../../viewport/touches';
 import { slotWidth } from '../daily-ranges/day-slots';
@@ -14,12 +15,21 @@ import { useDaySlots, type SlottedDays } from '../daily-ranges/slots.vm';
 import { layoutMonth, monthFoot } from './month-layout';
 import { stepChosenDay } from './step-day';
 
-const ChosenColumn = ({ frame, slots }: Pick<SlottedDays, 'frame' | 'slots'>) => {
+const stopsUpToToday = ({ frame, slots, today }: SlottedDays) =>
+  stopsAt(
+    frame,
+    slots.filter(({ day }) => day.date <= today).map(({ x, day }) => ({ x, id: day.date })),
+  );
+
+const ChosenColumn = ({ days }: { days: SlottedDays }) => {
+  const { frame, slots } = days;
   const date = useOwnPart(chosenDate);
   const chosen = slots.find(({ day }) => day.date === date);
   const width = slotWidth(frame, slots) + 2;
   return (
-    <FocusMarks
+    <FollowedFocus
+      frame={frame}
+      stopsFor={() => stopsUpToToday(days)}
       selection={chosen && { left: chosen.x - width / 2, width, top: frame.top, height: frame.bottom - frame.top }}
     />
   );
@@ -29,8 +39,13 @@ export const MonthChart = memo(function MonthChart(props: ChartProps) {
   const days = useDaySlots(props, monthFoot(props.size.fontSize));
   const { frame, slots } = days;
   const layout = useMemo(() => layoutMonth(days), [days]);
-  const choose = ({ x }: Point) => timeline().chooseDay(slots[columnIndexAt(frame, slots.length, x)].day.date);
-  useTouches({ tap: choose, hold: choose, slide: choose });
+  const { chooseDay } = timeline();
+  const follow = (finger: Point) => chooseDay(stopUnder(stopsUpToToday(days), finger)?.id ?? days.today);
+  useTouches({
+    tap: ({ x }) => chooseDay(slots[columnIndexAt(frame, slots.length, x)].day.date),
+    hold: follow,
+    slide: follow,
+  });
   const actions = [
     ...steppingActions('day', (direction) => stepChosenDay(props.period, direction)),
     { name: 'activate', label: 'Open this day', key: 'Enter', run: () => timeline().openDay(chosenDate(timeline())) },
@@ -40,7 +55,7 @@ export const MonthChart = memo(function MonthChart(props: ChartProps) {
       <Plot frame={frame} summary={days.description} actions={actions} labels={layout.labels}>
         <BarMarks frame={frame} layout={layout} />
       </Plot>
-      <ChosenColumn frame={frame} slots={slots} />
+      <ChosenColumn days={days} />
     </>
   );
 });

@@ -20,8 +20,8 @@ import { gapsAround, workoutsIn, workoutSpan, type DayContent } from '../day-con
 import { curveThrough, runsAcross, thinnedPoints } from './curve';
 import { beyondEdge } from './curve-pieces';
 import { axisLabels, captionLabels, gapLabels, valueLabels } from './day-labels';
+import { readingStops } from './day-stops';
 import { mealMarkers, workoutMarkers } from './markers';
-import { stopsOf } from './stops';
 
 const NARROWEST_WORKOUT = 3;
 
@@ -119,7 +119,7 @@ export const layoutDay = (frame: Frame, span: Span, drawn: Span, content: DayCon
     ],
     timeLabels: axisLabels(frame, scale, ticks, step, locale),
   } satisfies CurveLayout;
-  return { ...marks, frame, scale, stats: figures?.stats, stops: once(() => stopsOf(trace, frame, scale)) };
+  return { ...marks, frame, scale, stats: figures?.stats, stops: once(() => readingStops(frame, scale, trace)) };
 };
 
 export type DayLayout = ReturnType<typeof layoutDay>;

@@ -5,7 +5,7 @@ import type { Stretch } from '@/features/glucose/rules/stretches';
 import { clockLabel, clockSpanLabel } from '@/lib/time/labels';
 import { spanHolds, unionOf, type Span } from '@/lib/time/span';
 import type { Box } from '@/ui-kit/chart/chart.types';
-import type { FocusLayout } from '@/ui-kit/chart/focus/focus.types';
+import { UNDERLINE, type FocusLayout } from '@/ui-kit/chart/focus/focus.types';
 import type { Focus } from '../../../focus.types';
 import { lineHeightOf } from '../../../plot/labels';
 import { readoutAt } from '../../../plot/readout';
@@ -13,8 +13,6 @@ import { listed } from '../../../wording/period-wording';
 import { workoutSpan, type DayContent } from '../day-content';
 import { describeReading, describeStretch, describeWorkout, stepsLabel } from '../day-wording';
 import type { DayLayout } from './day-layout';
-
-const UNDERLINE = 4;
 
 /** An upright line, broken around each label and marker in its way. */
 const cursorAt = ({ frame, labels, markers }: DayLayout, x: number): Box[] => {

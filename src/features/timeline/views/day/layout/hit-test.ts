@@ -7,12 +7,12 @@ import { spanHolds, spanLength } from '@/lib/time/span';
 import type { Point } from '@/ui-kit/chart/chart.types';
 import { distance, distanceToSegment, nearestBox, REACH } from '../../../plot/hit-test';
 import { boxesTouch, squareAround } from '../../../plot/shapes';
+import { DOT_PULL, DOT_REACH, stopUnder } from '../../../plot/stops';
 import type { TimeScale } from '../../../plot/time-scale';
 import { workoutsIn, workoutSpan, type DayContent } from '../day-content';
 import { runsAcross } from './curve';
 import type { DayLayout } from './day-layout';
 import type { DayMarker } from './markers';
-import { DOT_PULL, DOT_REACH, stopUnder } from './stops';
 
 const RIGHT_ON = 7;
 
