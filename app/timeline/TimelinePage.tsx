@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useDeferredValue, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { AmberNotice } from '@/components/AmberNotice';
@@ -31,7 +31,6 @@ import { UnderTheChart } from './UnderTheChart';
 export const TimelinePage = ({ navigation: { navigate } }: PageProps<'Timeline'>) => {
   const shown = useShown();
   const { data, isPending } = useReadAround(shown.period).read;
-  const listed = useDeferredValue(isPending ? null : shown, null);
   const screen = useFirstScreen();
   const { width, room, cardWidth } = screen;
   const accessProblem = useAccessProblem();
@@ -79,7 +78,7 @@ export const TimelinePage = ({ navigation: { navigate } }: PageProps<'Timeline'>
               <TimelineFigures shown={shown} width={width} />
             </View>
             <ChartCard shown={shown} width={width} room={room} unreadable={accessProblem !== null} />
-            {listed && <UnderTheChart shown={listed} width={width} />}
+            <UnderTheChart shown={isPending ? null : shown} width={width} />
           </TimelineScroll>
         </EditMealContext>
       </SafeAreaView>

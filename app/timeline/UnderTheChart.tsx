@@ -1,7 +1,8 @@
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { HistoryHint } from '@/features/health/HistoryHint';
 import { useGlucoseIn, useReadAround } from '@/features/timeline/glucose.vm';
 import { useDayOverlays } from '@/features/timeline/reads/overlays.vm';
+import type { Shown } from '@/features/timeline/shown.vm';
 import type { PartProps } from '@/features/timeline/view.types';
 import { viewFor } from '@/features/timeline/views';
 import { isOneDay, type Period } from '@/lib/time/calendar';
@@ -18,8 +19,7 @@ const Preload = ({ period }: { period: Period }) => {
   return isOneDay(period) && <PreloadOverlays day={period} />;
 };
 
-/** All that can wait until the chart has been drawn. */
-export const UnderTheChart = memo(function UnderTheChart({ shown, width }: PartProps) {
+const Lists = memo(function Lists({ shown, width }: PartProps) {
   const { data, figures, leftOut } = useGlucoseIn(shown.period, shown.span);
   const { List } = viewFor(shown);
   return (
@@ -31,3 +31,9 @@ export const UnderTheChart = memo(function UnderTheChart({ shown, width }: PartP
     </>
   );
 });
+
+/** All that can wait until the chart has been drawn. */
+export const UnderTheChart = ({ shown, width }: { shown: Shown | null; width: number }) => {
+  const listed = useDeferredValue(shown, null);
+  return listed && <Lists shown={listed} width={width} />;
+};

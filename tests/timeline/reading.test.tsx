@@ -33,12 +33,12 @@ const drawn = () => ({ lines: marks('curve-run').length, dots: marks('meter-dot'
 describe('a read', () => {
   const TWO_DAYS = [...series(TEN - DAY, repeated(3, 90)), ...series(TEN, repeated(3, 120))];
 
-  /** Holds every glucose read until the test answers it. */
-  const holdReads = () => {
+  /** Holds every read of one type until the test answers it. */
+  const holdReads = (heldType = 'glucose') => {
     const held = [];
     const { query } = store;
     store.query = async (type, from, to) => {
-      if (type === 'glucose') await new Promise((resolve) => held.push(resolve));
+      if (type === heldType) await new Promise((resolve) => held.push(resolve));
       return query(type, from, to);
     };
     return () => {
@@ -82,6 +82,15 @@ describe('a read', () => {
     expect(figures('average')).toEqual(['…']);
     await answer();
     expect(figures('average')).toEqual(['90']);
+  });
+
+  test('of glucose comes first, and the curve does not wait for slow steps, though the list does', async () => {
+    const answer = holdReads('steps');
+    const query = jest.spyOn(store, 'query');
+    await launchWith(TWO_DAYS);
+    expect([query.mock.calls[0][0], drawn().lines, marks('day-list').length]).toEqual(['glucose', 1, 0]);
+    await answer();
+    expect(marks('day-list')).toHaveLength(1);
   });
 
   test('of steps that fails is reported, and leaves the curve', async () => {

@@ -39,6 +39,7 @@ export const useDayOverlays = (day: Span) => {
     slots: steps.data?.slots ?? NONE,
     workouts: workouts.data ?? NONE,
     meals: meals.data ?? NONE,
+    isPending: [steps, workouts, meals].some((read) => read.isPending),
     failures: failed.map(([name]) => name),
     retry: () => failed.forEach(([, read]) => void read.refetch()),
   };

@@ -1,4 +1,4 @@
-import { queryOptions, useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery, type QueryClient } from '@tanstack/react-query';
 import { useShownHealth, type ShownHealth } from '@/features/health/reader.vm';
 import { remembered } from '@/lib/remembered';
 import type { Period } from '@/lib/time/calendar';
@@ -11,20 +11,27 @@ import type { Round } from './sample-shelf';
 
 const periodReaderFor = remembered(createPeriodReader);
 
+/**
+ * The round is a health query too, so whatever invalidates or resets those also outdates the kept samples. It is found
+ * without waiting, so that the store is asked for glucose before anything else on the screen.
+ */
+const currentRound = (client: QueryClient, health: ShownHealth['queryKey']) => {
+  const key = [...health, 'round'];
+  const last = client.getQueryState<Round>(key);
+  if (last?.data && !last.isInvalidated) return last.data;
+  const round: Round = {};
+  client.setQueryDefaults(key, { gcTime: Infinity });
+  client.setQueryData(key, round);
+  return round;
+};
+
 const periodQuery = ({ reader, queryKey: health }: ShownHealth, period: Period) =>
   queryOptions({
     // The days' boundaries are in the key, so a change of time zone computes afresh.
     queryKey: [...health, 'period', period.from, period.to, period.days.map(({ to }) => to).join()],
     queryFn: async ({ client, queryKey }): Promise<PeriodData> => {
-      // The round is a health query too, so whatever invalidates or resets those also outdates the kept samples.
-      const round = await client.fetchQuery({
-        queryKey: [...health, 'round'],
-        queryFn: (): Round => ({}),
-        staleTime: Infinity,
-        gcTime: Infinity,
-      });
       const shown = client.getQueryData<PeriodData>(queryKey);
-      const data = await periodReaderFor(reader)(period, round, shown);
+      const data = await periodReaderFor(reader)(period, currentRound(client, health), shown);
       // A reading that has just arrived must not be later than the screen's idea of now.
       if (data !== shown && isStillArriving(period, Date.now())) refreshClock();
       return data;

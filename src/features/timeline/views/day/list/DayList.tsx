@@ -24,10 +24,13 @@ import { FramedMeals } from './FramedMeals';
 
 /** In words, all that happened in the span on screen. */
 export const DayList = ({ shown: { period, span, zoom } }: PartProps) => {
-  const { content, steps } = useDay(period);
+  const { content, steps, isPending } = useDay(period);
   const { trace, meals, locale } = content;
   const display = useGlucoseDisplay();
   const editMeal = use(EditMealContext);
+  // Rows would otherwise move under a finger as each read arrives.
+  if (isPending) return null;
+
   const events = dayEvents(content, span, display);
   const isAllInBand =
     within(trace.readings, span).length > 0 && !events.some(({ kind }) => kind === 'below' || kind === 'above');
