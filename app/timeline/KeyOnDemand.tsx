@@ -43,7 +43,7 @@ const styles = StyleSheet.create({
     alignSelf: 'flex-end',
     justifyContent: 'flex-end',
     width: metrics.touch,
-    paddingLeft: gaps.sm,
+    paddingLeft: gaps.md,
     paddingBottom: 2,
     backgroundColor: palette.touchStop,
   },

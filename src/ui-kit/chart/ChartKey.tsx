@@ -12,7 +12,7 @@ import { BAR_OPACITY } from './ranges/BarMarks';
 const SIZE = 16;
 
 const drawn = (shape: ReactNode, over?: ReactNode) => (
-  <Svg width={SIZE} height={SIZE}>
+  <Svg width={SIZE} height={SIZE} style={{ flexShrink: 0 }}>
     {shape}
     {over}
   </Svg>
