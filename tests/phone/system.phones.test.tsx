@@ -1,10 +1,10 @@
 import { sheets } from './support/sheets';
 import { figure, launch, marks, press, pressBack, pressButton, rest, returnToApp, today } from './support/app';
-import { fireEvent, screen, within } from '@testing-library/react-native';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { MINUTE } from '@/lib/time/span';
+import { DAY, MINUTE } from '@/lib/time/span';
 import { csv } from '../exchange/support';
 import { phone as photoLibrary } from '../photos/fake-media-library';
 import { answerAlert, dismissAlert, openAlert } from '../support/alerts';
@@ -133,6 +133,27 @@ test.each([
 ])('%s leaves the page where the finger sent it', async (_, moves, velocityX, title) => {
   await perform('pan', ...moves.map((translationX) => ({ translationX, velocityX })));
   expect(screen.getByTestId('period-title')).toHaveTextContent(title);
+});
+
+test("a holding finger's ring stands on the reading that its words name", async () => {
+  const { x, y, width, height } = marks('reference-band')[0].props;
+  const over = (clock) => ({ x: x + (width * (today(clock) - today('00:00'))) / DAY, y: 0 });
+  const { onStart, onUpdate, onEnd } = getByGestureTestId('hold').handlers;
+  for (const [move, clock, mgdl] of [
+    [onStart, '08:00', 101],
+    [onUpdate, '08:15', 134],
+    [onEnd, '08:15', 134],
+  ]) {
+    act(() => move(over(clock)));
+    await rest();
+    expect(screen.getByTestId('chart-readout')).toHaveTextContent(new RegExp(`^${clock} · ${mgdl} `));
+    const { jestAnimatedStyle, style } = screen.getByTestId('chart-ring').props;
+    expect((jestAnimatedStyle?.value ?? StyleSheet.flatten(style)).transform).toEqual([
+      { translateX: expect.closeTo(over(clock).x) },
+      { translateY: expect.closeTo(y + (height * (180 - mgdl)) / 110) },
+    ]);
+    expect(phoneFaults()).toEqual([]);
+  }
 });
 
 test("a tap on a marker's rim opens that meal, and not the reading beneath it", async () => {

@@ -18,10 +18,12 @@ jest.mock('expo-localization', () => ({
   getCalendars: () => [{ firstWeekday: 2, uses24hourClock: true, timeZone: 'UTC' }],
 }));
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
-jest.mock('react-native-reanimated', () => ({
-  ...jest.requireActual('react-native-reanimated/mock'),
-  useReducedMotion: () => true,
-}));
+jest.mock('react-native-reanimated', () => {
+  const mock = jest.requireActual('react-native-reanimated/mock');
+  const { useState } = jest.requireActual('react');
+  // The library's mock forgets a shared value at each render.
+  return { ...mock, useReducedMotion: () => true, useSharedValue: (first) => useState(mock.useSharedValue(first))[0] };
+});
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
