@@ -214,6 +214,19 @@ test('under the fingers nothing stretches, goes blank or jumps, and the figures 
     await fingers.up();
   });
 
+  await test.step('a finger that rests in the next day keeps the chart that it touched, and pans on', async () => {
+    const touched = await page.getByTestId('reference-band').elementHandle();
+    await panBy(0.95, -0.5);
+    await rest();
+    await expectHeader(page, '22–23 Jan 2024', '22:30–04:30');
+    expect(await touched.evaluate(({ isConnected }) => isConnected)).toBe(true);
+    const further = { ...over(0), x: plot.x(0.075) - 20 };
+    await fingers.move([[further, further]], 1);
+    await drawWithFingersAt(further.x);
+    await fingers.up();
+    await expectHeader(page, 'Today', '00:45–06:45');
+  });
+
   await test.step('a pan stops at the end of today', async () => {
     for (let times = 0; times < 5; times++) {
       await panBy(0.95, -0.875);

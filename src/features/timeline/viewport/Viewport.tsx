@@ -1,7 +1,7 @@
-import { startTransition, useEffect, useRef, useState, type ReactNode } from 'react';
+import { startTransition, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { dayOf, type Period } from '@/lib/time/calendar';
+import { dayOf } from '@/lib/time/calendar';
 import { useClock } from '@/lib/time/clock.store';
 import type { Span } from '@/lib/time/span';
 import { metrics } from '@/styles/tokens';
@@ -15,11 +15,9 @@ import { useGestures } from './gestures';
 import { useHeldFinger } from './held-finger';
 import { useLens, type LensEvent } from './lens';
 import { usePager } from './pager';
+import { usePages } from './pages.vm';
 import { PageStrip } from './PageStrip';
 import type { Touches } from './touches';
-
-/** After this long on screen, a page gets its neighbours, so that no swipe waits for them. */
-const READY_AFTER_MS = 250;
 
 type ViewportProps = {
   view: TimelineView;
@@ -34,18 +32,12 @@ type ViewportProps = {
 /** The one window on time. It owns paging, pan, pinch, hold and taps, for every view. */
 export const Viewport = ({ view, shown, size, reach, children }: ViewportProps) => {
   const { Chart, zooms = false, slides } = view;
-  const { previous, period, next, span, zoom, scene } = shown;
+  const { period, next, span, scene } = shown;
   const { width, height, overscan } = size;
   const today = useClock((clock) => clock.today);
   const touches = useRef<Touches>(null);
-  const [restedOn, setRestedOn] = useState<Shown>();
+  const { pages, addNeighbours } = usePages(shown);
   const [draft, setDraft] = useState<{ scene: number; of: Span; span: Span }>();
-
-  useEffect(() => {
-    if (shown.zoom) return;
-    const timer = setTimeout(() => startTransition(() => setRestedOn(shown)), READY_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, [shown]);
 
   const followLens = (event: LensEvent, moved: Lens) => {
     if (event === 'resting') setDraft(undefined);
@@ -63,7 +55,7 @@ export const Viewport = ({ view, shown, size, reach, children }: ViewportProps) 
   const pager = usePager(
     width,
     next !== null,
-    () => setRestedOn(shown),
+    addNeighbours,
     (direction) => touches.current && timeline().step(direction),
   );
   const finger = useHeldFinger((touch, place) => touches.current?.[touch]?.(place));
@@ -76,28 +68,19 @@ export const Viewport = ({ view, shown, size, reach, children }: ViewportProps) 
     onTap: (kind, point) => touches.current?.[kind]?.(point),
   });
 
-  const pages = restedOn === shown && !zoom ? [previous, period, next] : [null, period];
   const drawn = draft?.scene === scene && draft.of === span ? draft.span : span;
-  const drawPage = (page: Period | null, index: number) =>
-    page && (
-      <ChartPage
-        key={page.from}
-        offset={index - 1}
-        scene={scene}
-        lens={lens.lens}
-        touches={touches}
-        finger={finger.held}
-      >
-        <Chart period={page} span={page === period ? drawn : page} size={size} />
-      </ChartPage>
-    );
+  const fingers = { scene, lens: lens.lens, touches, finger: finger.held };
 
   return (
     <View style={styles.window}>
       <GestureDetector gesture={gestures} touchAction="pan-y">
         <View collapsable={false} style={{ height }}>
           <PageStrip pager={pager} width={width}>
-            {pages.map(drawPage)}
+            {pages.map((page) => (
+              <ChartPage key={page.key} offset={page.offset} {...fingers}>
+                <Chart period={page.period} span={page.offset ? page.period : drawn} size={size} />
+              </ChartPage>
+            ))}
           </PageStrip>
         </View>
       </GestureDetector>
