@@ -1,4 +1,4 @@
-import { startTransition, useRef, useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { dayOf } from '@/lib/time/calendar';
@@ -45,8 +45,7 @@ export const Viewport = ({ view, shown, size, reach, children }: ViewportProps) 
     const from = Math.round(moved.from);
     const visible = { from, to: from + Math.round(moved.length) };
     if (event === 'moving') timeline().setFocus(null);
-    else if (event === 'outgrown')
-      startTransition(() => setDraft({ scene, of: timeline().zoom ?? period, span: visible }));
+    else if (event === 'outgrown') setDraft({ scene, of: timeline().zoom ?? period, span: visible });
     else timeline().followGesture(visible);
   };
   const bounds = { from: reach.from, to: Math.min(reach.to, dayOf(today).to) };

@@ -1,4 +1,4 @@
-import { startTransition, useEffect, useState } from 'react';
+import { startTransition, useDeferredValue, useEffect, useState } from 'react';
 import type { Shown } from '../shown.vm';
 
 /** After this long on screen, a page gets its neighbours, so that no swipe waits for them. */
@@ -12,11 +12,13 @@ export const usePages = (shown: Shown) => {
   const [lastWhole, setLastWhole] = useState(period.from);
   if (!zoom && lastWhole !== period.from) setLastWhole(period.from);
 
+  // Deferred like the list under the chart, whose drawing each of a neighbour's reads would otherwise restart.
+  const listed = useDeferredValue(shown);
   useEffect(() => {
-    if (shown.zoom) return;
-    const timer = setTimeout(() => startTransition(() => setRestedOn(shown)), READY_AFTER_MS);
+    if (listed.zoom) return;
+    const timer = setTimeout(() => startTransition(() => setRestedOn(listed)), READY_AFTER_MS);
     return () => clearTimeout(timer);
-  }, [shown]);
+  }, [listed]);
 
   const periods = restedOn === shown && !zoom ? [previous, period, next] : [null, period];
   return {
