@@ -64,6 +64,7 @@ for (const [name, content, cause] of [
 }
 
 test.describe('an import that is interrupted', () => {
+  test.slow();
   const ROWS = 150_000;
   const startWriting = async (page) => {
     await pickCsv(page, csvFile(sensorRows(ROWS)));

@@ -77,7 +77,7 @@ test('"Delete all app notes" leaves neither a note nor a photo copy in the files
   await save(page);
   expect(await traces()).toEqual([true, true]);
   await page.getByTestId('open-settings').click();
-  await page.getByTestId('delete-all-notes').click();
+  await page.getByTestId('delete-all-notes').filter({ hasText: '1 meal' }).click();
   await expect(page.getByRole('dialog')).toContainText('Delete 1 meal and 1 copied photo?');
   await page.getByTestId('dialog-confirm').click();
   await page.getByText('There are no notes').waitFor();
